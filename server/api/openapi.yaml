@@ -1,0 +1,1074 @@
+openapi: 3.0.3
+info:
+  title: Tallylight API
+  version: 1.0.0
+  description: |
+    The API between the Tallylight TV app and its server.
+
+    A list is `{items, nextCursor}` and takes `cursor`. In a reply that joins several lists, a list
+    that failed to load is null. A string that Twitch does not supply is empty.
+security: []
+paths:
+  /healthz:
+    get:
+      operationId: getHealth
+      tags: [system]
+      summary: Reports whether this replica can reach PostgreSQL.
+      responses:
+        '204': { description: No Content }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /app/version:
+    get:
+      operationId: getAppVersion
+      tags: [system]
+      summary: Returns the latest release of the app.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AppVersion' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /live:
+    get:
+      operationId: listLiveStreams
+      tags: [catalog]
+      summary: Lists live streams by viewers. The first page also carries Home's rows by game.
+      parameters:
+        - $ref: '#/components/parameters/Languages'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/LivePage' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /featured:
+    get:
+      operationId: getFeatured
+      tags: [catalog]
+      summary: Returns the featured streams, the top games and the week's top clips.
+      parameters:
+        - $ref: '#/components/parameters/Languages'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Featured' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /games:
+    get:
+      operationId: listGames
+      tags: [catalog]
+      summary: Lists games by viewers.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/GamePage' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /games/{gameId}:
+    get:
+      operationId: getGame
+      tags: [catalog]
+      summary: Returns a game with the first page of its streams and of its clips of the week.
+      parameters:
+        - $ref: '#/components/parameters/GameId'
+        - $ref: '#/components/parameters/Languages'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/GameDetail' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /games/{gameId}/streams:
+    get:
+      operationId: listGameStreams
+      tags: [catalog]
+      summary: Lists a game's live streams by viewers.
+      parameters:
+        - $ref: '#/components/parameters/GameId'
+        - $ref: '#/components/parameters/Languages'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/StreamPage' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /games/{gameId}/clips:
+    get:
+      operationId: listGameClips
+      tags: [catalog]
+      summary: Lists a game's clips by views.
+      parameters:
+        - $ref: '#/components/parameters/GameId'
+        - $ref: '#/components/parameters/Period'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ClipPage' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /channels/{channelId}:
+    get:
+      operationId: getChannel
+      tags: [catalog]
+      summary: Returns a channel with the first page of each of its rows.
+      parameters:
+        - $ref: '#/components/parameters/ChannelId'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ChannelDetail' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /channels/{channelId}/live:
+    get:
+      operationId: getChannelLive
+      tags: [catalog]
+      summary: Returns the channel's stream, or an empty list when it is offline. Never stale.
+      parameters:
+        - $ref: '#/components/parameters/ChannelId'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/StreamPage' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /channels/{channelId}/videos:
+    get:
+      operationId: listChannelVideos
+      tags: [catalog]
+      summary: Lists a channel's past broadcasts or highlights, newest first.
+      parameters:
+        - $ref: '#/components/parameters/ChannelId'
+        - $ref: '#/components/parameters/VideoTypeFilter'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/VideoPage' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /channels/{channelId}/clips:
+    get:
+      operationId: listChannelClips
+      tags: [catalog]
+      summary: Lists a channel's clips by views.
+      parameters:
+        - $ref: '#/components/parameters/ChannelId'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ClipPage' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /search:
+    get:
+      operationId: searchCatalog
+      tags: [catalog]
+      summary: Returns the first page of matching streams, channels and games.
+      parameters:
+        - $ref: '#/components/parameters/SearchText'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SearchResults' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /search/streams:
+    get:
+      operationId: searchStreams
+      tags: [catalog]
+      summary: Lists matching streams.
+      parameters:
+        - $ref: '#/components/parameters/SearchText'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/StreamPage' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /search/channels:
+    get:
+      operationId: searchChannels
+      tags: [catalog]
+      summary: Lists matching channels.
+      parameters:
+        - $ref: '#/components/parameters/SearchText'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ChannelPage' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /search/games:
+    get:
+      operationId: searchGames
+      tags: [catalog]
+      summary: Lists matching games.
+      parameters:
+        - $ref: '#/components/parameters/SearchText'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/GamePage' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /playback:
+    post:
+      operationId: createPlayback
+      tags: [playback]
+      summary: Opens a stream, video or clip for one viewer.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PlaybackRequest' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Playback' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /playback/{playbackId}/multivariant.m3u8:
+    get:
+      operationId: getMultivariantPlaylist
+      tags: [playback]
+      summary: Returns the variants that match quality and maxHeight.
+      parameters:
+        - $ref: '#/components/parameters/PlaybackId'
+        - $ref: '#/components/parameters/QualityName'
+        - $ref: '#/components/parameters/MaxHeight'
+        - $ref: '#/components/parameters/LowLatency'
+      responses:
+        '200': { $ref: '#/components/responses/Playlist' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /playback/{playbackId}/variants/{variantIndex}/media.m3u8:
+    get:
+      operationId: getMediaPlaylist
+      tags: [playback]
+      summary: Returns the rewritten media playlist of a live variant.
+      parameters:
+        - $ref: '#/components/parameters/PlaybackId'
+        - $ref: '#/components/parameters/VariantIndex'
+        - $ref: '#/components/parameters/LowLatency'
+      responses:
+        '200': { $ref: '#/components/responses/Playlist' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /playback/{playbackId}/clip.mp4:
+    get:
+      operationId: getClipFile
+      tags: [playback]
+      summary: Redirects to the clip file that matches quality and maxHeight.
+      parameters:
+        - $ref: '#/components/parameters/PlaybackId'
+        - $ref: '#/components/parameters/QualityName'
+        - $ref: '#/components/parameters/MaxHeight'
+      responses:
+        '302': { description: The MP4 file on the CDN }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /playback/{playbackId}/live-edge:
+    get:
+      operationId: getLiveEdge
+      tags: [playback]
+      summary: Returns the server's clock and the program date-time of the live edge.
+      parameters:
+        - $ref: '#/components/parameters/PlaybackId'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/LiveEdge' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /auth/device:
+    post:
+      operationId: createDeviceCode
+      tags: [auth]
+      summary: Starts a sign-in.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DeviceCode' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /auth/token:
+    post:
+      operationId: exchangeDeviceCode
+      tags: [auth]
+      summary: Polls a sign-in once.
+      description: |
+        Until it succeeds, the reply is 400 with the code authorization_pending, slow_down,
+        access_denied or expired.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/TokenRequest' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SignIn' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /auth/refresh:
+    post:
+      operationId: refreshAccessToken
+      tags: [auth]
+      summary: Issues a new access token. The refresh token is not rotated.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RefreshRequest' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AccessToken' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /auth/session:
+    get:
+      operationId: getSession
+      tags: [auth]
+      summary: Checks the sign-in with Twitch, uncached, and returns the account.
+      security: [{ bearerAuth: [] }]
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+    delete:
+      operationId: deleteSession
+      tags: [auth]
+      summary: Ends this device's session.
+      security: [{ bearerAuth: [] }]
+      responses:
+        '204': { description: No Content }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /account:
+    delete:
+      operationId: deleteAccount
+      tags: [auth]
+      summary: Deletes the account's rows and revokes its Twitch token.
+      security: [{ bearerAuth: [] }]
+      responses:
+        '204': { description: No Content }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /follows:
+    get:
+      operationId: listFollowedStreams
+      tags: [follows]
+      summary: Lists followed live streams by viewers, with the followed games and channels.
+      security: [{ bearerAuth: [] }]
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/FollowsPage' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /follows/ids:
+    get:
+      operationId: getFollowIds
+      tags: [follows]
+      summary: Returns the ids of everything that the account follows or has muted.
+      security: [{ bearerAuth: [] }]
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/FollowIds' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /follows/videos:
+    get:
+      operationId: listFollowedVideos
+      tags: [follows]
+      summary: Lists recent past broadcasts and highlights, 30 channels a page.
+      security: [{ bearerAuth: [] }]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/VideoPage' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /follows/channels:
+    get:
+      operationId: listFollowedChannels
+      tags: [follows]
+      summary: Lists followed channels.
+      security: [{ bearerAuth: [] }]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ChannelPage' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /follows/channels/{channelId}:
+    put:
+      operationId: followChannel
+      tags: [follows]
+      summary: Follows a channel in Tallylight.
+      security: [{ bearerAuth: [] }]
+      parameters:
+        - $ref: '#/components/parameters/ChannelId'
+      responses:
+        '204': { description: No Content }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+    delete:
+      operationId: unfollowChannel
+      tags: [follows]
+      summary: Unfollows a channel in Tallylight.
+      security: [{ bearerAuth: [] }]
+      parameters:
+        - $ref: '#/components/parameters/ChannelId'
+      responses:
+        '204': { description: No Content }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /follows/games/{gameId}:
+    put:
+      operationId: followGame
+      tags: [follows]
+      summary: Follows a game in Tallylight.
+      security: [{ bearerAuth: [] }]
+      parameters:
+        - $ref: '#/components/parameters/GameId'
+      responses:
+        '204': { description: No Content }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+    delete:
+      operationId: unfollowGame
+      tags: [follows]
+      summary: Unfollows a game in Tallylight.
+      security: [{ bearerAuth: [] }]
+      parameters:
+        - $ref: '#/components/parameters/GameId'
+      responses:
+        '204': { description: No Content }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /notifications:
+    get:
+      operationId: openNotificationSocket
+      tags: [notifications]
+      summary: Opens the notification WebSocket.
+      responses:
+        '101': { description: Switching Protocols }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /notifications/registration:
+    put:
+      operationId: putRegistration
+      tags: [notifications]
+      summary: Registers this device's toggles and poll interval.
+      security: [{ bearerAuth: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/Registration' }
+      responses:
+        '204': { description: No Content }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+    delete:
+      operationId: deleteRegistration
+      tags: [notifications]
+      summary: Stops notifications for this device.
+      security: [{ bearerAuth: [] }]
+      responses:
+        '204': { description: No Content }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /notifications/mutes/{channelId}:
+    put:
+      operationId: muteChannel
+      tags: [notifications]
+      summary: Turns a channel's notifications off.
+      security: [{ bearerAuth: [] }]
+      parameters:
+        - $ref: '#/components/parameters/ChannelId'
+      responses:
+        '204': { description: No Content }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+    delete:
+      operationId: unmuteChannel
+      tags: [notifications]
+      summary: Turns a channel's notifications on.
+      security: [{ bearerAuth: [] }]
+      parameters:
+        - $ref: '#/components/parameters/ChannelId'
+      responses:
+        '204': { description: No Content }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /emotes:
+    get:
+      operationId: listEmotes
+      tags: [chat]
+      summary: Lists the global and the channel's emotes and badges.
+      parameters:
+        - $ref: '#/components/parameters/EmoteChannelId'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/EmoteList' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /chat:
+    get:
+      operationId: openChatSocket
+      tags: [chat]
+      summary: Opens the live chat WebSocket.
+      responses:
+        '101': { description: Switching Protocols }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /chat/{videoId}:
+    get:
+      operationId: listReplayMessages
+      tags: [chat]
+      summary: Lists a video's chat from an offset.
+      parameters:
+        - $ref: '#/components/parameters/VideoId'
+        - $ref: '#/components/parameters/FromOffset'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ReplayPage' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+components:
+  securitySchemes:
+    bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
+  responses:
+    ErrorResponse:
+      description: The request failed.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Error' }
+    Playlist:
+      description: An HLS playlist.
+      content:
+        application/vnd.apple.mpegurl:
+          schema: { type: string }
+  parameters:
+    ChannelId:
+      name: channelId
+      in: path
+      required: true
+      schema: { type: string }
+    GameId:
+      name: gameId
+      in: path
+      required: true
+      schema: { type: string }
+    VideoId:
+      name: videoId
+      in: path
+      required: true
+      schema: { type: string }
+    PlaybackId:
+      name: playbackId
+      in: path
+      required: true
+      schema: { type: string }
+    VariantIndex:
+      name: variantIndex
+      in: path
+      required: true
+      schema: { type: integer, minimum: 0 }
+    Cursor:
+      name: cursor
+      in: query
+      description: The nextCursor of the previous page.
+      schema: { type: string }
+    Languages:
+      name: language
+      in: query
+      description: ISO 639-1 codes. Without any, streams in every language are listed.
+      schema: { type: array, maxItems: 40, items: { type: string } }
+    Period:
+      name: period
+      in: query
+      required: true
+      schema: { $ref: '#/components/schemas/ClipPeriod' }
+    VideoTypeFilter:
+      name: type
+      in: query
+      required: true
+      schema: { $ref: '#/components/schemas/VideoType' }
+    SearchText:
+      name: q
+      in: query
+      required: true
+      schema: { type: string, minLength: 2, maxLength: 100 }
+    QualityName:
+      name: quality
+      in: query
+      description: auto, or a name such as 720p60. A missing quality falls to the nearest lower one.
+      schema: { type: string }
+    MaxHeight:
+      name: maxHeight
+      in: query
+      schema: { type: integer, minimum: 1 }
+    LowLatency:
+      name: lowLatency
+      in: query
+      schema: { type: boolean }
+    EmoteChannelId:
+      name: channel
+      in: query
+      required: true
+      schema: { type: string }
+    FromOffset:
+      name: from
+      in: query
+      required: true
+      description: Offset into the video, in seconds.
+      schema: { type: integer, minimum: 0 }
+  schemas:
+    ErrorCode:
+      type: string
+      enum:
+        - invalid_request
+        - request_too_large
+        - unauthorized
+        - sign_in_expired
+        - authorization_pending
+        - slow_down
+        - access_denied
+        - expired
+        - not_found
+        - channel_offline
+        - subscriber_only
+        - region_blocked
+        - playback_refused
+        - rate_limited
+        - upstream_unavailable
+        - internal
+    Error:
+      type: object
+      required: [code, message]
+      properties:
+        code: { $ref: '#/components/schemas/ErrorCode' }
+        message:
+          type: string
+          description: For developers. The app shows its own text for each code.
+        resetAt:
+          type: string
+          format: date-time
+          description: Present on a 429. The Retry-After header gives the same instant as a delay.
+    AppVersion:
+      type: object
+      description: Every field is empty until the operator announces a release.
+      required: [latestVersion, downloadUrl, releaseNotes]
+      properties:
+        latestVersion: { type: string }
+        downloadUrl: { type: string }
+        releaseNotes: { type: string }
+    Stream:
+      type: object
+      required:
+        - id
+        - channelId
+        - login
+        - displayName
+        - avatarUrl
+        - title
+        - gameId
+        - gameName
+        - viewerCount
+        - startedAt
+        - language
+        - thumbnailUrl
+        - posterUrl
+      properties:
+        id:
+          type: string
+          description: The id of this broadcast.
+        channelId: { type: string }
+        login: { type: string }
+        displayName: { type: string }
+        avatarUrl: { type: string }
+        title: { type: string }
+        gameId: { type: string }
+        gameName: { type: string }
+        viewerCount: { type: integer }
+        startedAt: { type: string, format: date-time }
+        language: { type: string }
+        thumbnailUrl: { type: string }
+        posterUrl:
+          type: string
+          description: The thumbnail at 1280x720.
+    VideoType:
+      type: string
+      enum: [archive, highlight]
+    Video:
+      type: object
+      required:
+        - id
+        - type
+        - streamId
+        - channelId
+        - login
+        - displayName
+        - avatarUrl
+        - title
+        - thumbnailUrl
+        - durationSec
+        - viewCount
+        - createdAt
+      properties:
+        id: { type: string }
+        type: { $ref: '#/components/schemas/VideoType' }
+        streamId:
+          type: string
+          description: The broadcast that an archive recorded.
+        channelId: { type: string }
+        login: { type: string }
+        displayName: { type: string }
+        avatarUrl: { type: string }
+        title: { type: string }
+        thumbnailUrl: { type: string }
+        durationSec: { type: integer }
+        viewCount: { type: integer }
+        createdAt: { type: string, format: date-time }
+    ClipPeriod:
+      type: string
+      enum: [day, week, month, all]
+    ClipSource:
+      type: object
+      description: The position of a clip in the video that it was cut from.
+      required: [videoId, offsetSec]
+      properties:
+        videoId: { type: string }
+        offsetSec: { type: integer }
+    Clip:
+      type: object
+      required:
+        - id
+        - channelId
+        - login
+        - displayName
+        - avatarUrl
+        - title
+        - gameId
+        - gameName
+        - thumbnailUrl
+        - durationSec
+        - viewCount
+        - createdAt
+        - source
+      properties:
+        id: { type: string }
+        channelId: { type: string }
+        login: { type: string }
+        displayName: { type: string }
+        avatarUrl: { type: string }
+        title: { type: string }
+        gameId: { type: string }
+        gameName: { type: string }
+        thumbnailUrl: { type: string }
+        durationSec: { type: integer }
+        viewCount: { type: integer }
+        createdAt: { type: string, format: date-time }
+        source: { allOf: [{ $ref: '#/components/schemas/ClipSource' }], nullable: true }
+    Game:
+      type: object
+      required: [id, name, boxArtUrl]
+      properties:
+        id: { type: string }
+        name: { type: string }
+        boxArtUrl: { type: string }
+    Channel:
+      type: object
+      required: [id, login, displayName, avatarUrl, isLive, gameName]
+      properties:
+        id: { type: string }
+        login: { type: string }
+        displayName: { type: string }
+        avatarUrl: { type: string }
+        isLive: { type: boolean }
+        gameName: { type: string }
+    StreamPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Stream' } }
+        nextCursor: { type: string, nullable: true }
+    VideoPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Video' } }
+        nextCursor: { type: string, nullable: true }
+    ClipPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Clip' } }
+        nextCursor: { type: string, nullable: true }
+    GamePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Game' } }
+        nextCursor: { type: string, nullable: true }
+    ChannelPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Channel' } }
+        nextCursor: { type: string, nullable: true }
+    GameRow:
+      type: object
+      required: [gameId, gameName, streams]
+      properties:
+        gameId: { type: string }
+        gameName: { type: string }
+        streams: { $ref: '#/components/schemas/StreamPage' }
+    LivePage:
+      type: object
+      required: [items, nextCursor, gameRows]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Stream' } }
+        nextCursor: { type: string, nullable: true }
+        gameRows: { type: array, items: { $ref: '#/components/schemas/GameRow' } }
+    Featured:
+      type: object
+      required: [streams, games, clips]
+      properties:
+        streams: { allOf: [{ $ref: '#/components/schemas/StreamPage' }], nullable: true }
+        games: { allOf: [{ $ref: '#/components/schemas/GamePage' }], nullable: true }
+        clips: { allOf: [{ $ref: '#/components/schemas/ClipPage' }], nullable: true }
+    GameDetail:
+      type: object
+      required: [game, streams, clips]
+      properties:
+        game: { $ref: '#/components/schemas/Game' }
+        streams: { allOf: [{ $ref: '#/components/schemas/StreamPage' }], nullable: true }
+        clips: { allOf: [{ $ref: '#/components/schemas/ClipPage' }], nullable: true }
+    ChannelDetail:
+      type: object
+      required:
+        - channel
+        - description
+        - bannerUrl
+        - followerCount
+        - live
+        - broadcasts
+        - highlights
+        - clips
+      properties:
+        channel: { $ref: '#/components/schemas/Channel' }
+        description: { type: string }
+        bannerUrl: { type: string }
+        followerCount: { type: integer, nullable: true }
+        live: { allOf: [{ $ref: '#/components/schemas/StreamPage' }], nullable: true }
+        broadcasts: { allOf: [{ $ref: '#/components/schemas/VideoPage' }], nullable: true }
+        highlights: { allOf: [{ $ref: '#/components/schemas/VideoPage' }], nullable: true }
+        clips: { allOf: [{ $ref: '#/components/schemas/ClipPage' }], nullable: true }
+    SearchResults:
+      type: object
+      required: [streams, channels, games]
+      properties:
+        streams: { allOf: [{ $ref: '#/components/schemas/StreamPage' }], nullable: true }
+        channels: { allOf: [{ $ref: '#/components/schemas/ChannelPage' }], nullable: true }
+        games: { allOf: [{ $ref: '#/components/schemas/GamePage' }], nullable: true }
+    ContentKind:
+      type: string
+      enum: [live, vod, clip]
+    PlaybackRequest:
+      type: object
+      required: [kind, contentId]
+      properties:
+        kind: { $ref: '#/components/schemas/ContentKind' }
+        contentId:
+          type: string
+          description: The channel id, video id or clip id.
+    Quality:
+      type: object
+      required: [name, height, frameRate]
+      properties:
+        name: { type: string }
+        height: { type: integer }
+        frameRate: { type: number, format: double }
+    Playback:
+      type: object
+      required: [id, url, qualities]
+      properties:
+        id: { type: string }
+        url:
+          type: string
+          description: Absolute. Takes quality, maxHeight and lowLatency. On 404, post again.
+        qualities:
+          type: array
+          items: { $ref: '#/components/schemas/Quality' }
+          description: Highest first.
+    LiveEdge:
+      type: object
+      required: [serverTime, liveEdgeTime]
+      properties:
+        serverTime: { type: string, format: date-time }
+        liveEdgeTime: { type: string, format: date-time }
+    DeviceCode:
+      type: object
+      required: [verificationUrl, userCode, deviceCode, intervalSec, expiresInSec]
+      properties:
+        verificationUrl: { type: string }
+        userCode: { type: string }
+        deviceCode: { type: string }
+        intervalSec: { type: integer }
+        expiresInSec: { type: integer }
+    TokenRequest:
+      type: object
+      required: [deviceCode]
+      properties:
+        deviceCode: { type: string }
+    RefreshRequest:
+      type: object
+      required: [refreshToken]
+      properties:
+        refreshToken: { type: string }
+    AccessToken:
+      type: object
+      required: [accessToken, expiresInSec]
+      properties:
+        accessToken: { type: string }
+        expiresInSec: { type: integer }
+    User:
+      type: object
+      required: [id, login, displayName, avatarUrl]
+      properties:
+        id: { type: string }
+        login: { type: string }
+        displayName: { type: string }
+        avatarUrl: { type: string }
+    SignIn:
+      type: object
+      required: [user, accessToken, refreshToken, expiresInSec, scopes]
+      properties:
+        user: { $ref: '#/components/schemas/User' }
+        accessToken: { type: string }
+        refreshToken: { type: string }
+        expiresInSec: { type: integer }
+        scopes: { type: array, items: { type: string } }
+    FollowsPage:
+      type: object
+      required: [items, nextCursor, games, channels]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Stream' } }
+        nextCursor: { type: string, nullable: true }
+        games: { allOf: [{ $ref: '#/components/schemas/GamePage' }], nullable: true }
+        channels: { allOf: [{ $ref: '#/components/schemas/ChannelPage' }], nullable: true }
+    FollowIds:
+      type: object
+      required: [channelIds, gameIds, mutedChannelIds]
+      properties:
+        channelIds: { type: array, items: { type: string } }
+        gameIds: { type: array, items: { type: string } }
+        mutedChannelIds: { type: array, items: { type: string } }
+    Registration:
+      type: object
+      required: [notifyLive, notifyGame, notifyTitle, pollMinutes]
+      properties:
+        notifyLive: { type: boolean }
+        notifyGame: { type: boolean }
+        notifyTitle: { type: boolean }
+        pollMinutes: { type: integer, minimum: 2, maximum: 30 }
+    EmoteSource:
+      type: string
+      enum: [platform, seventv, ffz, bttv]
+    Emote:
+      type: object
+      required: [source, scope, code, imageUrl, width, height]
+      properties:
+        source: { $ref: '#/components/schemas/EmoteSource' }
+        scope:
+          type: string
+          description: global, or the channel id.
+        code: { type: string }
+        imageUrl: { type: string }
+        staticImageUrl:
+          type: string
+          description: Present when imageUrl is animated.
+        width: { type: integer }
+        height: { type: integer }
+        isZeroWidth: { type: boolean }
+    Badge:
+      type: object
+      required: [id, title, imageUrl]
+      properties:
+        id:
+          type: string
+          description: The set and version, such as subscriber/12.
+        title: { type: string }
+        imageUrl: { type: string }
+    EmoteList:
+      type: object
+      required: [items, badges, failedSources]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Emote' } }
+        badges: { type: array, items: { $ref: '#/components/schemas/Badge' } }
+        failedSources: { type: array, items: { $ref: '#/components/schemas/EmoteSource' } }
+    EmoteRange:
+      type: object
+      description: A platform emote. start and end count code points, and end is inclusive.
+      required: [code, url, start, end]
+      properties:
+        code: { type: string }
+        url: { type: string }
+        start: { type: integer }
+        end: { type: integer }
+    ChatMessage:
+      type: object
+      required: [id, userId, userName, color, badges, text, emotes, sentAt, offsetSec]
+      properties:
+        id: { type: string }
+        userId: { type: string }
+        userName: { type: string }
+        color: { type: string }
+        badges: { type: array, items: { type: string } }
+        text: { type: string }
+        emotes: { type: array, items: { $ref: '#/components/schemas/EmoteRange' } }
+        sentAt: { type: string, format: date-time }
+        offsetSec: { type: integer, nullable: true }
+    ReplayPage:
+      type: object
+      required: [items, nextOffsetSec]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/ChatMessage' } }
+        nextOffsetSec: { type: integer, nullable: true }
