@@ -1,0 +1,108 @@
+// Package config reads the server's settings from the environment.
+package config
+
+import (
+	"errors"
+	"fmt"
+	"net/url"
+	"strings"
+	"time"
+
+	"github.com/caarlos0/env/v11"
+)
+
+const minSecretLength = 32
+
+// Config holds every setting. docs/deploying.md describes the variables.
+type Config struct {
+	HTTPAddr           string        `env:"HTTP_ADDR"           envDefault:":8080"`
+	RequestsPerSecond  int           `env:"REQUESTS_PER_SECOND" envDefault:"50"`
+	CatalogCacheTTL    time.Duration `env:"CATALOG_CACHE_TTL"   envDefault:"30s"`
+	PublicURL          string        `env:"PUBLIC_URL,notEmpty"`
+	DatabaseURL        string        `env:"DATABASE_URL,notEmpty"`
+	JWTSecret          string        `env:"JWT_SECRET,notEmpty"`
+	TokenEncryptionKey string        `env:"TOKEN_ENCRYPTION_KEY,notEmpty"`
+	TrustedProxies     []string      `env:"TRUSTED_PROXIES"`
+
+	Twitch  Twitch  `envPrefix:"TWITCH_"`
+	Release Release `envPrefix:"APP_"`
+
+	// Endpoints and AllowedOrigins have no variable: only an entry point sets them.
+	Endpoints      Endpoints
+	AllowedOrigins []string
+}
+
+// Twitch holds the operator's Twitch credentials.
+type Twitch struct {
+	ClientID     string `env:"CLIENT_ID,notEmpty"`
+	ClientSecret string `env:"CLIENT_SECRET,notEmpty"`
+	GQLClientID  string `env:"GQL_CLIENT_ID,notEmpty"`
+}
+
+// Release describes the latest version of the app.
+type Release struct {
+	LatestVersion string `env:"LATEST_VERSION"`
+	DownloadURL   string `env:"DOWNLOAD_URL"`
+	Notes         string `env:"RELEASE_NOTES"`
+}
+
+// Endpoints holds the base address of each upstream service.
+type Endpoints struct {
+	OAuthURL    string
+	HelixURL    string
+	GQLURL      string
+	UsherURL    string
+	EmoteCDNURL string
+	IRCAddr     string
+	IRCUsesTLS  bool
+	BTTVURL     string
+	BTTVCDNURL  string
+	FFZURL      string
+	SevenTVURL  string
+}
+
+var productionEndpoints = Endpoints{
+	OAuthURL:    "https://id.twitch.tv/oauth2",
+	HelixURL:    "https://api.twitch.tv/helix",
+	GQLURL:      "https://gql.twitch.tv/gql",
+	UsherURL:    "https://usher.ttvnw.net",
+	EmoteCDNURL: "https://static-cdn.jtvnw.net/emoticons/v2",
+	IRCAddr:     "irc.chat.twitch.tv:6697",
+	IRCUsesTLS:  true,
+	BTTVURL:     "https://api.betterttv.net/3",
+	BTTVCDNURL:  "https://cdn.betterttv.net",
+	FFZURL:      "https://api.frankerfacez.com/v1",
+	SevenTVURL:  "https://7tv.io/v3",
+}
+
+// Load parses variables. Its error names every missing or invalid setting at once.
+func Load(variables map[string]string) (Config, error) {
+	cfg := Config{Endpoints: productionEndpoints}
+	parseErr := env.ParseWithOptions(&cfg, env.Options{Environment: variables})
+	cfg.PublicURL = strings.TrimRight(cfg.PublicURL, "/")
+	return cfg, errors.Join(
+		parseErr,
+		validateHTTPURL("PUBLIC_URL", cfg.PublicURL),
+		validateHTTPURL("APP_DOWNLOAD_URL", cfg.Release.DownloadURL),
+		validateSecret("JWT_SECRET", cfg.JWTSecret),
+		validateSecret("TOKEN_ENCRYPTION_KEY", cfg.TokenEncryptionKey),
+	)
+}
+
+func validateHTTPURL(name, value string) error {
+	if value == "" {
+		return nil
+	}
+	parsed, err := url.Parse(value)
+	if err != nil || parsed.Host == "" || (parsed.Scheme != "http" && parsed.Scheme != "https") {
+		return fmt.Errorf("%s must be an absolute http or https URL, but is %q", name, value)
+	}
+	return nil
+}
+
+func validateSecret(name, value string) error {
+	if value != "" && len(value) < minSecretLength {
+		return fmt.Errorf("%s must have at least %d characters, but has %d", name, minSecretLength, len(value))
+	}
+	return nil
+}

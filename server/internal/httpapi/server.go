@@ -1,0 +1,48 @@
+// Package httpapi serves the routes of openapi.yaml.
+package httpapi
+
+import (
+	"fmt"
+	"log/slog"
+	"net/http"
+
+	"github.com/gin-gonic/gin"
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"tallylight/server/api"
+	"tallylight/server/internal/apierror"
+	"tallylight/server/internal/config"
+	"tallylight/server/internal/socket"
+)
+
+// Server implements api.ServerInterface, with one file for each resource.
+type Server struct {
+	api.ServerInterface
+
+	Config   config.Config
+	Logger   *slog.Logger
+	Database *pgxpool.Pool
+	Sockets  *socket.Upgrader
+}
+
+// NewRouter returns the handler of every route.
+func NewRouter(server *Server) (http.Handler, error) {
+	router := gin.New()
+	if err := router.SetTrustedProxies(server.Config.TrustedProxies); err != nil {
+		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
+	}
+	router.Use(logFailures(server.Logger), recoverPanics())
+	if len(server.Config.AllowedOrigins) > 0 {
+		router.Use(allowOrigins(server.Config.AllowedOrigins))
+	}
+	router.Use(limitRequestRate(server.Config.RequestsPerSecond), limitRequest)
+	router.NoRoute(func(c *gin.Context) {
+		writeError(c, apierror.New(api.ErrorCodeNotFound, "no route matches the method and path"))
+	})
+	api.RegisterHandlersWithOptions(router, server, api.GinServerOptions{
+		ErrorHandler: func(c *gin.Context, err error, _ int) {
+			writeError(c, apierror.New(api.ErrorCodeInvalidRequest, "%v", err))
+		},
+	})
+	return router, nil
+}

@@ -1,0 +1,53 @@
+package twitch
+
+import (
+	"context"
+	"fmt"
+	"net/http"
+	"sync/atomic"
+
+	"golang.org/x/oauth2"
+	"golang.org/x/oauth2/clientcredentials"
+	"golang.org/x/sync/singleflight"
+
+	"tallylight/server/internal/config"
+	"tallylight/server/internal/upstream"
+)
+
+// appTokenSource is the TokenSource of calls made for no particular user. Unlike
+// oauth2.ReuseTokenSource, it can replace a token that Twitch rejects before its expiry.
+type appTokenSource struct {
+	config     clientcredentials.Config
+	httpClient *http.Client
+	token      atomic.Pointer[oauth2.Token]
+	requests   singleflight.Group
+}
+
+func newAppTokenSource(credentials config.Twitch, endpoints config.Endpoints, httpClient *http.Client) *appTokenSource {
+	return &appTokenSource{
+		httpClient: httpClient,
+		config: clientcredentials.Config{
+			ClientID:     credentials.ClientID,
+			ClientSecret: credentials.ClientSecret,
+			TokenURL:     endpoints.OAuthURL + "/token",
+			AuthStyle:    oauth2.AuthStyleInParams,
+		},
+	}
+}
+
+func (s *appTokenSource) GetAccessToken(ctx context.Context, rejectedToken string) (string, error) {
+	if token := s.token.Load(); token.Valid() && token.AccessToken != rejectedToken {
+		return token.AccessToken, nil
+	}
+	_, err, _ := s.requests.Do("", func() (any, error) {
+		token, err := s.config.Token(context.WithValue(context.WithoutCancel(ctx), oauth2.HTTPClient, s.httpClient))
+		if err == nil {
+			s.token.Store(token)
+		}
+		return token, err
+	})
+	if err != nil {
+		return "", fmt.Errorf("%w: request app token: %w", upstream.ErrUnavailable, err)
+	}
+	return s.token.Load().AccessToken, nil
+}

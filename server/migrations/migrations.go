@@ -1,0 +1,9 @@
+// Package migrations embeds the schema migrations.
+package migrations
+
+import "embed"
+
+// Files holds every migration, named as golang-migrate expects.
+//
+//go:embed *.sql
+var Files embed.FS
