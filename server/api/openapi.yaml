@@ -1014,7 +1014,7 @@ components:
       enum: [platform, seventv, ffz, bttv]
     Emote:
       type: object
-      required: [source, scope, code, imageUrl, width, height]
+      required: [source, scope, code, imageUrl]
       properties:
         source: { $ref: '#/components/schemas/EmoteSource' }
         scope:
@@ -1022,28 +1022,41 @@ components:
           description: global, or the channel id.
         code: { type: string }
         imageUrl: { type: string }
-        staticImageUrl:
+        staticPath:
           type: string
-          description: Present when imageUrl is animated.
-        width: { type: integer }
-        height: { type: integer }
-        isZeroWidth: { type: boolean }
-    Badge:
+          description: The still image, as a URL relative to imageUrl. Present when that is animated.
+          x-go-type-skip-optional-pointer: true
+        aspectRatio:
+          type: number
+          format: double
+          description: Width divided by height. Absent for a square image.
+          x-go-type-skip-optional-pointer: true
+        isZeroWidth:
+          type: boolean
+          description: The image is drawn over the preceding emote.
+          x-go-type-skip-optional-pointer: true
+    BadgeImages:
       type: object
-      required: [id, title, imageUrl]
+      required: [baseUrl, paths]
       properties:
-        id:
-          type: string
-          description: The set and version, such as subscriber/12.
-        title: { type: string }
-        imageUrl: { type: string }
+        baseUrl: { type: string }
+        paths:
+          type: object
+          description: By set and version, such as subscriber/12. Append the value to baseUrl.
+          additionalProperties: { type: string }
     EmoteList:
       type: object
       required: [items, badges, failedSources]
       properties:
-        items: { type: array, items: { $ref: '#/components/schemas/Emote' } }
-        badges: { type: array, items: { $ref: '#/components/schemas/Badge' } }
-        failedSources: { type: array, items: { $ref: '#/components/schemas/EmoteSource' } }
+        items:
+          type: array
+          description: In resolution order. Of the enabled sources' entries with one code, the first wins.
+          items: { $ref: '#/components/schemas/Emote' }
+        badges: { $ref: '#/components/schemas/BadgeImages' }
+        failedSources:
+          type: array
+          description: Sources whose entries are missing or incomplete. Badges belong to platform.
+          items: { $ref: '#/components/schemas/EmoteSource' }
     EmoteRange:
       type: object
       description: A platform emote. start and end count code points, and end is inclusive.
@@ -1051,8 +1064,39 @@ components:
       properties:
         code: { type: string }
         url: { type: string }
+        staticPath:
+          type: string
+          description: The still image, as a URL relative to url. Present when that may be animated.
+          x-go-type-skip-optional-pointer: true
         start: { type: integer }
         end: { type: integer }
+    ChatReplyParent:
+      type: object
+      required: [id, userId, userName, text]
+      properties:
+        id: { type: string }
+        userId: { type: string }
+        userName: { type: string }
+        text: { type: string }
+    ChatNoticeKind:
+      type: string
+      enum: [subscription, raid, announcement, other]
+    ChatNotice:
+      type: object
+      required: [kind, text]
+      properties:
+        kind: { $ref: '#/components/schemas/ChatNoticeKind' }
+        text:
+          type: string
+          description: Twitch's description of the event, in English. Empty for an announcement.
+    ChatSourceChannel:
+      type: object
+      description: The other channel of a shared chat in which a message was written.
+      required: [id, displayName, avatarUrl]
+      properties:
+        id: { type: string }
+        displayName: { type: string }
+        avatarUrl: { type: string }
     ChatMessage:
       type: object
       required: [id, userId, userName, color, badges, text, emotes, sentAt, offsetSec]
@@ -1060,15 +1104,233 @@ components:
         id: { type: string }
         userId: { type: string }
         userName: { type: string }
-        color: { type: string }
-        badges: { type: array, items: { type: string } }
-        text: { type: string }
-        emotes: { type: array, items: { $ref: '#/components/schemas/EmoteRange' } }
+        login:
+          type: string
+          description: Present when it differs from userName by more than letter case.
+          x-go-type-skip-optional-pointer: true
+        color:
+          type: string
+          description: '#RRGGBB, or empty.'
+        badges:
+          type: array
+          description: Keys of BadgeImages.paths.
+          items: { type: string }
+        text:
+          type: string
+          description: Empty for a notice without a comment. A reply's leading @name is removed.
+        emotes:
+          type: array
+          description: Sorted, inside text and not overlapping.
+          items: { $ref: '#/components/schemas/EmoteRange' }
         sentAt: { type: string, format: date-time }
-        offsetSec: { type: integer, nullable: true }
+        offsetSec:
+          type: integer
+          nullable: true
+          description: The position in the video. Null in live chat.
+        isAction:
+          type: boolean
+          description: The message was sent with /me.
+          x-go-type-skip-optional-pointer: true
+        replyParent: { $ref: '#/components/schemas/ChatReplyParent' }
+        notice: { $ref: '#/components/schemas/ChatNotice' }
+        sourceChannel: { $ref: '#/components/schemas/ChatSourceChannel' }
     ReplayPage:
       type: object
+      description: Pages reached through nextOffsetSec never repeat a message.
       required: [items, nextOffsetSec]
       properties:
-        items: { type: array, items: { $ref: '#/components/schemas/ChatMessage' } }
-        nextOffsetSec: { type: integer, nullable: true }
+        items:
+          type: array
+          description: Sorted by offsetSec, which is at least from and below nextOffsetSec.
+          items: { $ref: '#/components/schemas/ChatMessage' }
+        nextOffsetSec:
+          type: integer
+          nullable: true
+          description: The from of the next page, always greater than this one's. Null on the last page.
+        retryAfterSec:
+          type: integer
+          description: |
+            Present when Twitch returned nothing, which it does both for a video without chat and
+            above its rate limit. Request the play position again after this delay.
+          x-go-type-skip-optional-pointer: true
+    ChatRoomState:
+      type: object
+      required: [isEmoteOnly, isSubscribersOnly, isUniqueOnly, followersOnlyMinutes, slowModeSec]
+      properties:
+        isEmoteOnly: { type: boolean }
+        isSubscribersOnly: { type: boolean }
+        isUniqueOnly: { type: boolean }
+        followersOnlyMinutes:
+          type: integer
+          nullable: true
+          description: How long a sender must have followed. Null when the mode is off.
+        slowModeSec:
+          type: integer
+          description: 0 when the mode is off.
+    AuthenticateEvent:
+      type: object
+      description: Sets the socket's access token. Send it again after a refresh.
+      required: [type, accessToken]
+      properties:
+        type: { type: string, enum: [authenticate] }
+        accessToken: { type: string }
+    PingEvent:
+      type: object
+      description: The server closes a socket that sends nothing for 60 s.
+      required: [type]
+      properties:
+        type: { type: string, enum: [ping] }
+    PongEvent:
+      type: object
+      required: [type]
+      properties:
+        type: { type: string, enum: [pong] }
+    ChatJoinEvent:
+      type: object
+      description: Leaves the current room. The answer is joined or joinRefused.
+      required: [type, channelId]
+      properties:
+        type: { type: string, enum: [join] }
+        channelId: { type: string }
+    ChatLeaveEvent:
+      type: object
+      required: [type]
+      properties:
+        type: { type: string, enum: [leave] }
+    ChatSendEvent:
+      type: object
+      description: Sends to the current room. The answer is sendAccepted or sendRefused.
+      required: [type, text]
+      properties:
+        type: { type: string, enum: [send] }
+        text: { type: string, maxLength: 500 }
+        nonce:
+          type: string
+          description: Chosen by the client and repeated in the answer.
+          x-go-type-skip-optional-pointer: true
+    ChatClientEvent:
+      description: One message from the app on the chat socket.
+      oneOf:
+        - $ref: '#/components/schemas/AuthenticateEvent'
+        - $ref: '#/components/schemas/ChatJoinEvent'
+        - $ref: '#/components/schemas/ChatLeaveEvent'
+        - $ref: '#/components/schemas/ChatSendEvent'
+        - $ref: '#/components/schemas/PingEvent'
+    ChatJoinedEvent:
+      type: object
+      description: The first event of a room. No event of an earlier room follows it.
+      required: [type, channelId, messages]
+      properties:
+        type: { type: string, enum: [joined] }
+        channelId: { type: string }
+        messages:
+          type: array
+          description: The recent, undeleted messages, oldest first.
+          items: { $ref: '#/components/schemas/ChatMessage' }
+    ChatJoinRefusalCode:
+      type: string
+      description: A later join can succeed after rate_limited and unavailable.
+      enum: [not_found, suspended, rate_limited, unavailable]
+    ChatJoinRefusedEvent:
+      type: object
+      description: No event of any room follows it. With suspended, it can follow joined.
+      required: [type, channelId, code]
+      properties:
+        type: { type: string, enum: [joinRefused] }
+        channelId: { type: string }
+        code: { $ref: '#/components/schemas/ChatJoinRefusalCode' }
+    ChatMessageEvent:
+      type: object
+      required: [type, message]
+      properties:
+        type: { type: string, enum: [message] }
+        message: { $ref: '#/components/schemas/ChatMessage' }
+    ChatDeleteEvent:
+      type: object
+      required: [type, id]
+      properties:
+        type: { type: string, enum: [delete] }
+        id: { type: string }
+    ChatClearEvent:
+      type: object
+      description: Deletes the messages of userId, or without it every message.
+      required: [type]
+      properties:
+        type: { type: string, enum: [clear] }
+        userId:
+          type: string
+          x-go-type-skip-optional-pointer: true
+    ChatRoomStateEvent:
+      type: object
+      description: The complete state, after a join and after each change.
+      required: [type, state]
+      properties:
+        type: { type: string, enum: [roomState] }
+        state: { $ref: '#/components/schemas/ChatRoomState' }
+    ChatConnectionEvent:
+      type: object
+      description: |
+        The server lost or regained the room at Twitch. It reconnects by itself. A room counts as
+        connected from joined on.
+      required: [type, isConnected]
+      properties:
+        type: { type: string, enum: [connection] }
+        isConnected: { type: boolean }
+    ChatSendAcceptedEvent:
+      type: object
+      description: The message also arrives as a message event with this id, earlier or later.
+      required: [type, nonce, messageId]
+      properties:
+        type: { type: string, enum: [sendAccepted] }
+        nonce: { type: string }
+        messageId: { type: string }
+    ChatSendRefusalCode:
+      type: string
+      description: |
+        After unauthorized, refresh the access token, authenticate and send again. After unavailable,
+        the message may have been delivered. rejected is any other refusal by Twitch.
+      enum:
+        - unauthorized
+        - sign_in_expired
+        - not_joined
+        - empty
+        - too_long
+        - rate_limited
+        - duplicate
+        - slow_mode
+        - followers_only
+        - subscribers_only
+        - emote_only
+        - timed_out
+        - banned
+        - verification_required
+        - held_for_review
+        - rejected
+        - unavailable
+    ChatSendRefusedEvent:
+      type: object
+      required: [type, nonce, code, detail]
+      properties:
+        type: { type: string, enum: [sendRefused] }
+        nonce: { type: string }
+        code: { $ref: '#/components/schemas/ChatSendRefusalCode' }
+        detail:
+          type: string
+          description: Twitch's own explanation for the viewer, or empty.
+        retryAfterSec:
+          type: integer
+          description: Present with rate_limited when the delay is known.
+          x-go-type-skip-optional-pointer: true
+    ChatServerEvent:
+      description: A frame from the server on the chat socket is an array of these.
+      oneOf:
+        - $ref: '#/components/schemas/ChatJoinedEvent'
+        - $ref: '#/components/schemas/ChatJoinRefusedEvent'
+        - $ref: '#/components/schemas/ChatMessageEvent'
+        - $ref: '#/components/schemas/ChatDeleteEvent'
+        - $ref: '#/components/schemas/ChatClearEvent'
+        - $ref: '#/components/schemas/ChatRoomStateEvent'
+        - $ref: '#/components/schemas/ChatConnectionEvent'
+        - $ref: '#/components/schemas/ChatSendAcceptedEvent'
+        - $ref: '#/components/schemas/ChatSendRefusedEvent'
+        - $ref: '#/components/schemas/PongEvent'
