@@ -7,6 +7,7 @@ import (
 
 	"github.com/maypok86/otter/v2"
 
+	"tallylight/server/api"
 	"tallylight/server/internal/config"
 )
 
@@ -17,6 +18,7 @@ type Client struct {
 	httpClient  *http.Client
 	appTokens   *appTokenSource
 	users       *otter.Cache[string, User]
+	games       *otter.Cache[string, api.Game]
 }
 
 // NewClient returns a Client. It sends no request until the first call.
@@ -26,9 +28,15 @@ func NewClient(credentials config.Twitch, endpoints config.Endpoints, httpClient
 		endpoints:   endpoints,
 		httpClient:  httpClient,
 		appTokens:   newAppTokenSource(credentials, endpoints, httpClient),
-		users: otter.Must(&otter.Options[string, User]{
-			MaximumSize:      100_000,
-			ExpiryCalculator: otter.ExpiryWriting[string, User](time.Hour),
-		}),
+		users:       newLookupCache[User](),
+		games:       newLookupCache[api.Game](),
 	}
+}
+
+// newLookupCache returns a cache for records that rarely change.
+func newLookupCache[V any]() *otter.Cache[string, V] {
+	return otter.Must(&otter.Options[string, V]{
+		MaximumSize:      100_000,
+		ExpiryCalculator: otter.ExpiryWriting[string, V](time.Hour),
+	})
 }

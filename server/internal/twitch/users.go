@@ -3,10 +3,9 @@ package twitch
 import (
 	"context"
 	"net/http"
-	"net/url"
-	"slices"
 
 	"github.com/maypok86/otter/v2"
+	"github.com/samber/lo"
 
 	"tallylight/server/api"
 	"tallylight/server/internal/apierror"
@@ -44,15 +43,6 @@ func (c *Client) GetUser(ctx context.Context, userID string) (User, error) {
 }
 
 func (c *Client) fetchUsers(ctx context.Context, userIDs []string) (map[string]User, error) {
-	users := make(map[string]User, len(userIDs))
-	for batch := range slices.Chunk(userIDs, maxPageSize) {
-		page, err := callHelix[User](ctx, c, helixRequest{tokens: c.appTokens, path: "/users", query: url.Values{"id": batch}})
-		if err != nil {
-			return nil, err
-		}
-		for _, user := range page.Data {
-			users[user.ID] = user
-		}
-	}
-	return users, nil
+	users, err := fetchByIDs[User](ctx, c, "/users", "id", userIDs)
+	return lo.KeyBy(users, func(user User) string { return user.ID }), err
 }
