@@ -445,6 +445,9 @@ paths:
       operationId: followChannel
       tags: [follows]
       summary: Follows a channel in Tallylight.
+      description: |
+        An account can store 1000 follows and unfollows of channels that differ from Twitch, 1000
+        games and 1000 mutes. One more gets 400 invalid_request.
       security: [{ bearerAuth: [] }]
       parameters:
         - $ref: '#/components/parameters/ChannelId'
@@ -1009,6 +1012,85 @@ components:
         notifyGame: { type: boolean }
         notifyTitle: { type: boolean }
         pollMinutes: { type: integer, minimum: 2, maximum: 30 }
+    NotificationKind:
+      type: string
+      enum: [live, game, title]
+    Notification:
+      type: object
+      required: [id, kind, channelId, login, displayName, avatarUrl, title, gameName, createdAt]
+      properties:
+        id:
+          type: integer
+          format: int64
+          description: Grows with each of an account's notifications. One can repeat until its ack.
+        kind: { $ref: '#/components/schemas/NotificationKind' }
+        channelId: { type: string }
+        login: { type: string }
+        displayName: { type: string }
+        avatarUrl: { type: string }
+        title: { type: string }
+        gameName: { type: string }
+        createdAt: { type: string, format: date-time }
+    NotificationAckEvent:
+      type: object
+      description: Moves this device's cursor past every notification up to and including id.
+      required: [type, id]
+      properties:
+        type: { type: string, enum: [ack] }
+        id: { type: integer, format: int64 }
+    NotificationClientEvent:
+      description: |
+        One message from the app on the notification socket. The first must be authenticate. A
+        socket keeps that session until it ends, so another account needs another socket.
+      oneOf:
+        - $ref: '#/components/schemas/AuthenticateEvent'
+        - $ref: '#/components/schemas/NotificationAckEvent'
+        - $ref: '#/components/schemas/PingEvent'
+    NotificationSummaryEvent:
+      type: object
+      description: The unacknowledged notifications that still hold, if any. It precedes ready.
+      required: [type, id, notifications]
+      properties:
+        type: { type: string, enum: [summary] }
+        id:
+          type: integer
+          format: int64
+          description: The id with which to ack the whole summary.
+        notifications:
+          type: array
+          description: One for each channel, newest first.
+          minItems: 1
+          items: { $ref: '#/components/schemas/Notification' }
+    NotificationReadyEvent:
+      type: object
+      description: The token is accepted. Notifications follow while the device is registered.
+      required: [type]
+      properties:
+        type: { type: string, enum: [ready] }
+    NotificationEvent:
+      type: object
+      required: [type, notification]
+      properties:
+        type: { type: string, enum: [notification] }
+        notification: { $ref: '#/components/schemas/Notification' }
+    NotificationErrorEvent:
+      type: object
+      description: |
+        The server closes the socket after it. After unauthorized, refresh the access token and
+        connect again. After sign_in_expired, the session has ended.
+      required: [type, code, message]
+      properties:
+        type: { type: string, enum: [error] }
+        code: { $ref: '#/components/schemas/ErrorCode' }
+        message: { type: string }
+    NotificationServerEvent:
+      description: A frame from the server on the notification socket is an array of these.
+      oneOf:
+        - $ref: '#/components/schemas/NotificationSummaryEvent'
+        - $ref: '#/components/schemas/NotificationReadyEvent'
+        - $ref: '#/components/schemas/NotificationEvent'
+        - $ref: '#/components/schemas/NotificationErrorEvent'
+        - $ref: '#/components/schemas/PongEvent'
     EmoteSource:
       type: string
       enum: [platform, seventv, ffz, bttv]

@@ -55,5 +55,6 @@ func New(ctx context.Context, cfg config.Config, logger *slog.Logger) (*App, err
 			Sockets:  socket.NewUpgrader(append([]string{cfg.PublicURL}, cfg.AllowedOrigins...)),
 		},
 	}
+	a.addAuth(cfg)
 	return a, nil
 }

@@ -4,6 +4,7 @@ package config
 import (
 	"errors"
 	"fmt"
+	"net/mail"
 	"net/url"
 	"strings"
 	"time"
@@ -26,6 +27,7 @@ type Config struct {
 
 	Twitch  Twitch  `envPrefix:"TWITCH_"`
 	Release Release `envPrefix:"APP_"`
+	SMTP    SMTP    `envPrefix:"SMTP_"`
 
 	// Endpoints and AllowedOrigins have no variable: only an entry point sets them.
 	Endpoints      Endpoints
@@ -44,6 +46,15 @@ type Release struct {
 	LatestVersion string `env:"LATEST_VERSION"`
 	DownloadURL   string `env:"DOWNLOAD_URL"`
 	Notes         string `env:"RELEASE_NOTES"`
+}
+
+// SMTP describes the mail server. Without a Host, no mail is sent.
+type SMTP struct {
+	Host     string `env:"HOST"`
+	Port     int    `env:"PORT"     envDefault:"587"`
+	Username string `env:"USERNAME"`
+	Password string `env:"PASSWORD"`
+	From     string `env:"FROM"`
 }
 
 // Endpoints holds the base address of each upstream service.
@@ -86,6 +97,7 @@ func Load(variables map[string]string) (Config, error) {
 		validateHTTPURL("APP_DOWNLOAD_URL", cfg.Release.DownloadURL),
 		validateSecret("JWT_SECRET", cfg.JWTSecret),
 		validateSecret("TOKEN_ENCRYPTION_KEY", cfg.TokenEncryptionKey),
+		validateSMTP(cfg.SMTP),
 	)
 }
 
@@ -103,6 +115,13 @@ func validateHTTPURL(name, value string) error {
 func validateSecret(name, value string) error {
 	if value != "" && len(value) < minSecretLength {
 		return fmt.Errorf("%s must have at least %d characters, but has %d", name, minSecretLength, len(value))
+	}
+	return nil
+}
+
+func validateSMTP(smtp SMTP) error {
+	if _, err := mail.ParseAddress(smtp.From); smtp.Host != "" && err != nil {
+		return fmt.Errorf("SMTP_FROM must be a mail address when SMTP_HOST is set, but is %q", smtp.From)
 	}
 	return nil
 }

@@ -11,6 +11,7 @@ import (
 
 	"tallylight/server/api"
 	"tallylight/server/internal/apierror"
+	"tallylight/server/internal/auth"
 	"tallylight/server/internal/config"
 	"tallylight/server/internal/socket"
 )
@@ -23,6 +24,7 @@ type Server struct {
 	Logger   *slog.Logger
 	Database *pgxpool.Pool
 	Sockets  *socket.Upgrader
+	Auth     *auth.Service
 }
 
 // NewRouter returns the handler of every route.
@@ -35,7 +37,7 @@ func NewRouter(server *Server) (http.Handler, error) {
 	if len(server.Config.AllowedOrigins) > 0 {
 		router.Use(allowOrigins(server.Config.AllowedOrigins))
 	}
-	router.Use(limitRequestRate(server.Config.RequestsPerSecond), limitRequest)
+	router.Use(limitRequestRate(server.Config.RequestsPerSecond), limitRequest, requireBearerToken(server.Auth))
 	router.NoRoute(func(c *gin.Context) {
 		writeError(c, apierror.New(api.ErrorCodeNotFound, "no route matches the method and path"))
 	})
