@@ -63,7 +63,7 @@ func (c *Client) GetStreams(ctx context.Context, channelIDs []string) ([]api.Str
 	return convertStreams(streams), err
 }
 
-// AddAvatars sets the AvatarURL of each stream. On an error it still sets the cached ones.
+// AddAvatars sets the AvatarURL of each stream.
 func (c *Client) AddAvatars(ctx context.Context, streams []api.Stream) error {
 	users, err := c.GetUsers(ctx, lo.Map(streams, func(stream api.Stream, _ int) string { return stream.ChannelID }))
 	for index, stream := range streams {

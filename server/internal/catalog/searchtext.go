@@ -1,0 +1,40 @@
+package catalog
+
+import (
+	"regexp"
+	"strings"
+	"unicode/utf8"
+
+	"tallylight/server/api"
+	"tallylight/server/internal/apierror"
+)
+
+const (
+	minSearchLength = 2
+	maxSearchLength = 100
+
+	// twitchHostPattern also matches after other words, as in the text that Twitch's app shares.
+	twitchHostPattern = `(?:^|\s)(?:https?://)?(?:(?:www|m|go)\.)?twitch\.tv/`
+)
+
+var (
+	gameAddressPattern    = regexp.MustCompile(twitchHostPattern + `directory/category/([a-z0-9-]+)`)
+	channelAddressPattern = regexp.MustCompile(twitchHostPattern + `(?:popout/|moderator/)?(\w+)`)
+)
+
+// normalizeSearchText reduces text to the name that the viewer means. The limits count code points.
+func normalizeSearchText(text string) (string, error) {
+	text = strings.Join(strings.Fields(text), " ")
+	if length := utf8.RuneCountInString(text); length < minSearchLength || length > maxSearchLength {
+		return "", apierror.New(api.ErrorCodeInvalidRequest,
+			"q must have %d to %d characters, but has %d", minSearchLength, maxSearchLength, length)
+	}
+	text = strings.ToLower(text)
+	if match := gameAddressPattern.FindStringSubmatch(text); match != nil {
+		return strings.ReplaceAll(match[1], "-", " "), nil
+	}
+	if match := channelAddressPattern.FindStringSubmatch(text); match != nil {
+		return match[1], nil
+	}
+	return strings.TrimSpace(strings.TrimPrefix(text, "@")), nil
+}
