@@ -4,6 +4,8 @@ package cache
 import (
 	"context"
 	"errors"
+	"fmt"
+	"runtime/debug"
 	"time"
 
 	"github.com/maypok86/otter/v2"
@@ -12,8 +14,14 @@ import (
 	"tallylight/server/internal/upstream"
 )
 
-// loadTimeout is below the app's 10 s timeout, so that a stale value still arrives in time.
-const loadTimeout = 8 * time.Second
+const (
+	// loadTimeout is below the app's 10 s timeout, so that the app learns the cause of a failure.
+	loadTimeout = 8 * time.Second
+	// refreshTimeout is how long a caller waits for a load before it takes the stale value.
+	refreshTimeout = 3 * time.Second
+	// maxRetryDelay is how long a stale value is returned without a new load after one has failed.
+	maxRetryDelay = 5 * time.Second
+)
 
 // Options configures a Cache.
 type Options struct {
@@ -26,20 +34,21 @@ type Options struct {
 
 // Cache holds values by key. Callers share the values and must not modify them.
 type Cache[V any] struct {
-	ttl     time.Duration
+	options Options
 	entries *otter.Cache[string, entry[V]]
 	loads   singleflight.Group
 }
 
 type entry[V any] struct {
-	value    V
-	loadedAt time.Time
+	value     V
+	refreshAt time.Time
+	expiresAt time.Time
 }
 
 // New returns an empty Cache.
 func New[V any](options Options) *Cache[V] {
 	return &Cache[V]{
-		ttl: options.TTL,
+		options: options,
 		entries: otter.Must(&otter.Options[string, entry[V]]{
 			MaximumSize:      options.MaxEntries,
 			ExpiryCalculator: otter.ExpiryWriting[string, entry[V]](options.TTL + options.StaleTTL),
@@ -50,15 +59,19 @@ func New[V any](options Options) *Cache[V] {
 // Get returns the value of key, and calls load when it is missing or older than the TTL.
 // An error is never cached.
 func (c *Cache[V]) Get(ctx context.Context, key string, load func(context.Context) (V, error)) (V, error) {
-	cached, found := c.entries.GetIfPresent(key)
-	if found && c.isFresh(cached) {
+	cached, _ := c.entries.GetIfPresent(key)
+	switch now := time.Now(); {
+	case !now.Before(cached.expiresAt):
+		return c.awaitLoad(ctx, key, load)
+	case now.Before(cached.refreshAt):
 		return cached.value, nil
 	}
-	result, err, _ := c.loads.Do(key, func() (any, error) { return c.loadEntry(ctx, key, load) })
-	if found && errors.Is(err, upstream.ErrUnavailable) {
+	ctx, cancel := context.WithTimeout(ctx, refreshTimeout)
+	defer cancel()
+	value, err := c.awaitLoad(ctx, key, load)
+	if errors.Is(err, upstream.ErrUnavailable) || errors.Is(err, context.DeadlineExceeded) {
 		return cached.value, nil
 	}
-	value, _ := result.(V)
 	return value, err
 }
 
@@ -67,21 +80,43 @@ func (c *Cache[V]) Delete(key string) {
 	c.entries.Invalidate(key)
 }
 
+// awaitLoad starts or joins the load of key. The load continues when ctx ends, for the other callers.
+func (c *Cache[V]) awaitLoad(ctx context.Context, key string, load func(context.Context) (V, error)) (V, error) {
+	var value V
+	select {
+	case result := <-c.loads.DoChan(key, func() (any, error) { return c.loadEntry(ctx, key, load) }):
+		value, _ = result.Val.(V)
+		return value, result.Err
+	case <-ctx.Done():
+		return value, ctx.Err()
+	}
+}
+
 func (c *Cache[V]) loadEntry(ctx context.Context, key string, load func(context.Context) (V, error)) (V, error) {
 	// Another load can finish between the lookup in Get and the start of this one.
-	if cached, found := c.entries.GetIfPresent(key); found && c.isFresh(cached) {
+	cached, found := c.entries.GetIfPresent(key)
+	if time.Now().Before(cached.refreshAt) {
 		return cached.value, nil
 	}
-	// The load serves every waiting caller, so the first caller's cancellation must not end it.
-	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), loadTimeout)
-	defer cancel()
-	value, err := load(ctx)
+	value, err := runLoad(ctx, load)
 	if err == nil {
-		c.entries.Set(key, entry[V]{value: value, loadedAt: time.Now()})
+		refreshAt := time.Now().Add(c.options.TTL)
+		c.entries.Set(key, entry[V]{value: value, refreshAt: refreshAt, expiresAt: refreshAt.Add(c.options.StaleTTL)})
+	} else if found && errors.Is(err, upstream.ErrUnavailable) {
+		cached.refreshAt = time.Now().Add(min(c.options.TTL, maxRetryDelay, time.Until(cached.expiresAt)))
+		c.entries.ComputeIfPresent(key, func(entry[V]) (entry[V], otter.ComputeOp) { return cached, otter.WriteOp })
 	}
 	return value, err
 }
 
-func (c *Cache[V]) isFresh(cached entry[V]) bool {
-	return time.Since(cached.loadedAt) < c.ttl
+// runLoad turns a panic into an error, since a load runs outside the router's recovery.
+func runLoad[V any](ctx context.Context, load func(context.Context) (V, error)) (value V, err error) {
+	defer func() {
+		if recovered := recover(); recovered != nil {
+			err = fmt.Errorf("load panicked: %v\n%s", recovered, debug.Stack())
+		}
+	}()
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), loadTimeout)
+	defer cancel()
+	return load(ctx)
 }
