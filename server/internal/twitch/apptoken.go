@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"net/http"
 	"sync/atomic"
+	"time"
 
 	"golang.org/x/oauth2"
 	"golang.org/x/oauth2/clientcredentials"
@@ -21,6 +22,13 @@ type appTokenSource struct {
 	httpClient *http.Client
 	token      atomic.Pointer[oauth2.Token]
 	requests   singleflight.Group
+	rateLimit  atomic.Pointer[rateLimit]
+}
+
+// rateLimit is a 429 of the app token's bucket, which all viewers share.
+type rateLimit struct {
+	resetAt time.Time
+	err     error
 }
 
 func newAppTokenSource(credentials config.Twitch, endpoints config.Endpoints, httpClient *http.Client) *appTokenSource {
@@ -35,7 +43,17 @@ func newAppTokenSource(credentials config.Twitch, endpoints config.Endpoints, ht
 	}
 }
 
+// recordRateLimit makes GetAccessToken return err until its reset time, if err is a 429 that has one.
+func (s *appTokenSource) recordRateLimit(err error) {
+	if resetAt, isKnown := parseRateLimitReset(err); isKnown {
+		s.rateLimit.Store(&rateLimit{resetAt: resetAt, err: err})
+	}
+}
+
 func (s *appTokenSource) GetAccessToken(ctx context.Context, rejectedToken string) (string, error) {
+	if limit := s.rateLimit.Load(); limit != nil && time.Now().Before(limit.resetAt) {
+		return "", limit.err
+	}
 	if token := s.token.Load(); token.Valid() && token.AccessToken != rejectedToken {
 		return token.AccessToken, nil
 	}

@@ -19,6 +19,8 @@ const (
 	maxPageSize = 100
 	// defaultRateLimitDelay applies to a 429 without a usable Ratelimit-Reset header.
 	defaultRateLimitDelay = 5 * time.Second
+	// maxRateLimitDelay is the time in which Twitch refills a bucket. It bounds the effect of clock skew.
+	maxRateLimitDelay = time.Minute
 )
 
 // TokenSource supplies the bearer token of Helix calls.
@@ -61,7 +63,11 @@ func callHelix[T any](ctx context.Context, c *Client, request helixRequest) (hel
 		page, err = sendHelix[T](ctx, c, request, token)
 	}
 	if err != nil {
-		return helixPage[T]{}, fmt.Errorf("helix %s: %w", request.path, wrapRateLimit(err))
+		err = fmt.Errorf("helix %s: %w", request.path, wrapRateLimit(err))
+		if request.tokens == c.appTokens {
+			c.appTokens.recordRateLimit(err)
+		}
+		return helixPage[T]{}, err
 	}
 	return page, nil
 }
@@ -82,13 +88,22 @@ func sendHelix[T any](ctx context.Context, c *Client, request helixRequest, toke
 
 // wrapRateLimit adds the reset time to a 429 and returns any other error unchanged.
 func wrapRateLimit(err error) error {
-	statusErr, ok := errors.AsType[*upstream.StatusError](err)
-	if !ok || statusErr.StatusCode != http.StatusTooManyRequests {
+	if !upstream.HasStatus(err, http.StatusTooManyRequests) {
 		return err
 	}
-	resetAt := time.Now().Add(defaultRateLimitDelay)
-	if unixSeconds, parseErr := strconv.ParseInt(statusErr.Header.Get("Ratelimit-Reset"), 10, 64); parseErr == nil {
-		resetAt = time.Unix(unixSeconds, 0)
+	resetAt, isKnown := parseRateLimitReset(err)
+	if !isKnown {
+		resetAt = time.Now().Add(defaultRateLimitDelay)
 	}
 	return fmt.Errorf("%w: %w", apierror.NewRateLimited(resetAt), err)
+}
+
+// parseRateLimitReset returns the Ratelimit-Reset header of a 429, which is in Unix seconds.
+func parseRateLimitReset(err error) (resetAt time.Time, isKnown bool) {
+	statusErr, ok := errors.AsType[*upstream.StatusError](err)
+	if !ok || statusErr.StatusCode != http.StatusTooManyRequests {
+		return time.Time{}, false
+	}
+	unixSeconds, parseErr := strconv.ParseInt(statusErr.Header.Get("Ratelimit-Reset"), 10, 64)
+	return time.Unix(min(unixSeconds, time.Now().Add(maxRateLimitDelay).Unix()), 0), parseErr == nil
 }
