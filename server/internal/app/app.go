@@ -21,6 +21,7 @@ import (
 type App struct {
 	logger     *slog.Logger
 	pool       *pgxpool.Pool
+	listener   *postgres.Listener
 	httpClient *http.Client
 	twitch     *twitch.Client
 	server     *httpapi.Server
@@ -46,6 +47,7 @@ func New(ctx context.Context, cfg config.Config, logger *slog.Logger) (*App, err
 	a := &App{
 		logger:     logger,
 		pool:       pool,
+		listener:   postgres.NewListener(pool, logger),
 		httpClient: httpClient,
 		twitch:     twitch.NewClient(cfg.Twitch, cfg.Endpoints, httpClient),
 		server: &httpapi.Server{
@@ -56,5 +58,7 @@ func New(ctx context.Context, cfg config.Config, logger *slog.Logger) (*App, err
 		},
 	}
 	a.addAuth(cfg)
+	a.workers = append(a.workers, a.listener.Run)
+	a.addCatalog(cfg)
 	return a, nil
 }

@@ -12,6 +12,7 @@ import (
 	"tallylight/server/api"
 	"tallylight/server/internal/apierror"
 	"tallylight/server/internal/auth"
+	"tallylight/server/internal/catalog"
 	"tallylight/server/internal/config"
 	"tallylight/server/internal/socket"
 )
@@ -24,7 +25,10 @@ type Server struct {
 	Logger   *slog.Logger
 	Database *pgxpool.Pool
 	Sockets  *socket.Upgrader
-	Auth     *auth.Service
+
+	Catalog        *catalog.Service
+	CatalogReplies *ReplyCache
+	Auth           *auth.Service
 }
 
 // NewRouter returns the handler of every route.
