@@ -254,6 +254,20 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Playback' }
         default: { $ref: '#/components/responses/ErrorResponse' }
+  /playback/{playbackId}:
+    get:
+      operationId: getPlayback
+      tags: [playback]
+      summary: Returns a playback, or 404 once it has expired.
+      parameters:
+        - $ref: '#/components/parameters/PlaybackId'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Playback' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /playback/{playbackId}/multivariant.m3u8:
     get:
       operationId: getMultivariantPlaylist
@@ -931,7 +945,7 @@ components:
         frameRate: { type: number, format: double }
     Playback:
       type: object
-      required: [id, url, qualities]
+      required: [id, url, qualities, serverTime]
       properties:
         id: { type: string }
         url:
@@ -941,12 +955,17 @@ components:
           type: array
           items: { $ref: '#/components/schemas/Quality' }
           description: Highest first.
+        serverTime: { type: string, format: date-time }
     LiveEdge:
       type: object
-      required: [serverTime, liveEdgeTime]
+      required: [serverTime, liveEdgeTime, isAdBreak]
       properties:
         serverTime: { type: string, format: date-time }
-        liveEdgeTime: { type: string, format: date-time }
+        liveEdgeTime:
+          type: string
+          format: date-time
+          description: The end of the newest complete segment, so it advances in steps.
+        isAdBreak: { type: boolean }
     DeviceCode:
       type: object
       required: [verificationUrl, userCode, deviceCode, intervalSec, expiresInSec]

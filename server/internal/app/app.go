@@ -60,5 +60,6 @@ func New(ctx context.Context, cfg config.Config, logger *slog.Logger) (*App, err
 	a.addAuth(cfg)
 	a.workers = append(a.workers, a.listener.Run)
 	a.addCatalog(cfg)
+	a.addPlayback()
 	return a, nil
 }

@@ -14,6 +14,7 @@ import (
 	"tallylight/server/internal/auth"
 	"tallylight/server/internal/catalog"
 	"tallylight/server/internal/config"
+	"tallylight/server/internal/playback"
 	"tallylight/server/internal/socket"
 )
 
@@ -25,6 +26,7 @@ type Server struct {
 	Logger   *slog.Logger
 	Database *pgxpool.Pool
 	Sockets  *socket.Upgrader
+	Playback *playback.Service
 
 	Catalog        *catalog.Service
 	CatalogReplies *ReplyCache

@@ -1,0 +1,181 @@
+package twitch
+
+import (
+	"errors"
+	"fmt"
+	"regexp"
+	"strconv"
+	"strings"
+	"time"
+)
+
+// maxSegmentSec rejects a duration that no live segment has, and so keeps sums from overflowing.
+const maxSegmentSec = 3600
+
+var (
+	errNotPlaylist = errors.New("reply does not start with #EXTM3U")
+	// A quoted value can contain commas, as CODECS does.
+	attributePattern  = regexp.MustCompile(`([A-Z0-9-]+)=(?:"([^"\r]*)"|([^",\r]*))`)
+	resolutionPattern = regexp.MustCompile(`^([1-9]\d{0,3})x([1-9]\d{0,3})$`)
+)
+
+// Variant is one quality of a stream, video or clip. A value that Twitch omits is zero.
+type Variant struct {
+	URL       string  `json:"url"`
+	Width     int     `json:"width"`
+	Height    int     `json:"height"`
+	FrameRate float64 `json:"frameRate"`
+	Bandwidth int     `json:"bandwidth"`
+	Codecs    string  `json:"codecs"`
+}
+
+// Segment is one complete segment of a live media playlist.
+type Segment struct {
+	// Tags holds every line since the previous segment's URL, unchanged.
+	Tags     []string
+	URL      string
+	Duration time.Duration
+	IsAd     bool
+}
+
+// MediaPlaylist is the sliding window of a live variant.
+type MediaPlaylist struct {
+	// MediaSequence is the sequence number of Segments[0].
+	MediaSequence int
+	// Segments has at least one element.
+	Segments []Segment
+	// PrefetchURLs names the segments that are still being encoded, up to the next discontinuity.
+	PrefetchURLs []string
+	// TrailingTags holds the other lines after the last segment.
+	TrailingTags []string
+	// EndTime is the program date-time at the end of the last segment, or zero without one.
+	EndTime time.Time
+}
+
+// IsInAdBreak reports whether the newest segment belongs to an ad.
+func (p MediaPlaylist) IsInAdBreak() bool {
+	return p.Segments[len(p.Segments)-1].IsAd
+}
+
+// parseVariants returns the video variants of a multivariant playlist. It reads only the
+// attributes that both of usher's formats share, and none of the session data, which holds this
+// server's IP address.
+func parseVariants(playlist string) ([]Variant, error) {
+	if !strings.HasPrefix(playlist, "#EXTM3U") {
+		return nil, errNotPlaylist
+	}
+	var variants []Variant
+	var variant Variant
+	for line := range strings.Lines(playlist) {
+		line = strings.TrimSpace(line)
+		if attributeList, found := strings.CutPrefix(line, "#EXT-X-STREAM-INF:"); found {
+			variant = parseStreamInfo(attributeList)
+		} else if line != "" && line[0] != '#' && variant.Height > 0 {
+			variant.URL = line
+			variants = append(variants, variant)
+			variant = Variant{}
+		}
+	}
+	return variants, nil
+}
+
+// parseStreamInfo leaves the field of a missing or malformed attribute at zero.
+func parseStreamInfo(attributeList string) Variant {
+	var variant Variant
+	for _, attribute := range attributePattern.FindAllStringSubmatch(attributeList, -1) {
+		switch name, value := attribute[1], attribute[2]+attribute[3]; name {
+		case "BANDWIDTH":
+			variant.Bandwidth, _ = strconv.Atoi(value)
+		case "CODECS":
+			variant.Codecs = value
+		case "FRAME-RATE":
+			if frameRate, _ := strconv.ParseFloat(value, 64); frameRate > 0 && frameRate < 999 {
+				variant.FrameRate = frameRate
+			}
+		case "RESOLUTION":
+			if size := resolutionPattern.FindStringSubmatch(value); size != nil {
+				variant.Width, _ = strconv.Atoi(size[1])
+				variant.Height, _ = strconv.Atoi(size[2])
+			}
+		}
+	}
+	return variant
+}
+
+// ParseMediaPlaylist splits a live media playlist into segments, and keeps the tags that it does not know.
+func ParseMediaPlaylist(text string) (MediaPlaylist, error) {
+	if !strings.HasPrefix(text, "#EXTM3U") {
+		return MediaPlaylist{}, errNotPlaylist
+	}
+	var parser mediaParser
+	for line := range strings.Lines(text) {
+		if err := parser.parseLine(strings.TrimSpace(line)); err != nil {
+			return MediaPlaylist{}, err
+		}
+	}
+	if len(parser.playlist.Segments) == 0 {
+		return MediaPlaylist{}, errors.New("playlist has no segment")
+	}
+	parser.playlist.TrailingTags = parser.segment.Tags
+	return parser.playlist, nil
+}
+
+type mediaParser struct {
+	playlist MediaPlaylist
+	// The remaining fields describe the segment whose URL comes next.
+	segment          Segment
+	startTime        time.Time
+	hasDiscontinuity bool
+}
+
+func (p *mediaParser) parseLine(line string) error {
+	if line == "" {
+		return nil
+	}
+	if line[0] != '#' {
+		p.appendSegment(line)
+		return nil
+	}
+	var err error
+	name, value, _ := strings.Cut(line, ":")
+	switch name {
+	case "#EXT-X-TWITCH-PREFETCH":
+		if !p.hasDiscontinuity && strings.HasPrefix(value, "http") {
+			p.playlist.PrefetchURLs = append(p.playlist.PrefetchURLs, value)
+		}
+		return nil
+	case "#EXT-X-DISCONTINUITY":
+		p.hasDiscontinuity = true
+	case "#EXT-X-MEDIA-SEQUENCE":
+		p.playlist.MediaSequence, err = strconv.Atoi(value)
+	case "#EXT-X-PROGRAM-DATE-TIME":
+		p.startTime, err = time.Parse(time.RFC3339Nano, value)
+	case "#EXTINF":
+		seconds, title, _ := strings.Cut(value, ",")
+		p.segment.IsAd = title != "live" && title != ""
+		p.segment.Duration, err = parseSegmentDuration(seconds)
+	}
+	if err != nil {
+		return fmt.Errorf("parse %s: %w", name, err)
+	}
+	p.segment.Tags = append(p.segment.Tags, line)
+	return nil
+}
+
+func (p *mediaParser) appendSegment(segmentURL string) {
+	p.segment.URL = segmentURL
+	p.playlist.Segments = append(p.playlist.Segments, p.segment)
+	if !p.startTime.IsZero() {
+		p.startTime = p.startTime.Add(p.segment.Duration)
+		p.playlist.EndTime = p.startTime
+	}
+	p.segment, p.hasDiscontinuity = Segment{}, false
+}
+
+func parseSegmentDuration(text string) (time.Duration, error) {
+	duration, err := time.ParseDuration(text + "s")
+	if err != nil || duration < 0 || duration > maxSegmentSec*time.Second {
+		return 0, fmt.Errorf("duration %q is not between 0 and %d seconds", text, maxSegmentSec)
+	}
+	return duration, nil
+}
