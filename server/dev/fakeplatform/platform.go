@@ -1,0 +1,126 @@
+// Package fakeplatform imitates Twitch, BTTV, FFZ and 7TV on the wire, so that development and tests
+// run the production client code. docs/fake-platform.md lists its data and controls.
+package fakeplatform
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"net"
+	"net/http"
+	"sync"
+	"time"
+
+	"github.com/gin-gonic/gin"
+	"github.com/samber/lo"
+	"golang.org/x/sync/errgroup"
+
+	"tallylight/server/internal/config"
+)
+
+// Credentials are the only credentials that the platform accepts.
+var Credentials = config.Twitch{
+	ClientID:     "fake-client-id",
+	ClientSecret: "fake-client-secret",
+	GQLClientID:  "fake-gql-client-id",
+}
+
+// Options configures a Platform.
+type Options struct {
+	// Addr is the host and port of the HTTP listener.
+	Addr string
+}
+
+// Platform is a running fake. Its methods are safe for concurrent use.
+type Platform struct {
+	// URL is the base of every HTTP path.
+	URL string
+
+	options    Options
+	startedAt  time.Time
+	httpServer *http.Server
+	goroutines errgroup.Group
+	traffic    traffic
+
+	// mutex guards the fields below, and everything that they point to.
+	mutex    sync.Mutex
+	catalog  *catalog
+	settings settings
+	grants   grants
+}
+
+// Start serves the platform until Close is called.
+func Start(ctx context.Context, options Options) (*Platform, error) {
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", options.Addr)
+	if err != nil {
+		return nil, fmt.Errorf("start fake platform: %w", err)
+	}
+	p := &Platform{
+		URL:       "http://" + listener.Addr().String(),
+		options:   options,
+		startedAt: time.Now().Truncate(time.Second),
+		grants:    newGrants(),
+	}
+	p.Reset()
+	p.httpServer = &http.Server{Handler: p.newRouter()}
+	p.goroutines.Go(func() error { return p.httpServer.Serve(listener) })
+	return p, nil
+}
+
+// Close ends every connection.
+func (p *Platform) Close() error {
+	closeErr := p.httpServer.Close()
+	if err := p.goroutines.Wait(); !errors.Is(err, http.ErrServerClosed) {
+		return err
+	}
+	return closeErr
+}
+
+// Reset restores the initial catalog, settings and chat rates, and clears overrides and request
+// counts. Tokens stay valid and connections stay open.
+func (p *Platform) Reset() {
+	p.ClearOverrides()
+	p.ClearRequestCounts()
+	p.mutex.Lock()
+	defer p.mutex.Unlock()
+	p.catalog = loadCatalog(p.startedAt)
+	p.settings = defaultSettings
+}
+
+// Endpoints returns the platform's replacement for each upstream address.
+func (p *Platform) Endpoints() config.Endpoints {
+	return config.Endpoints{
+		OAuthURL:    p.URL + "/oauth2",
+		HelixURL:    p.URL + "/helix",
+		GQLURL:      p.URL + "/gql",
+		UsherURL:    p.URL + "/usher",
+		EmoteCDNURL: p.URL + "/media/emotes/twitch",
+		BTTVURL:     p.URL + "/bttv",
+		BTTVCDNURL:  p.URL + "/media/emotes/bttv",
+		FFZURL:      p.URL + "/ffz",
+		SevenTVURL:  p.URL + "/7tv",
+	}
+}
+
+// LoadServerConfig returns the configuration of a server that uses this platform. variables override
+// the development credentials and secrets.
+func (p *Platform) LoadServerConfig(variables map[string]string) (config.Config, error) {
+	cfg, err := config.Load(lo.Assign(map[string]string{
+		"JWT_SECRET":           "development-only-jwt-signing-secret",
+		"TOKEN_ENCRYPTION_KEY": "development-only-token-encryption-key",
+		"TWITCH_CLIENT_ID":     Credentials.ClientID,
+		"TWITCH_CLIENT_SECRET": Credentials.ClientSecret,
+		"TWITCH_GQL_CLIENT_ID": Credentials.GQLClientID,
+	}, variables))
+	cfg.Endpoints = p.Endpoints()
+	return cfg, err
+}
+
+func (p *Platform) newRouter() http.Handler {
+	router := gin.New()
+	router.Use(allowMediaOrigins, p.traffic.interceptRequest)
+	p.registerOAuthRoutes(router.Group("/oauth2"))
+	p.registerHelixRoutes(router.Group("/helix"))
+	registerImageRoutes(router.Group("/media"))
+	return router
+}
