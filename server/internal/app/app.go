@@ -61,5 +61,6 @@ func New(ctx context.Context, cfg config.Config, logger *slog.Logger) (*App, err
 	a.workers = append(a.workers, a.listener.Run)
 	a.addCatalog(cfg)
 	a.addPlayback()
+	a.addChat(cfg)
 	return a, nil
 }

@@ -13,7 +13,9 @@ import (
 	"tallylight/server/internal/apierror"
 	"tallylight/server/internal/auth"
 	"tallylight/server/internal/catalog"
+	"tallylight/server/internal/chat"
 	"tallylight/server/internal/config"
+	"tallylight/server/internal/emote"
 	"tallylight/server/internal/playback"
 	"tallylight/server/internal/socket"
 )
@@ -31,6 +33,9 @@ type Server struct {
 	Catalog        *catalog.Service
 	CatalogReplies *ReplyCache
 	Auth           *auth.Service
+	Chat           *chat.Relay
+	Replay         *chat.Replay
+	Emotes         *emote.Service
 }
 
 // NewRouter returns the handler of every route.

@@ -19,6 +19,10 @@ const (
 	maxMessageBytes = 4 << 10
 	// maxQueuedEvents is how far a reader may fall behind before it is disconnected.
 	maxQueuedEvents = 4096
+	// frameInterval keeps the rate of frames, which cost a TV more than events do, independent of the
+	// rate of events. A queue of fullFrameEvents does not wait for it.
+	frameInterval   = 100 * time.Millisecond
+	fullFrameEvents = 256
 	writeTimeout    = 10 * time.Second
 	// idleTimeout spans several of the app's ping events.
 	idleTimeout = 60 * time.Second
@@ -63,7 +67,13 @@ func (u *Upgrader) Upgrade(writer http.ResponseWriter, request *http.Request) (*
 	}
 	ws.SetReadLimit(maxMessageBytes)
 	ctx, cancel := context.WithCancel(context.WithoutCancel(request.Context()))
-	conn := &Conn{ws: ws, ctx: ctx, cancel: cancel, hasEvents: make(chan struct{}, 1)}
+	conn := &Conn{
+		ws:           ws,
+		ctx:          ctx,
+		cancel:       cancel,
+		hasEvents:    make(chan struct{}, 1),
+		hasFullFrame: make(chan struct{}, 1),
+	}
 	conn.writer.Go(func() { conn.writeFrames(u.shutdown) })
 	return conn, nil
 }
@@ -75,11 +85,12 @@ func (u *Upgrader) Shutdown() {
 
 // Conn is one client's connection. Sending is safe from any goroutine and never blocks.
 type Conn struct {
-	ws        *websocket.Conn
-	ctx       context.Context
-	cancel    context.CancelFunc
-	writer    sync.WaitGroup
-	hasEvents chan struct{}
+	ws           *websocket.Conn
+	ctx          context.Context
+	cancel       context.CancelFunc
+	writer       sync.WaitGroup
+	hasEvents    chan struct{}
+	hasFullFrame chan struct{}
 
 	mutex sync.Mutex
 	queue [][]byte
@@ -123,8 +134,15 @@ func (c *Conn) SendEncoded(event []byte) {
 		return
 	}
 	c.queue = append(c.queue, event)
+	raiseSignal(c.hasEvents)
+	if len(c.queue) == fullFrameEvents {
+		raiseSignal(c.hasFullFrame)
+	}
+}
+
+func raiseSignal(signal chan<- struct{}) {
 	select {
-	case c.hasEvents <- struct{}{}:
+	case signal <- struct{}{}:
 	default:
 	}
 }
@@ -147,6 +165,7 @@ func Encode(event any) []byte {
 func (c *Conn) writeFrames(shutdown <-chan struct{}) {
 	defer c.ws.Close()
 	defer c.cancel()
+	nextFrame := time.NewTimer(frameInterval)
 	for isOpen := true; isOpen; {
 		select {
 		case <-c.hasEvents:
@@ -157,6 +176,13 @@ func (c *Conn) writeFrames(shutdown <-chan struct{}) {
 		}
 		if err := c.flushQueue(); err != nil {
 			return
+		}
+		nextFrame.Reset(frameInterval)
+		select {
+		case <-nextFrame.C:
+		case <-c.hasFullFrame:
+		case <-c.ctx.Done():
+		case <-shutdown:
 		}
 	}
 }

@@ -47,7 +47,8 @@ type helixPage[T any] struct {
 	} `json:"pagination"`
 }
 
-// callHelix sends request. As Twitch advises, it retries once after a 401 or a 503.
+// callHelix sends request. As Twitch advises, it retries once after a 401 or a 503. A POST is
+// not repeated after a 503, since it may have taken effect.
 func callHelix[T any](ctx context.Context, c *Client, request helixRequest) (helixPage[T], error) {
 	token, err := request.tokens.GetAccessToken(ctx, "")
 	if err != nil {
@@ -59,7 +60,7 @@ func callHelix[T any](ctx context.Context, c *Client, request helixRequest) (hel
 		if token, err = request.tokens.GetAccessToken(ctx, token); err == nil {
 			page, err = sendHelix[T](ctx, c, request, token)
 		}
-	case upstream.HasStatus(err, http.StatusServiceUnavailable):
+	case upstream.HasStatus(err, http.StatusServiceUnavailable) && request.method != http.MethodPost:
 		page, err = sendHelix[T](ctx, c, request, token)
 	}
 	if err != nil {
