@@ -1,0 +1,67 @@
+import type { Messages } from '../en'
+
+export const common: Messages['common'] = {
+  appName: 'Tallylight',
+  live: 'Live',
+  offline: 'Offline',
+  loading: 'Wird geladen',
+  retry: 'Erneut versuchen',
+  goBack: 'Zurück',
+  cancel: 'Abbrechen',
+  close: 'Schließen',
+  on: 'An',
+  off: 'Aus',
+  keys: { ok: 'OK', holdOk: 'OK halten', back: 'Zurück' },
+  menu: {
+    title: 'Hauptmenü',
+    live: 'Live',
+    featured: 'Empfohlen',
+    games: 'Spiele',
+    following: 'Gefolgt',
+    history: 'Verlauf',
+    search: 'Suche',
+    settings: 'Einstellungen',
+    users: 'Nutzer',
+  },
+  thousands: '{{value}} Tsd.',
+  millions: '{{value}} Mio.',
+  hoursAndMinutes: '{{hours}} Std. {{minutes}} Min.',
+  minutes: '{{minutes}} Min.',
+  today: 'Heute',
+  yesterday: 'Gestern',
+  watching: '{{value}} Zuschauer',
+  views_one: '{{value}} Aufruf',
+  views_other: '{{value}} Aufrufe',
+  mostWatched: 'Gerade am beliebtesten',
+  noLiveStreams: {
+    title: 'Gerade ist niemand live',
+    body: 'Streams erscheinen hier, sobald sie beginnen.',
+  },
+  noConnection: {
+    title: 'Keine Verbindung',
+    offlineBody: 'Es geht von selbst weiter, sobald du wieder online bist.',
+    unreachableBody: 'Tallylight antwortet nicht. Prüfe dein Netzwerk und versuche es erneut.',
+  },
+  loadFailed: {
+    title: 'Das Laden hat nicht geklappt',
+    body: 'Twitch oder Tallylight hat gerade Probleme. Versuche es gleich noch einmal.',
+  },
+  rateLimited: {
+    title: 'Twitch ist ausgelastet',
+    body_one: 'Neuer Versuch in {{count}} Sekunde.',
+    body_other: 'Neuer Versuch in {{count}} Sekunden.',
+  },
+  rowFailed: 'Diese Reihe wurde nicht geladen.',
+  crashed: {
+    title: 'Etwas ist schiefgelaufen',
+    body: 'Deine Konten, Einstellungen und dein Verlauf sind sicher.',
+  },
+  saveFailed: {
+    title: 'Deine Änderung wurde nicht gespeichert',
+    body: 'Vielleicht ist der Speicher dieses Geräts voll.',
+  },
+  readFailed: {
+    title: 'Einige Daten wurden nicht geladen',
+    body: 'Änderungen werden erst nach einem Neustart wieder gespeichert.',
+  },
+}

@@ -1,0 +1,140 @@
+/**
+ * - `immediate` takes focus when it mounts.
+ * - `default` takes focus unless another target holds it by the viewer's choice or as a default.
+ * - `fallback` holds focus until a default mounts, such as during loading.
+ */
+export type FocusPriority = 'immediate' | 'default' | 'fallback'
+
+export type FocusTarget = {
+  priority?: FocusPriority
+  /** When a focused list item unmounts, the nearest index in the same group takes focus. */
+  listPosition?: { groupId: string; index: number }
+  requestFocus: () => void
+}
+
+// The platform ignores a request for a view that is not yet laid out or on screen.
+const RETRY_INTERVAL_MS = 100
+const MAX_REQUEST_COUNT = 6
+
+/**
+ * Keeps one target of a screen or layer focused. The platform moves focus on arrow keys; this class
+ * steps in when targets mount or unmount, and when the screen or layer returns to the top.
+ */
+export class FocusTracker {
+  /** Whether this screen or layer is on top, and so receives the remote's keys. */
+  isActive = false
+  /** Whether focus is only waiting for a default target. */
+  isProvisional = true
+
+  private readonly targets = new Map<string, FocusTarget>()
+  private focusedId: string | null = null
+  private lastListPosition: FocusTarget['listPosition']
+  private needsRequest = false
+  private isUpdateScheduled = false
+  private retryTimer: ReturnType<typeof setTimeout> | undefined
+
+  setActive(isActive: boolean): void {
+    this.isActive = isActive
+    this.needsRequest = true
+    this.cancelRetry()
+    this.scheduleUpdate()
+  }
+
+  setTarget(id: string, target: FocusTarget): void {
+    const isNew = !this.targets.has(id)
+    this.targets.set(id, target)
+    if (isNew && target.priority === 'immediate') this.focusTarget(id)
+    else if (this.isProvisional) this.scheduleUpdate()
+  }
+
+  removeTarget(id: string): void {
+    if (id === this.focusedId) {
+      this.lastListPosition = this.targets.get(id)?.listPosition
+      this.focusedId = null
+      this.releaseFocus()
+    }
+    this.targets.delete(id)
+  }
+
+  focusTarget(id: string): void {
+    this.selectTarget(id, false)
+    this.scheduleUpdate()
+  }
+
+  /** Passes focus to the default target, now or when one mounts. */
+  releaseFocus(): void {
+    this.isProvisional = true
+    this.scheduleUpdate()
+  }
+
+  /** Records the platform's focus event. */
+  recordFocus(id: string): void {
+    if (id === this.focusedId) {
+      this.cancelRetry()
+      return
+    }
+    // Android focuses an arbitrary view when the focused one is removed or blocked.
+    const isViewerChoice = this.isActive && !this.isUpdateScheduled && !this.retryTimer
+    if (isViewerChoice) {
+      this.focusedId = id
+      this.isProvisional = false
+    }
+  }
+
+  // Deferred, so that it sees every target that one render mounts or unmounts.
+  private scheduleUpdate(): void {
+    if (this.isUpdateScheduled) return
+    this.isUpdateScheduled = true
+    void Promise.resolve().then(() => {
+      this.isUpdateScheduled = false
+      if (!this.isActive) return
+      if (this.isProvisional) this.selectReplacement()
+      if (this.needsRequest) this.sendRequest(1)
+    })
+  }
+
+  private selectReplacement(): void {
+    const preferredId = this.findNearestInList() ?? this.findByPriority('default')
+    const [firstId] = this.targets.keys()
+    const id = preferredId ?? this.findByPriority('fallback') ?? this.focusedId ?? firstId
+    this.lastListPosition = undefined
+    if (id) this.selectTarget(id, id !== preferredId)
+  }
+
+  private selectTarget(id: string, isProvisional: boolean): void {
+    this.needsRequest ||= id !== this.focusedId
+    this.focusedId = id
+    this.isProvisional = isProvisional
+  }
+
+  private sendRequest(requestCount: number): void {
+    this.cancelRetry()
+    const target = this.focusedId && this.targets.get(this.focusedId)
+    if (!target) return
+    this.needsRequest = false
+    if (requestCount < MAX_REQUEST_COUNT) {
+      this.retryTimer = setTimeout(() => this.sendRequest(requestCount + 1), RETRY_INTERVAL_MS)
+    }
+    target.requestFocus()
+  }
+
+  private cancelRetry(): void {
+    clearTimeout(this.retryTimer)
+    this.retryTimer = undefined
+  }
+
+  private findByPriority(priority: FocusPriority): string | undefined {
+    return [...this.targets].find(([, target]) => target.priority === priority)?.[0]
+  }
+
+  private findNearestInList(): string | undefined {
+    const origin = this.lastListPosition
+    if (!origin) return undefined
+    const candidates = [...this.targets].flatMap(([id, { listPosition }]) =>
+      listPosition?.groupId === origin.groupId
+        ? { id, distance: Math.abs(listPosition.index - origin.index) }
+        : [],
+    )
+    return candidates.sort((first, second) => first.distance - second.distance)[0]?.id
+  }
+}
