@@ -1,0 +1,31 @@
+import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query'
+import { AppState } from 'react-native'
+import type { ConnectivityService } from '@/services/connectivity/types'
+import { getRetryAt } from './client'
+
+const STALE_TIME_MS = 60_000
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      staleTime: STALE_TIME_MS,
+      // Only a rate limit retries by itself. Any other failure waits for the viewer's Retry.
+      retry: (_failureCount, error) => getRetryAt(error) !== undefined,
+      retryDelay: (_failureCount, error) => Math.max(0, (getRetryAt(error) ?? 0) - Date.now()),
+    },
+  },
+})
+
+/** Makes `onlineManager` and `focusManager` the app's source of connectivity and foreground state. */
+export function connectQueryManagers(connectivity: ConnectivityService): void {
+  onlineManager.setEventListener((setOnline) => {
+    void connectivity.checkIsOnline().then(setOnline)
+    return connectivity.subscribe(setOnline)
+  })
+  focusManager.setEventListener((setFocused) => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      setFocused(state !== 'background'),
+    )
+    return () => subscription.remove()
+  })
+}

@@ -1,0 +1,4 @@
+export type ConnectivityService = {
+  checkIsOnline: () => Promise<boolean>
+  subscribe: (listener: (isOnline: boolean) => void) => () => void
+}

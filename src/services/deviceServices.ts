@@ -1,0 +1,22 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { getLocales } from 'expo-localization'
+import * as Network from 'expo-network'
+import * as SecureStore from 'expo-secure-store'
+import { createExpoConnectivity } from './connectivity/expoConnectivity'
+import { tvRemote } from './remote/tvRemote'
+import type { Services } from './services'
+
+export function createDeviceServices(apiUrl: string): Services {
+  return {
+    network: { apiUrl, httpAdapter: 'xhr', WebSocket },
+    connectivity: createExpoConnectivity(Network),
+    remote: tvRemote,
+    storage: AsyncStorage,
+    secureStorage: {
+      getItem: SecureStore.getItemAsync,
+      setItem: SecureStore.setItemAsync,
+      removeItem: SecureStore.deleteItemAsync,
+    },
+    getDeviceLanguages: () => getLocales().flatMap((locale) => locale.languageCode ?? []),
+  }
+}

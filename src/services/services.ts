@@ -1,0 +1,24 @@
+import { createContext, use } from 'react'
+import type { ConnectivityService } from './connectivity/types'
+import type { NetworkService } from './network/types'
+import type { RemoteService } from './remote/types'
+import type { KeyValueStorage } from './storage/types'
+
+/** Everything that the app needs from the device. An entry point passes it to `App`. */
+export type Services = {
+  network: NetworkService
+  connectivity: ConnectivityService
+  remote: RemoteService
+  storage: KeyValueStorage
+  secureStorage: KeyValueStorage
+  /** Returns the device's preferred languages as ISO 639-1 codes, first choice first. */
+  getDeviceLanguages: () => string[]
+}
+
+export const ServicesContext = createContext<Services | null>(null)
+
+export function useServices(): Services {
+  const services = use(ServicesContext)
+  if (!services) throw new Error('useServices was called outside ServicesContext')
+  return services
+}

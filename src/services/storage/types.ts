@@ -1,0 +1,6 @@
+/** A key may hold only letters, digits, `.`, `-` and `_`, as the secure store requires. */
+export type KeyValueStorage = {
+  getItem: (key: string) => Promise<string | null>
+  setItem: (key: string, value: string) => Promise<void>
+  removeItem: (key: string) => Promise<void>
+}
