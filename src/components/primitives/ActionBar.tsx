@@ -1,0 +1,30 @@
+import type { FocusPriority } from '@/lib/FocusTracker'
+import { createStyles } from '@/tokens/styles'
+import { spacing } from '@/tokens/theme'
+import { Button, type Action } from './Button'
+import { FocusGroup } from './FocusGroup'
+
+type Props = {
+  actions: Action[]
+  /** Applies to the first action. */
+  focusPriority?: FocusPriority
+}
+
+export function ActionBar({ actions, focusPriority = 'default' }: Props) {
+  const styles = useStyles()
+  return (
+    <FocusGroup style={styles.bar}>
+      {actions.map((action, index) => (
+        <Button
+          key={action.label}
+          {...action}
+          focusPriority={index === 0 ? focusPriority : undefined}
+        />
+      ))}
+    </FocusGroup>
+  )
+}
+
+const useStyles = createStyles({
+  bar: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.lg },
+})

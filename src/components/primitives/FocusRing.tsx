@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import Animated from 'react-native-reanimated'
+import { useMotion } from '@/hooks/useMotion'
+import { createStyles } from '@/tokens/styles'
+import { colors, motion, radius } from '@/tokens/theme'
+import { useHasFocus } from './Focusable'
+
+const RING_WIDTH = 3
+const RING_OUTSET = RING_WIDTH + 2
+
+const TRANSITION = {
+  transitionProperty: 'transform',
+  transitionDuration: motion.focusMs,
+  transitionTimingFunction: 'ease-out',
+} as const
+
+type Props = { shape?: 'rectangle' | 'circle'; focusedScale?: number; children: ReactNode }
+
+/** Rings and enlarges artwork while the enclosing `Focusable` has focus. */
+export function FocusRing({ shape = 'rectangle', focusedScale = 1.04, children }: Props) {
+  const styles = useStyles()
+  const hasFocus = useHasFocus()
+  return (
+    <Animated.View
+      style={[useMotion(TRANSITION), { transform: [{ scale: hasFocus ? focusedScale : 1 }] }]}
+    >
+      {children}
+      {hasFocus && <View testID="focus-ring" style={[styles.ring, styles[shape]]} />}
+    </Animated.View>
+  )
+}
+
+const useStyles = createStyles({
+  ring: {
+    position: 'absolute',
+    inset: -RING_OUTSET,
+    borderWidth: RING_WIDTH,
+    borderColor: colors.accent,
+    pointerEvents: 'none',
+  },
+  rectangle: { borderRadius: radius.sm + RING_OUTSET },
+  circle: { borderRadius: radius.full },
+})

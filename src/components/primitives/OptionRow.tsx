@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react'
+import { View, type AccessibilityProps } from 'react-native'
+import { createStyles } from '@/tokens/styles'
+import { colors, spacing } from '@/tokens/theme'
+import { Focusable, type FocusProps } from './Focusable'
+import { Icon, type IconName } from './Icon'
+import { Text } from './Text'
+
+export type OptionRowProps = FocusProps & {
+  label: string
+  /** With a description the row is tall and ruled, as in Settings. Without, it fits a sheet. */
+  description?: string
+  icon?: IconName
+}
+
+type Props = OptionRowProps &
+  AccessibilityProps & {
+    isSelected?: boolean
+    onPress?: () => void
+    /** The value or control at the end of the row. */
+    children?: ReactNode
+  }
+
+export function OptionRow({ label, description, icon, children, ...focusableProps }: Props) {
+  const styles = useStyles()
+  const hasDescription = description !== undefined
+  return (
+    <Focusable
+      {...focusableProps}
+      label={label}
+      accessibilityHint={description}
+      style={[styles.row, hasDescription && styles.tall]}
+    >
+      {icon && <Icon name={icon} />}
+      <View style={styles.text}>
+        <Text variant="bodyMedium" numberOfLines={1}>
+          {label}
+        </Text>
+        {hasDescription && (
+          <Text variant="caption" tone="muted" numberOfLines={2}>
+            {description}
+          </Text>
+        )}
+      </View>
+      {children}
+      {hasDescription && <View style={styles.divider} />}
+    </Focusable>
+  )
+}
+
+const useStyles = createStyles({
+  row: {
+    minHeight: 38,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+  },
+  tall: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  text: { flex: 1 },
+  divider: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: 1,
+    backgroundColor: colors.hairline,
+  },
+})

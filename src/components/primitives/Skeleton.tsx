@@ -1,0 +1,22 @@
+import { View } from 'react-native'
+import { createStyles, useScale } from '@/tokens/styles'
+import { colors, radius } from '@/tokens/theme'
+
+type Props = { width: number; height: number; marginTop?: number }
+
+export function Skeleton({ width, height, marginTop = 0 }: Props) {
+  const styles = useStyles()
+  const scale = useScale()
+  return (
+    <View
+      style={[
+        styles.block,
+        { width: width * scale, height: height * scale, marginTop: marginTop * scale },
+      ]}
+    />
+  )
+}
+
+const useStyles = createStyles({
+  block: { borderRadius: radius.sm, backgroundColor: colors.raised },
+})

@@ -1,0 +1,47 @@
+import { useId, useLayoutEffect, useRef, useState, type RefObject } from 'react'
+import type { View } from 'react-native'
+import type { FocusPriority } from '@/lib/FocusTracker'
+import { useServices } from '@/services/services'
+import { useFocusTracker } from './useFocusTracker'
+
+type Options = { priority?: FocusPriority; groupId: string; listIndex?: number }
+
+type FocusTargetState = {
+  viewRef: RefObject<View | null>
+  isFocused: boolean
+  /** Takes the platform's focus and blur events. */
+  recordFocusChange: (isFocused: boolean) => void
+  requestFocus: () => void
+}
+
+/** Registers a view with the focus tracker of its screen or layer. */
+export function useFocusTarget({ priority, groupId, listIndex }: Options): FocusTargetState {
+  const id = useId()
+  const { remote } = useServices()
+  const tracker = useFocusTracker()
+  const viewRef = useRef<View>(null)
+  const [isFocused, setIsFocused] = useState(false)
+
+  useLayoutEffect(() => {
+    tracker.setTarget(id, {
+      priority,
+      listPosition: listIndex === undefined ? undefined : { groupId, index: listIndex },
+      requestFocus() {
+        if (viewRef.current) remote.requestFocus(viewRef.current)
+        // The platform sends no event for a view that already has focus.
+        if (isFocused) tracker.recordFocus(id)
+      },
+    })
+  }, [tracker, remote, id, priority, groupId, listIndex, isFocused])
+  useLayoutEffect(() => () => tracker.removeTarget(id), [tracker, id])
+
+  return {
+    viewRef,
+    isFocused,
+    recordFocusChange(hasFocus) {
+      if (hasFocus) tracker.recordFocus(id)
+      setIsFocused(hasFocus)
+    },
+    requestFocus: () => tracker.focusTarget(id),
+  }
+}

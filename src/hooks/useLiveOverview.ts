@@ -1,0 +1,40 @@
+import type { UseQueryResult } from '@tanstack/react-query'
+import { useCallback } from 'react'
+import type { LivePage } from '@/api/schema.gen'
+import { fetchGameStreams, fetchLiveOverview, fetchLiveStreams } from '@/api/streams'
+import { tagPage, type LiveItem, type PagedList } from '@/lib/catalogItem'
+import { useSettings } from '@/stores/settingsStore'
+import { useScreenQuery } from './useScreenQuery'
+
+export type LiveOverview = {
+  topStreams: PagedList<LiveItem>
+  gameRows: { gameId: string; gameName: string; streams: PagedList<LiveItem> }[]
+}
+
+function createOverview(page: LivePage, languages: string[]): LiveOverview {
+  return {
+    topStreams: {
+      key: ['live', languages],
+      firstPage: tagPage('live', page),
+      fetchPage: (cursor) => fetchLiveStreams(languages, cursor),
+    },
+    gameRows: page.gameRows.map(({ gameId, gameName, streams }) => ({
+      gameId,
+      gameName,
+      streams: {
+        key: ['live', languages, gameId],
+        firstPage: tagPage('live', streams),
+        fetchPage: (cursor) => fetchGameStreams(gameId, languages, cursor),
+      },
+    })),
+  }
+}
+
+export function useLiveOverview(): UseQueryResult<LiveOverview> {
+  const languages = useSettings((settings) => settings.streamLanguages)
+  return useScreenQuery({
+    queryKey: ['live', languages],
+    queryFn: () => fetchLiveOverview(languages),
+    select: useCallback((page: LivePage) => createOverview(page, languages), [languages]),
+  })
+}

@@ -1,0 +1,58 @@
+import { skipToken, useInfiniteQuery } from '@tanstack/react-query'
+import { useEffect, useMemo, useState } from 'react'
+import { getRetryAt } from '@/api/client'
+import type { CatalogItem, PagedList } from '@/lib/catalogItem'
+import { removeDuplicates } from '@/lib/itemOrder'
+import { useIsScreenVisible } from './useIsScreenVisible'
+import { REFRESH_INTERVAL_MS } from './useScreenQuery'
+
+const RETRY_DELAY_MS = 5000
+
+type PagedItems<Item> = {
+  items: Item[]
+  /** Whether there are no items and no further pages. */
+  isEmpty: boolean
+  loadMore: () => void
+}
+
+/** Joins a list's first page with the later pages that `loadMore` requests. */
+export function usePagedItems<Item extends CatalogItem>({
+  key,
+  firstPage,
+  fetchPage,
+}: PagedList<Item>): PagedItems<Item> {
+  const { data, hasNextPage, isFetching, fetchNextPage } = useInfiniteQuery({
+    queryKey: ['laterPages', ...key],
+    queryFn: fetchPage ? ({ pageParam }) => fetchPage(pageParam) : skipToken,
+    initialPageParam: firstPage.nextCursor ?? '',
+    getNextPageParam: (page) => page.nextCursor,
+    // Only fetchNextPage starts the query. From then on it refreshes like the first page.
+    enabled: (query) => query.state.data !== undefined && firstPage.nextCursor !== null,
+    subscribed: useIsScreenVisible(),
+    refetchInterval: REFRESH_INTERVAL_MS,
+    // The end of a list has no Retry button.
+    retry: true,
+    retryDelay: (_failureCount, error) =>
+      Math.max(RETRY_DELAY_MS, (getRetryAt(error) ?? 0) - Date.now()),
+  })
+
+  const hasLaterPages = firstPage.nextCursor !== null
+  const hasMore = hasLaterPages && (data === undefined || hasNextPage)
+  const items = useMemo(() => {
+    const pages = hasLaterPages && data ? [firstPage, ...data.pages] : [firstPage]
+    return removeDuplicates(pages.flatMap((page) => page.items))
+  }, [firstPage, hasLaterPages, data])
+
+  // A page can be empty or hold only repeats, so paging continues until the list has grown.
+  const [minItemCount, setMinItemCount] = useState(1)
+  const shouldFetch = hasMore && !isFetching && items.length < minItemCount
+  useEffect(() => {
+    if (shouldFetch) void fetchNextPage({ cancelRefetch: false })
+  }, [shouldFetch, data, fetchNextPage])
+
+  return {
+    items,
+    isEmpty: items.length === 0 && !hasMore,
+    loadMore: () => setMinItemCount(items.length + 1),
+  }
+}
