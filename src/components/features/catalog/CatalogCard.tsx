@@ -1,0 +1,81 @@
+import { memo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Avatar } from '@/components/primitives/Avatar'
+import { Focusable } from '@/components/primitives/Focusable'
+import { Text } from '@/components/primitives/Text'
+import type { CatalogItem } from '@/lib/catalogItem'
+import type { FocusPriority } from '@/lib/FocusTracker'
+import { useServices } from '@/services/services'
+import { createStyles, useScale } from '@/tokens/styles'
+import { layout, spacing } from '@/tokens/theme'
+import { CardArt } from './CardArt'
+import { CARD_TEXT_GAP, getCardSize } from './cardSizes'
+import { getCardLabel, getCardText } from './cardText'
+
+export const CARD_GAP = spacing.lg
+
+type Props = {
+  item: CatalogItem
+  index: number
+  width?: number
+  focusPriority?: FocusPriority
+  onFocus: (item: CatalogItem) => void
+  onPress: (item: CatalogItem) => void
+  onLongPress?: (item: CatalogItem) => void
+}
+
+export const CatalogCard = memo(function CatalogCard({
+  item,
+  index,
+  width,
+  focusPriority,
+  onFocus,
+  onPress,
+  onLongPress,
+}: Props) {
+  useTranslation()
+  const { ScrollSnapItem } = useServices().remote
+  const styles = useStyles()
+  const scale = useScale()
+  const size = getCardSize(item.kind, width)
+  const { title, details } = getCardText(item)
+  const align = item.kind === 'channel' ? 'center' : 'left'
+  return (
+    <ScrollSnapItem offset={layout.focusInset * scale} style={styles.cell}>
+      <Focusable
+        variant="bare"
+        label={getCardLabel(item)}
+        listIndex={index}
+        focusPriority={focusPriority}
+        onFocus={() => onFocus(item)}
+        onPress={() => onPress(item)}
+        onLongPress={onLongPress && (() => onLongPress(item))}
+        style={{ width: size.width * scale, height: size.height * scale }}
+      >
+        <CardArt item={item} size={size} />
+        <View style={styles.footer}>
+          {(item.kind === 'live' || item.kind === 'vod') && (
+            <Avatar url={item.avatarUrl} size={28} />
+          )}
+          <View style={styles.text}>
+            <Text variant="bodyMedium" align={align} numberOfLines={1}>
+              {title}
+            </Text>
+            {details !== '' && (
+              <Text variant="caption" tone="muted" align={align} numberOfLines={1}>
+                {details}
+              </Text>
+            )}
+          </View>
+        </View>
+      </Focusable>
+    </ScrollSnapItem>
+  )
+})
+
+const useStyles = createStyles({
+  cell: { marginRight: CARD_GAP, marginBottom: CARD_GAP },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: CARD_TEXT_GAP },
+  text: { flex: 1 },
+})

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { SurfaceContext } from '@/components/primitives/surface'
+import { Text } from '@/components/primitives/Text'
+import { createStyles } from '@/tokens/styles'
+import { colors, radius } from '@/tokens/theme'
+
+export function LiveTag() {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  return (
+    <View style={styles.tag}>
+      <SurfaceContext value="dark">
+        <Text variant="label">{t('common.live')}</Text>
+      </SurfaceContext>
+    </View>
+  )
+}
+
+const useStyles = createStyles({
+  tag: {
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: radius.sm,
+    backgroundColor: colors.accent,
+  },
+})

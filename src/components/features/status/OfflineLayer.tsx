@@ -1,0 +1,46 @@
+import { onlineManager } from '@tanstack/react-query'
+import { useTranslation } from 'react-i18next'
+import { Layer } from '@/components/primitives/Layer'
+import { Scrim } from '@/components/primitives/Scrim'
+import { StatusMessage } from '@/components/primitives/StatusMessage'
+import { useIsOnline } from '@/hooks/useIsOnline'
+import { openHomeTab } from '@/navigation/actions'
+import { useServices } from '@/services/services'
+
+type Props = { body?: string }
+
+/** Covers the screen while the device is offline. The screen keeps its scroll position and focus. */
+export function OfflineLayer({ body }: Props) {
+  const { t } = useTranslation()
+  const { connectivity } = useServices()
+  if (useIsOnline()) return null
+
+  async function checkConnection() {
+    onlineManager.setOnline(await connectivity.checkIsOnline())
+  }
+
+  return (
+    <Layer>
+      <Scrim>
+        <StatusMessage
+          icon="wifi-off"
+          title={t('common.noConnection.title')}
+          body={body ?? t('common.noConnection.offlineBody')}
+          actions={[
+            { label: t('common.retry'), icon: 'refresh-cw', onPress: () => void checkConnection() },
+            {
+              label: t('common.menu.history'),
+              icon: 'clock',
+              onPress: () => openHomeTab('history'),
+            },
+            {
+              label: t('common.menu.settings'),
+              icon: 'settings',
+              onPress: () => openHomeTab('settings'),
+            },
+          ]}
+        />
+      </Scrim>
+    </Layer>
+  )
+}

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next'
+import { QueryBoundary } from '@/components/features/status/QueryBoundary'
+import { StatusMessage } from '@/components/primitives/StatusMessage'
+import { Text } from '@/components/primitives/Text'
+import { CardRow } from '@/components/sections/catalog/CardRow'
+import { RowList } from '@/components/sections/catalog/RowList'
+import { HeroLayout } from '@/components/sections/home/HeroLayout'
+import { HeroSkeleton } from '@/components/sections/home/HeroSkeleton'
+import { useLiveOverview, type LiveOverview } from '@/hooks/useLiveOverview'
+import { createStyles } from '@/tokens/styles'
+import { layout } from '@/tokens/theme'
+
+export function LiveTab() {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const query = useLiveOverview()
+
+  function renderOverview({ topStreams, gameRows }: LiveOverview) {
+    const [firstStream] = topStreams.firstPage.items
+    if (!firstStream) {
+      return (
+        <StatusMessage
+          icon="radio"
+          title={t('common.noLiveStreams.title')}
+          body={t('common.noLiveStreams.body')}
+          actions={[
+            { label: t('common.retry'), icon: 'refresh-cw', onPress: () => void query.refetch() },
+          ]}
+        />
+      )
+    }
+    return (
+      <HeroLayout initialItem={firstStream}>
+        {(onItemFocus) => (
+          <RowList>
+            <CardRow
+              title={t('common.mostWatched')}
+              list={topStreams}
+              focusPriority="default"
+              onItemFocus={onItemFocus}
+            />
+            {gameRows.map(({ gameId, gameName, streams }) => (
+              <CardRow key={gameId} title={gameName} list={streams} onItemFocus={onItemFocus} />
+            ))}
+          </RowList>
+        )}
+      </HeroLayout>
+    )
+  }
+
+  return (
+    <>
+      <Text variant="label" tone="muted" style={styles.title}>
+        {t('common.menu.live')}
+      </Text>
+      <QueryBoundary query={query} skeleton={<HeroSkeleton />}>
+        {renderOverview}
+      </QueryBoundary>
+    </>
+  )
+}
+
+const useStyles = createStyles({
+  title: { position: 'absolute', top: 32, left: layout.focusInset },
+})

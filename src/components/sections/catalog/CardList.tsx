@@ -1,0 +1,127 @@
+import { useCallback, type ReactNode } from 'react'
+import { FlatList, type ListRenderItem } from 'react-native'
+import { getCardSize } from '@/components/features/catalog/cardSizes'
+import { CARD_GAP, CatalogCard } from '@/components/features/catalog/CatalogCard'
+import { FocusGroup } from '@/components/primitives/FocusGroup'
+import { usePagedItems } from '@/hooks/usePagedItems'
+import { useStableOrder } from '@/hooks/useStableOrder'
+import { getItemKey, type CatalogItem, type PagedList } from '@/lib/catalogItem'
+import type { FocusPriority } from '@/lib/FocusTracker'
+import { openItem } from '@/navigation/actions'
+import { createStyles, useScale } from '@/tokens/styles'
+import { layout } from '@/tokens/theme'
+
+/** How many cards of a row, or lines of a grid, fit on the screen. */
+const VISIBLE_LINE_COUNTS = { row: 7, grid: 3 }
+
+/** The callbacks must keep their identity between renders, or every card renders again. */
+export type CardListProps = {
+  list: PagedList
+  /** Applies to the first card. */
+  focusPriority?: FocusPriority
+  onItemFocus?: (item: CatalogItem) => void
+  onItemPress?: (item: CatalogItem) => void
+  onItemLongPress?: (item: CatalogItem) => void
+  /** Replaces the list and its header when there are no cards. */
+  emptyState?: ReactNode
+}
+
+type Props = CardListProps & {
+  /** Makes the list a vertical grid instead of a row. */
+  columnCount?: number
+  cardWidth?: number
+  header?: ReactNode
+}
+
+/** A virtualized, paged list of cards. It starts `layout.focusInset` before its first card. */
+export function CardList({
+  list,
+  columnCount,
+  cardWidth,
+  header,
+  emptyState,
+  focusPriority,
+  onItemFocus,
+  onItemPress = openItem,
+  onItemLongPress,
+}: Props) {
+  const styles = useStyles()
+  const scale = useScale()
+  const isRow = columnCount === undefined
+  const cardsPerLine = columnCount ?? 1
+  const visibleLineCount = VISIBLE_LINE_COUNTS[isRow ? 'row' : 'grid']
+
+  const { items, isEmpty, loadMore } = usePagedItems(list)
+  const cardSize = getCardSize(items[0]?.kind ?? 'live', cardWidth)
+  const lineLength = ((isRow ? cardSize.width : cardSize.height) + CARD_GAP) * scale
+  const { listRef, orderedItems, recordFocus } = useStableOrder(items, {
+    visibleCount: visibleLineCount * cardsPerLine,
+    getScrollOffset: (index) => Math.floor(index / cardsPerLine) * lineLength,
+  })
+
+  const handleFocus = useCallback(
+    (item: CatalogItem) => {
+      recordFocus(item)
+      onItemFocus?.(item)
+    },
+    [recordFocus, onItemFocus],
+  )
+  const renderCard = useCallback<ListRenderItem<CatalogItem>>(
+    ({ item, index }) => (
+      <CatalogCard
+        item={item}
+        index={index}
+        width={cardWidth}
+        focusPriority={index === 0 ? focusPriority : undefined}
+        onFocus={handleFocus}
+        onPress={onItemPress}
+        onLongPress={onItemLongPress}
+      />
+    ),
+    [cardWidth, focusPriority, handleFocus, onItemPress, onItemLongPress],
+  )
+
+  if (isEmpty) return emptyState
+  return (
+    <>
+      {header}
+      <FocusGroup trap={['right']} style={!isRow && styles.grid}>
+        <FlatList
+          ref={listRef}
+          data={orderedItems}
+          renderItem={renderCard}
+          keyExtractor={getItemKey}
+          horizontal={isRow}
+          numColumns={columnCount}
+          getItemLayout={(_items, index) => ({
+            index,
+            length: lineLength,
+            offset: index * lineLength,
+          })}
+          initialNumToRender={visibleLineCount}
+          windowSize={3}
+          onEndReached={loadMore}
+          onEndReachedThreshold={2}
+          // The focus engine cannot move to a clipped view.
+          removeClippedSubviews={false}
+          snapToAlignment="item"
+          showsHorizontalScrollIndicator={false}
+          showsVerticalScrollIndicator={false}
+          style={!isRow && styles.gridList}
+          contentContainerStyle={styles.content}
+        />
+      </FocusGroup>
+    </>
+  )
+}
+
+const useStyles = createStyles({
+  grid: { flex: 1 },
+  // On a TV, FlatList sits in an unstyled focus guide, where flex gives it no height.
+  gridList: { height: '100%' },
+  content: {
+    paddingTop: layout.focusInset,
+    paddingLeft: layout.focusInset,
+    paddingRight: layout.overscanX - CARD_GAP,
+  },
+})

@@ -1,0 +1,81 @@
+import { useRef } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import Animated from 'react-native-reanimated'
+import { MenuItem } from '@/components/features/menu/MenuItem'
+import type { FocusHandle } from '@/components/primitives/Focusable'
+import { FocusGroup } from '@/components/primitives/FocusGroup'
+import type { IconName } from '@/components/primitives/Icon'
+import { Logo } from '@/components/primitives/Logo'
+import { useMenuFocus } from '@/hooks/useMenuFocus'
+import { useMotion } from '@/hooks/useMotion'
+import { useBackKey } from '@/hooks/useRemote'
+import { openHomeTab } from '@/navigation/actions'
+import type { HomeTab } from '@/navigation/routes'
+import { createStyles } from '@/tokens/styles'
+import { colors, fadeIn, fill, layout, spacing } from '@/tokens/theme'
+
+type Props = { tabs: { id: HomeTab; icon: IconName }[]; selectedTab: HomeTab }
+
+export function SideMenu({ tabs, selectedTab }: Props) {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const animation = useMotion(fadeIn)
+  const { hasFocus, isExpanded, focusHandlers, focusContent } = useMenuFocus(selectedTab)
+  const selectedItemRef = useRef<FocusHandle>(null)
+  useBackKey(hasFocus ? undefined : () => selectedItemRef.current?.requestFocus())
+
+  return (
+    <>
+      {isExpanded && (
+        <Animated.View style={[styles.scrim, animation]}>
+          <View style={styles.panel} />
+        </Animated.View>
+      )}
+      <View style={styles.logo}>
+        <Logo hasName={isExpanded} />
+      </View>
+      <FocusGroup
+        role="menu"
+        aria-label={t('common.menu.title')}
+        trap={['up', 'down']}
+        style={styles.menu}
+      >
+        {tabs.map(({ id, icon }) => (
+          <MenuItem
+            key={id}
+            {...focusHandlers}
+            ref={id === selectedTab ? selectedItemRef : undefined}
+            label={t(`common.menu.${id}`)}
+            icon={icon}
+            isExpanded={isExpanded}
+            isSelected={id === selectedTab}
+            focusPriority={id === selectedTab ? 'fallback' : undefined}
+            onPress={() => (id === selectedTab ? focusContent() : openHomeTab(id))}
+          />
+        ))}
+      </FocusGroup>
+    </>
+  )
+}
+
+const useStyles = createStyles({
+  scrim: { ...fill, backgroundColor: colors.lightScrim, pointerEvents: 'none' },
+  panel: {
+    width: layout.expandedMenuWidth,
+    height: '100%',
+    borderRightWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.raised,
+  },
+  logo: { position: 'absolute', top: layout.overscanY, left: spacing.xxl },
+  menu: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: layout.menuWidth,
+    gap: 2,
+    paddingTop: 112,
+    paddingLeft: 20,
+  },
+})

@@ -1,0 +1,27 @@
+import { IBMPlexMono_500Medium } from '@expo-google-fonts/ibm-plex-mono/500Medium'
+import { InterTight_400Regular } from '@expo-google-fonts/inter-tight/400Regular'
+import { InterTight_500Medium } from '@expo-google-fonts/inter-tight/500Medium'
+import Feather from '@expo/vector-icons/Feather'
+import { loadAsync as loadFonts } from 'expo-font'
+import { configureHttpClient } from '@/api/client'
+import { connectQueryManagers } from '@/api/queryClient'
+import type { Services } from '@/services/services'
+import { loadDeviceStore } from '@/stores/persistedStore'
+import { GUEST_PROFILE_ID, loadProfile } from '@/stores/profileStore'
+import { useGlobalSettings } from '@/stores/settingsStore'
+
+/** Does everything that must precede the first screen. It sends no request. */
+export async function initializeApp(services: Services): Promise<void> {
+  configureHttpClient(services.network)
+  connectQueryManagers(services.connectivity)
+  await Promise.all([
+    loadFonts({
+      InterTight_400Regular,
+      InterTight_500Medium,
+      IBMPlexMono_500Medium,
+      ...Feather.font,
+    }),
+    loadDeviceStore(services.storage, useGlobalSettings),
+    loadProfile(services.storage, GUEST_PROFILE_ID),
+  ])
+}

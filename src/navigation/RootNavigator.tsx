@@ -1,0 +1,30 @@
+import { DarkTheme, NavigationContainer } from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { Screen } from '@/components/primitives/Screen'
+import { HomeScreen } from '@/components/screens/HomeScreen'
+import { useProfileStore } from '@/stores/profileStore'
+import { colors } from '@/tokens/theme'
+import { navigationRef } from './actions'
+import type { RouteParams } from './routes'
+
+const Stack = createNativeStackNavigator<RouteParams>()
+
+const NAVIGATION_THEME = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colors.canvas },
+}
+
+export function RootNavigator() {
+  const profileId = useProfileStore((state) => state.profileId)
+  return (
+    // The key discards every screen of the previous profile.
+    <NavigationContainer key={profileId} ref={navigationRef} theme={NAVIGATION_THEME}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation: 'none' }}
+        screenLayout={({ children }) => <Screen>{children}</Screen>}
+      >
+        <Stack.Screen name="Home" component={HomeScreen} initialParams={{ tab: 'live' }} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  )
+}

@@ -1,0 +1,31 @@
+import { createNavigationContainerRef, StackActions } from '@react-navigation/native'
+import type { CatalogItem } from '@/lib/catalogItem'
+import type { HomeTab, RouteParams } from './routes'
+
+export const navigationRef = createNavigationContainerRef<RouteParams>()
+
+export function goBack(): void {
+  if (navigationRef.canGoBack()) navigationRef.goBack()
+}
+
+export function openHomeTab(tab: HomeTab): void {
+  navigationRef.dispatch(StackActions.popTo('Home', { tab }))
+}
+
+export function openChannel(channelId: string): void {
+  navigationRef.navigate('Channel', { channelId })
+}
+
+export function openGame(gameId: string): void {
+  navigationRef.navigate('Game', { gameId })
+}
+
+export function openPlayer(params: RouteParams['Player']): void {
+  navigationRef.navigate('Player', params)
+}
+
+export function openItem(item: CatalogItem): void {
+  if (item.kind === 'game') openGame(item.id)
+  else if (item.kind === 'channel') openChannel(item.id)
+  else openPlayer({ items: [item] })
+}

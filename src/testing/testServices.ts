@@ -1,0 +1,54 @@
+import type { ConnectivityService } from '@/services/connectivity/types'
+import { tvRemote } from '@/services/remote/tvRemote'
+import type { Services } from '@/services/services'
+import type { KeyValueStorage } from '@/services/storage/types'
+import { FakeApi } from './FakeApi'
+import { FakeSocketServer } from './FakeSocketServer'
+import { createLivePage } from './fixtures'
+import { focusView } from './remote'
+
+export function createMemoryStorage(): KeyValueStorage & { items: Map<string, string> } {
+  const items = new Map<string, string>()
+  return {
+    items,
+    getItem: async (key) => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+    removeItem: async (key) => void items.delete(key),
+  }
+}
+
+function createFakeConnectivity(): ConnectivityService & {
+  setOnline: (isOnline: boolean) => void
+} {
+  const listeners = new Set<(isOnline: boolean) => void>()
+  let isOnline = true
+  return {
+    checkIsOnline: async () => isOnline,
+    subscribe(listener) {
+      listeners.add(listener)
+      return () => listeners.delete(listener)
+    },
+    setOnline(value) {
+      isOnline = value
+      listeners.forEach((listener) => listener(value))
+    },
+  }
+}
+
+/** Builds in-memory services, with `api` and `sockets` as the server's side of the network. */
+export function createTestServices() {
+  const api = new FakeApi()
+  const sockets = new FakeSocketServer()
+  api.setReply('GET /live', createLivePage())
+  const services = {
+    network: { apiUrl: 'https://api.test', httpAdapter: api.adapter, WebSocket: sockets.WebSocket },
+    connectivity: createFakeConnectivity(),
+    remote: { ...tvRemote, requestFocus: focusView, setBackCaptured: jest.fn() },
+    storage: createMemoryStorage(),
+    secureStorage: createMemoryStorage(),
+    getDeviceLanguages: (): string[] => ['en'],
+  } satisfies Services
+  return { ...services, api, sockets }
+}
+
+export type TestServices = ReturnType<typeof createTestServices>
