@@ -1,0 +1,23 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import * as Network from 'expo-network'
+import { createExpoConnectivity } from '@/services/connectivity/expoConnectivity'
+import type { Services } from '@/services/services'
+import { createKeyboardRemote } from './keyboardRemote'
+
+const DEFAULT_API_URL = 'http://127.0.0.1:8080'
+
+/** Builds the browser's stand-ins. The page's `api` parameter selects another server. */
+export function createPreviewServices(parameters: URLSearchParams): Services {
+  return {
+    network: { apiUrl: parameters.get('api') ?? DEFAULT_API_URL, httpAdapter: 'xhr', WebSocket },
+    connectivity: createExpoConnectivity(Network),
+    remote: createKeyboardRemote(),
+    storage: AsyncStorage,
+    secureStorage: {
+      getItem: (key) => AsyncStorage.getItem(`secure.${key}`),
+      setItem: (key, value) => AsyncStorage.setItem(`secure.${key}`, value),
+      removeItem: (key) => AsyncStorage.removeItem(`secure.${key}`),
+    },
+    getDeviceLanguages: () => navigator.languages.map((tag) => tag.slice(0, 2)),
+  }
+}
