@@ -86,6 +86,19 @@ func (c *catalog) initializeBroadcaster(ch *channel) {
 	}
 }
 
+func (c *catalog) findChannel(channelID string) (*channel, error) {
+	ch, found := c.channelsByID[channelID]
+	if !found {
+		return nil, fmt.Errorf("channel %q does not exist", channelID)
+	}
+	return ch, nil
+}
+
+func (c *catalog) hasPartner(channelID string) bool {
+	ch, found := c.channelsByID[channelID]
+	return found && ch.isPartner()
+}
+
 func (c *catalog) findLogin(login string) (*channel, error) {
 	ch, found := c.channelsByLogin[strings.ToLower(login)]
 	if !found {

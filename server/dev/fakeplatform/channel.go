@@ -43,21 +43,27 @@ type channel struct {
 	hasPreRoll bool
 	videos     []*video
 	clips      []*clip
+	// sevenTVEmotes replaces the default 7TV set when it is not nil.
+	sevenTVEmotes []emote
+	lastSent      sentMessage
 }
 
 type broadcast struct {
 	id        string
 	startedAt time.Time
 	// endedAt is zero while the broadcast runs.
-	endedAt time.Time
+	endedAt  time.Time
+	adBreaks []segmentRange
 }
+
+func (b *broadcast) hasEnded() bool { return !b.endedAt.IsZero() }
 
 // getEndTime returns the current time while the broadcast runs.
 func (b *broadcast) getEndTime() time.Time {
-	if b.endedAt.IsZero() {
-		return time.Now()
+	if b.hasEnded() {
+		return b.endedAt
 	}
-	return b.endedAt
+	return time.Now()
 }
 
 // artwork names an avatar and its matching thumbnail. The scene also names a banner and a video.
@@ -87,6 +93,8 @@ type ChannelPatch struct {
 	GameID *string `json:"gameId"`
 	// HasPreRoll makes each new usher reply start with an ad.
 	HasPreRoll *bool `json:"hasPreRoll"`
+	// StartsAdBreak gives a live channel's viewers an ad break, after the segments already announced.
+	StartsAdBreak bool `json:"startsAdBreak"`
 	// Renditions limits new usher replies to some of 1080p30, 720p30 and 480p30. Empty means all.
 	Renditions []string `json:"renditions" binding:"dive,oneof=1080p30 720p30 480p30"`
 }
@@ -95,9 +103,9 @@ type ChannelPatch struct {
 func (p *Platform) UpdateChannel(channelID string, patch ChannelPatch) error {
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
-	ch, found := p.catalog.channelsByID[channelID]
-	if !found {
-		return fmt.Errorf("channel %q does not exist", channelID)
+	ch, err := p.catalog.findChannel(channelID)
+	if err != nil {
+		return err
 	}
 	if gameID := lo.FromPtr(patch.GameID); gameID != "" && p.catalog.gamesByID[gameID] == nil {
 		return fmt.Errorf("game %q does not exist", gameID)
@@ -110,6 +118,9 @@ func (p *Platform) UpdateChannel(channelID string, patch ChannelPatch) error {
 	}
 	if patch.IsLive != nil {
 		p.catalog.setLive(ch, *patch.IsLive)
+	}
+	if patch.StartsAdBreak && ch.isLive() {
+		ch.broadcast.startAdBreak()
 	}
 	return nil
 }

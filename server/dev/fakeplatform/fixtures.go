@@ -21,7 +21,7 @@ const (
 	// SmallChannelID offers only 720p30 and 480p30, and has no account with an emote provider.
 	SmallChannelID         = "1031"
 	RegionBlockedChannelID = "1034"
-	// EmptyChannelID is live, and has no videos or clips.
+	// EmptyChannelID is live, and has no videos, clips or banner.
 	EmptyChannelID = "1035"
 	// OfflineChannelID is followed by CouchPilot and LateNightLurk.
 	OfflineChannelID    = "1036"

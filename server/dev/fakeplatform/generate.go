@@ -1,7 +1,6 @@
 package fakeplatform
 
 import (
-	"fmt"
 	"slices"
 	"strconv"
 	"time"
@@ -51,9 +50,9 @@ func (p *Platform) SetFollow(login, channelID string, isFollowing bool) error {
 	if err != nil {
 		return err
 	}
-	ch, found := p.catalog.channelsByID[channelID]
-	if !found {
-		return fmt.Errorf("channel %q does not exist", channelID)
+	ch, err := p.catalog.findChannel(channelID)
+	if err != nil {
+		return err
 	}
 	user.Follows = lo.Without(user.Follows, ch.Login)
 	if isFollowing {

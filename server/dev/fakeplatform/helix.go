@@ -1,8 +1,6 @@
 package fakeplatform
 
 import (
-	"cmp"
-	"encoding/base64"
 	"fmt"
 	"net/http"
 	"regexp"
@@ -12,13 +10,6 @@ import (
 	"time"
 
 	"github.com/gin-gonic/gin"
-)
-
-const (
-	defaultPageSize = 20
-	// maxPageSize limits both `first` and the values of a repeated parameter.
-	maxPageSize  = 100
-	cursorFormat = "offset:%d"
 )
 
 var (
@@ -51,30 +42,32 @@ type helixHandler func(helixRequest) reply
 
 func (p *Platform) registerHelixRoutes(routes gin.IRoutes) {
 	for path, handler := range map[string]helixHandler{
-		"/streams":           p.listStreams,
-		"/streams/followed":  requireScope(followsScope, requireOwnUserID(p.listFollowedStreams)),
-		"/channels":          p.listChannels,
-		"/channels/followed": requireScope(followsScope, requireOwnUserID(p.listFollowedChannels)),
-		"/users":             p.listUsers,
-		"/games":             p.listGames,
-		"/games/top":         p.listTopGames,
-		"/videos":            p.listVideos,
-		"/clips":             p.listClips,
-		"/search/channels":   p.searchChannels,
-		"/search/categories": p.searchCategories,
+		"/streams":            p.listStreams,
+		"/streams/followed":   requireScope(followsScope, requireOwnUserID(p.listFollowedStreams)),
+		"/channels":           requireParameter("broadcaster_id", p.listChannels),
+		"/channels/followed":  requireScope(followsScope, requireOwnUserID(p.listFollowedChannels)),
+		"/users":              p.listUsers,
+		"/games":              p.listGames,
+		"/games/top":          p.listTopGames,
+		"/videos":             p.listVideos,
+		"/clips":              p.listClips,
+		"/search/channels":    requireParameter("query", p.searchChannels),
+		"/search/categories":  requireParameter("query", p.searchCategories),
+		"/chat/emotes":        requireParameter("broadcaster_id", p.listChannelEmotes),
+		"/chat/emotes/global": p.listGlobalEmotes,
+		"/chat/badges":        requireParameter("broadcaster_id", p.listChannelBadges),
+		"/chat/badges/global": p.listGlobalBadges,
 	} {
 		routes.GET(path, p.handleHelix(handler))
 	}
+	routes.POST("/chat/messages", p.handleHelix(requireScope(chatScope, p.sendChatMessage)))
 }
 
-func newHelixError(status int, format string, args ...any) reply {
+// newAPIError returns the error form of Helix and GQL.
+func newAPIError(status int, format string, args ...any) reply {
 	return reply{status, gin.H{
 		"error": http.StatusText(status), "status": status, "message": fmt.Sprintf(format, args...),
 	}}
-}
-
-func newMissingParameterError(name string) reply {
-	return newHelixError(http.StatusBadRequest, "Missing required parameter %q", name)
 }
 
 func (p *Platform) handleHelix(handler helixHandler) gin.HandlerFunc {
@@ -83,11 +76,11 @@ func (p *Platform) handleHelix(handler helixHandler) gin.HandlerFunc {
 		issued, user, isValid := p.findValidToken(accessToken)
 		switch {
 		case !hasToken:
-			return newHelixError(http.StatusUnauthorized, "OAuth token is missing")
+			return newAPIError(http.StatusUnauthorized, "OAuth token is missing")
 		case !isValid:
-			return newHelixError(http.StatusUnauthorized, "Invalid OAuth token")
+			return newAPIError(http.StatusUnauthorized, "Invalid OAuth token")
 		case c.GetHeader("Client-Id") != Credentials.ClientID:
-			return newHelixError(http.StatusUnauthorized, "Client ID and OAuth token do not match")
+			return newAPIError(http.StatusUnauthorized, "Client ID and OAuth token do not match")
 		}
 		// The bucket never empties: a 429 comes only from an override.
 		c.Header("Ratelimit-Limit", "800")
@@ -95,7 +88,7 @@ func (p *Platform) handleHelix(handler helixHandler) gin.HandlerFunc {
 		c.Header("Ratelimit-Reset", strconv.FormatInt(time.Now().Unix()+1, 10))
 		for name, pattern := range patternsByParameter {
 			if err := validateValues(name, c.QueryArray(name), pattern); err != nil {
-				return newHelixError(http.StatusBadRequest, "%v", err)
+				return newAPIError(http.StatusBadRequest, "%v", err)
 			}
 		}
 		return handler(helixRequest{Context: c, scopes: issued.scopes, user: user, hasPageOverlap: p.settings.HasPageOverlap})
@@ -117,23 +110,28 @@ func validateValues(name string, values []string, pattern *regexp.Regexp) error 
 func requireScope(scope string, handler helixHandler) helixHandler {
 	return func(request helixRequest) reply {
 		if !slices.Contains(request.scopes, scope) {
-			return newHelixError(http.StatusUnauthorized, "Missing scope: %s", scope)
+			return newAPIError(http.StatusUnauthorized, "Missing scope: %s", scope)
+		}
+		return handler(request)
+	}
+}
+
+func requireParameter(name string, handler helixHandler) helixHandler {
+	return func(request helixRequest) reply {
+		if request.Query(name) == "" {
+			return newAPIError(http.StatusBadRequest, "Missing required parameter %q", name)
 		}
 		return handler(request)
 	}
 }
 
 func requireOwnUserID(handler helixHandler) helixHandler {
-	return func(request helixRequest) reply {
-		switch request.Query("user_id") {
-		case "":
-			return newMissingParameterError("user_id")
-		case request.user.ID:
-			return handler(request)
-		default:
-			return newHelixError(http.StatusUnauthorized, "user_id must match the user of the OAuth token")
+	return requireParameter("user_id", func(request helixRequest) reply {
+		if request.Query("user_id") != request.user.ID {
+			return newAPIError(http.StatusUnauthorized, "user_id must match the user of the OAuth token")
 		}
-	}
+		return handler(request)
+	})
 }
 
 // matchesFilter reports whether the repeated parameter is absent or lists value.
@@ -150,51 +148,4 @@ func (r helixRequest) countValues(names ...string) (parameterCount, valueCount i
 		valueCount += count
 	}
 	return parameterCount, valueCount
-}
-
-// pagedList is a whole list, of which a request selects one page.
-type pagedList[T any] struct {
-	items  []T
-	format func(T) gin.H
-	// pageSize applies without `first`, and defaults to defaultPageSize.
-	pageSize int
-	hasTotal bool
-}
-
-func (list pagedList[T]) getPage(request helixRequest) reply {
-	pageSize, err := strconv.Atoi(request.DefaultQuery("first", strconv.Itoa(cmp.Or(list.pageSize, defaultPageSize))))
-	if err != nil || pageSize < 1 || pageSize > maxPageSize {
-		return newHelixError(http.StatusBadRequest, `parameter "first" must be from 1 to %d`, maxPageSize)
-	}
-	start, err := decodeCursor(request.Query("after"))
-	if err != nil || start < 0 {
-		return newHelixError(http.StatusBadRequest, "Invalid cursor")
-	}
-	start = min(start, len(list.items))
-	end := min(start+pageSize, len(list.items))
-
-	pagination := gin.H{}
-	if end < len(list.items) {
-		nextStart := end
-		if request.hasPageOverlap && pageSize > 1 {
-			nextStart--
-		}
-		pagination["cursor"] = base64.RawURLEncoding.EncodeToString(fmt.Appendf(nil, cursorFormat, nextStart))
-	}
-	body := gin.H{"data": formatEach(list.items[start:end], list.format), "pagination": pagination}
-	if list.hasTotal {
-		body["total"] = len(list.items)
-	}
-	return newOKReply(body)
-}
-
-func decodeCursor(cursor string) (offset int, err error) {
-	if cursor == "" {
-		return 0, nil
-	}
-	decoded, err := base64.RawURLEncoding.DecodeString(cursor)
-	if err == nil {
-		_, err = fmt.Sscanf(string(decoded), cursorFormat, &offset)
-	}
-	return offset, err
 }

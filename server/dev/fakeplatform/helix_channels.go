@@ -73,9 +73,6 @@ func (p *Platform) listFollowedChannels(request helixRequest) reply {
 
 func (p *Platform) listChannels(request helixRequest) reply {
 	ids := request.QueryArray("broadcaster_id")
-	if len(ids) == 0 {
-		return newMissingParameterError("broadcaster_id")
-	}
 	return newOKReply(gin.H{"data": formatEach(findAll(p.catalog.channelsByID, ids), p.formatChannel)})
 }
 
@@ -97,14 +94,14 @@ func (p *Platform) formatChannel(ch *channel) gin.H {
 
 func (p *Platform) listUsers(request helixRequest) reply {
 	if err := validateValues("id", request.QueryArray("id"), userIDPattern); err != nil {
-		return newHelixError(http.StatusBadRequest, "%v", err)
+		return newAPIError(http.StatusBadRequest, "%v", err)
 	}
 	users := p.findChannels(request.QueryArray("id"), request.QueryArray("login"))
 	switch _, valueCount := request.countValues("id", "login"); {
 	case valueCount == 0 && request.user != nil:
 		users = []*channel{request.user}
 	case valueCount == 0 || valueCount > maxPageSize:
-		return newHelixError(http.StatusBadRequest, "id and login must have from 1 to %d values in total", maxPageSize)
+		return newAPIError(http.StatusBadRequest, "id and login must have from 1 to %d values in total", maxPageSize)
 	}
 	return newOKReply(gin.H{"data": formatEach(users, func(user *channel) gin.H {
 		formatted := p.formatUser(user)
@@ -132,9 +129,6 @@ func (p *Platform) formatUser(user *channel) gin.H {
 
 func (p *Platform) searchChannels(request helixRequest) reply {
 	query := strings.ToLower(request.Query("query"))
-	if query == "" {
-		return newMissingParameterError("query")
-	}
 	hasPrefix := func(name string) bool { return strings.HasPrefix(strings.ToLower(name), query) }
 	channels := lo.Filter(p.catalog.Channels, func(ch *channel, _ int) bool {
 		matchesName := hasPrefix(ch.Login) || hasPrefix(ch.Name)

@@ -11,7 +11,7 @@ import (
 
 func (p *Platform) listGames(request helixRequest) reply {
 	if _, valueCount := request.countValues("id", "name", "igdb_id"); valueCount == 0 || valueCount > maxPageSize {
-		return newHelixError(http.StatusBadRequest, "id, name and igdb_id must have from 1 to %d values", maxPageSize)
+		return newAPIError(http.StatusBadRequest, "id, name and igdb_id must have from 1 to %d values", maxPageSize)
 	}
 	games := lo.Filter(p.catalog.Games, func(g *game, _ int) bool {
 		return slices.Contains(request.QueryArray("id"), g.ID) || slices.Contains(request.QueryArray("name"), g.Name)
@@ -38,9 +38,6 @@ func (p *Platform) formatGame(g *game) gin.H {
 
 func (p *Platform) searchCategories(request helixRequest) reply {
 	words := strings.Fields(strings.ToLower(request.Query("query")))
-	if len(words) == 0 {
-		return newMissingParameterError("query")
-	}
 	games := lo.Filter(p.catalog.Games, func(g *game, _ int) bool {
 		return lo.EveryBy(words, func(word string) bool { return strings.Contains(strings.ToLower(g.Name), word) })
 	})

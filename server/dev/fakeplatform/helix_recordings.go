@@ -27,18 +27,18 @@ type clipFilter struct {
 
 func (p *Platform) listVideos(request helixRequest) reply {
 	if parameterCount, _ := request.countValues("id", "user_id", "game_id"); parameterCount != 1 {
-		return newHelixError(http.StatusBadRequest, "exactly one of id, user_id and game_id is required")
+		return newAPIError(http.StatusBadRequest, "exactly one of id, user_id and game_id is required")
 	}
 	if ids := request.QueryArray("id"); len(ids) > 0 {
 		videos := findAll(p.catalog.videosByID, ids)
 		if len(videos) == 0 {
-			return newHelixError(http.StatusNotFound, "videos not found")
+			return newAPIError(http.StatusNotFound, "videos not found")
 		}
 		return newOKReply(gin.H{"data": formatEach(videos, p.formatVideo), "pagination": gin.H{}})
 	}
 	var filter videoFilter
 	if err := request.ShouldBindQuery(&filter); err != nil {
-		return newHelixError(http.StatusBadRequest, "%v", err)
+		return newAPIError(http.StatusBadRequest, "%v", err)
 	}
 	var videos []*video
 	for _, ch := range p.findOwners(request.Query("user_id"), request.Query("game_id")) {
@@ -93,7 +93,7 @@ func (p *Platform) formatVideo(v *video) gin.H {
 
 func (p *Platform) listClips(request helixRequest) reply {
 	if parameterCount, _ := request.countValues("id", "broadcaster_id", "game_id"); parameterCount != 1 {
-		return newHelixError(http.StatusBadRequest, "exactly one of id, broadcaster_id and game_id is required")
+		return newAPIError(http.StatusBadRequest, "exactly one of id, broadcaster_id and game_id is required")
 	}
 	if ids := request.QueryArray("id"); len(ids) > 0 {
 		clips := findAll(p.catalog.clipsByID, ids)
@@ -101,11 +101,11 @@ func (p *Platform) listClips(request helixRequest) reply {
 	}
 	gameID := request.Query("game_id")
 	if gameID != "" && p.catalog.gamesByID[gameID] == nil {
-		return newHelixError(http.StatusNotFound, "game not found")
+		return newAPIError(http.StatusNotFound, "game not found")
 	}
 	var filter clipFilter
 	if err := request.ShouldBindQuery(&filter); err != nil {
-		return newHelixError(http.StatusBadRequest, "%v", err)
+		return newAPIError(http.StatusBadRequest, "%v", err)
 	}
 	var clips []*clip
 	for _, ch := range p.findOwners(request.Query("broadcaster_id"), gameID) {

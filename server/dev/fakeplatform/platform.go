@@ -5,7 +5,6 @@ package fakeplatform
 import (
 	"context"
 	"errors"
-	"fmt"
 	"net"
 	"net/http"
 	"sync"
@@ -14,6 +13,7 @@ import (
 	"github.com/gin-gonic/gin"
 	"github.com/samber/lo"
 	"golang.org/x/sync/errgroup"
+	"golang.org/x/time/rate"
 
 	"tallylight/server/internal/config"
 )
@@ -29,6 +29,8 @@ var Credentials = config.Twitch{
 type Options struct {
 	// Addr is the host and port of the HTTP listener.
 	Addr string
+	// HasScriptedChat runs the chat script in every live channel, at a rate that suits its audience.
+	HasScriptedChat bool
 }
 
 // Platform is a running fake. Its methods are safe for concurrent use.
@@ -36,31 +38,41 @@ type Platform struct {
 	// URL is the base of every HTTP path.
 	URL string
 
-	options    Options
-	startedAt  time.Time
-	httpServer *http.Server
-	goroutines errgroup.Group
-	traffic    traffic
+	startedAt      time.Time
+	httpServer     *http.Server
+	goroutines     errgroup.Group
+	traffic        traffic
+	irc            *ircServer
+	commentLimiter *rate.Limiter
 
 	// mutex guards the fields below, and everything that they point to.
-	mutex    sync.Mutex
-	catalog  *catalog
-	settings settings
-	grants   grants
+	mutex        sync.Mutex
+	catalog      *catalog
+	settings     settings
+	grants       grants
+	variantsByID map[string]*liveVariant
+	pollFollows  func(context.Context) error
 }
 
 // Start serves the platform until Close is called.
 func Start(ctx context.Context, options Options) (*Platform, error) {
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", options.Addr)
 	if err != nil {
-		return nil, fmt.Errorf("start fake platform: %w", err)
+		return nil, err
+	}
+	// Only the server connects to IRC, and it runs in this process.
+	ircListener, err := new(net.ListenConfig).Listen(ctx, "tcp", "127.0.0.1:0")
+	if err != nil {
+		return nil, errors.Join(err, listener.Close())
 	}
 	p := &Platform{
-		URL:       "http://" + listener.Addr().String(),
-		options:   options,
-		startedAt: time.Now().Truncate(time.Second),
-		grants:    newGrants(),
+		URL:            "http://" + listener.Addr().String(),
+		startedAt:      time.Now().Truncate(time.Second),
+		grants:         newGrants(),
+		variantsByID:   map[string]*liveVariant{},
+		commentLimiter: rate.NewLimiter(commentRequestsPerSecond, commentRequestBurst),
 	}
+	p.irc = startIRCServer(p, ircListener, options.HasScriptedChat)
 	p.Reset()
 	p.httpServer = &http.Server{Handler: p.newRouter()}
 	p.goroutines.Go(func() error { return p.httpServer.Serve(listener) })
@@ -69,7 +81,7 @@ func Start(ctx context.Context, options Options) (*Platform, error) {
 
 // Close ends every connection.
 func (p *Platform) Close() error {
-	closeErr := p.httpServer.Close()
+	closeErr := errors.Join(p.httpServer.Close(), p.irc.close())
 	if err := p.goroutines.Wait(); !errors.Is(err, http.ErrServerClosed) {
 		return err
 	}
@@ -81,6 +93,7 @@ func (p *Platform) Close() error {
 func (p *Platform) Reset() {
 	p.ClearOverrides()
 	p.ClearRequestCounts()
+	p.irc.clearRates()
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
 	p.catalog = loadCatalog(p.startedAt)
@@ -95,6 +108,7 @@ func (p *Platform) Endpoints() config.Endpoints {
 		GQLURL:      p.URL + "/gql",
 		UsherURL:    p.URL + "/usher",
 		EmoteCDNURL: p.URL + "/media/emotes/twitch",
+		IRCAddr:     p.irc.listener.Addr().String(),
 		BTTVURL:     p.URL + "/bttv",
 		BTTVCDNURL:  p.URL + "/media/emotes/bttv",
 		FFZURL:      p.URL + "/ffz",
@@ -118,9 +132,19 @@ func (p *Platform) LoadServerConfig(variables map[string]string) (config.Config,
 
 func (p *Platform) newRouter() http.Handler {
 	router := gin.New()
+	// Routes registered before the middleware are neither counted nor overridden.
+	p.registerControlRoutes(router.Group("/control"))
+	p.registerPages(router)
+
 	router.Use(allowMediaOrigins, p.traffic.interceptRequest)
 	p.registerOAuthRoutes(router.Group("/oauth2"))
 	p.registerHelixRoutes(router.Group("/helix"))
+	router.POST("/gql", p.handleLocked(p.executeGQL))
+	p.registerUsherRoutes(router.Group("/usher"))
+	router.GET("/playlists/:file", p.handleLocked(p.getLivePlaylist))
+	p.registerProviderRoutes(router)
 	registerImageRoutes(router.Group("/media"))
+	registerEmoteImageRoutes(router.Group("/media"))
+	p.registerVideoRoutes(router.Group("/media"))
 	return router
 }

@@ -13,9 +13,6 @@ type reply struct {
 	body   any
 }
 
-// playlist is the text of an HLS playlist.
-type playlist string
-
 func newOKReply(body any) reply {
 	return reply{http.StatusOK, body}
 }
