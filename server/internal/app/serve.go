@@ -38,7 +38,6 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 		IdleTimeout:    idleTimeout,
 		MaxHeaderBytes: maxHeaderBytes,
 	}
-	httpServer.RegisterOnShutdown(a.server.Sockets.Shutdown)
 
 	group, ctx := errgroup.WithContext(ctx)
 	for _, runWorker := range a.workers {
@@ -58,6 +57,7 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 		shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
 		defer cancel()
 		err := httpServer.Shutdown(shutdownCtx)
+		a.server.Sockets.Shutdown()
 		<-jobs.Done()
 		return err
 	})

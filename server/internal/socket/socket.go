@@ -13,6 +13,8 @@ import (
 	"time"
 
 	"github.com/gorilla/websocket"
+
+	"tallylight/server/api"
 )
 
 const (
@@ -39,8 +41,9 @@ type Event struct {
 
 // Upgrader turns requests into connections.
 type Upgrader struct {
-	upgrader websocket.Upgrader
-	shutdown chan struct{}
+	upgrader  websocket.Upgrader
+	shutdown  chan struct{}
+	openConns sync.WaitGroup
 }
 
 // NewUpgrader returns an Upgrader that accepts allowedOrigins and requests without an origin.
@@ -49,6 +52,7 @@ func NewUpgrader(allowedOrigins []string) *Upgrader {
 		shutdown: make(chan struct{}),
 		upgrader: websocket.Upgrader{
 			WriteBufferPool: &sync.Pool{},
+			Error:           writeHandshakeError,
 			CheckOrigin: func(request *http.Request) bool {
 				origin := request.Header.Get("Origin")
 				// React Native sends the server's own address as the origin.
@@ -61,8 +65,12 @@ func NewUpgrader(allowedOrigins []string) *Upgrader {
 
 // Upgrade opens a connection, which the caller must close. On failure it has already replied.
 func (u *Upgrader) Upgrade(writer http.ResponseWriter, request *http.Request) (*Conn, error) {
+	// Counted before the hijack, after which http.Server.Shutdown no longer waits for the request.
+	u.openConns.Add(1)
+	release := sync.OnceFunc(u.openConns.Done)
 	ws, err := u.upgrader.Upgrade(writer, request, nil)
 	if err != nil {
+		release()
 		return nil, err
 	}
 	ws.SetReadLimit(maxMessageBytes)
@@ -71,6 +79,7 @@ func (u *Upgrader) Upgrade(writer http.ResponseWriter, request *http.Request) (*
 		ws:           ws,
 		ctx:          ctx,
 		cancel:       cancel,
+		release:      release,
 		hasEvents:    make(chan struct{}, 1),
 		hasFullFrame: make(chan struct{}, 1),
 	}
@@ -78,9 +87,18 @@ func (u *Upgrader) Upgrade(writer http.ResponseWriter, request *http.Request) (*
 	return conn, nil
 }
 
-// Shutdown closes every connection, which http.Server.Shutdown does not.
+// Shutdown ends every connection and waits until its handler has closed it. http.Server.Shutdown
+// does neither, and must come first.
 func (u *Upgrader) Shutdown() {
 	close(u.shutdown)
+	u.openConns.Wait()
+}
+
+func writeHandshakeError(writer http.ResponseWriter, _ *http.Request, status int, reason error) {
+	writer.Header().Set("Content-Type", "application/json")
+	writer.WriteHeader(status)
+	// A failed write means that the client has disconnected.
+	_, _ = writer.Write(Encode(api.Error{Code: api.ErrorCodeInvalidRequest, Message: reason.Error()}))
 }
 
 // Conn is one client's connection. Sending is safe from any goroutine and never blocks.
@@ -88,6 +106,7 @@ type Conn struct {
 	ws           *websocket.Conn
 	ctx          context.Context
 	cancel       context.CancelFunc
+	release      func()
 	writer       sync.WaitGroup
 	hasEvents    chan struct{}
 	hasFullFrame chan struct{}
@@ -130,7 +149,7 @@ func (c *Conn) SendEncoded(event []byte) {
 	c.mutex.Lock()
 	defer c.mutex.Unlock()
 	if len(c.queue) >= maxQueuedEvents {
-		c.cancel()
+		c.Abort()
 		return
 	}
 	c.queue = append(c.queue, event)
@@ -151,6 +170,13 @@ func raiseSignal(signal chan<- struct{}) {
 func (c *Conn) Close() {
 	c.cancel()
 	c.writer.Wait()
+	c.release()
+}
+
+// Abort ends the connection at once, without the queued events. Its handler must still call Close.
+func (c *Conn) Abort() {
+	c.ws.Close()
+	c.cancel()
 }
 
 // Encode returns the JSON of event. It panics on a type that JSON cannot represent.
