@@ -587,6 +587,53 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/ReplayPage' }
         default: { $ref: '#/components/responses/ErrorResponse' }
+  /phone-input:
+    get:
+      operationId: openPhoneInputSocket
+      tags: [phone-input]
+      summary: Opens the TV's WebSocket for typing on a phone. Its link ends when it closes.
+      description: The app sends only PingEvent, and receives arrays of PhoneInputServerEvent.
+      parameters:
+        - $ref: '#/components/parameters/TargetField'
+        - $ref: '#/components/parameters/PageLanguage'
+      responses:
+        '101': { description: Switching Protocols }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /phone-input/assets/{fileName}:
+    get:
+      operationId: getPhoneAsset
+      tags: [phone-input]
+      summary: Returns a style sheet, script or image of the phone's page.
+      parameters:
+        - $ref: '#/components/parameters/FileName'
+      responses:
+        '200': { description: The file }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /type/{linkId}:
+    get:
+      operationId: getPhonePage
+      tags: [phone-input]
+      summary: Returns the phone's page and sets the phone_key cookie. It does not claim the link.
+      parameters:
+        - $ref: '#/components/parameters/LinkId'
+        - $ref: '#/components/parameters/PageLanguage'
+      responses:
+        '200': { description: The HTML page }
+        '404': { description: An HTML page that says that the link has ended }
+        default: { $ref: '#/components/responses/ErrorResponse' }
+  /type/{linkId}/socket:
+    get:
+      operationId: openPhonePageSocket
+      tags: [phone-input]
+      summary: Opens the page's WebSocket, and claims the link for the first phone_key cookie.
+      description: |
+        The page sends PhoneTextEvent and PingEvent; any other event closes the socket. It receives
+        arrays of PhoneStatusEvent and PongEvent.
+      parameters:
+        - $ref: '#/components/parameters/LinkId'
+      responses:
+        '101': { description: Switching Protocols }
+        default: { $ref: '#/components/responses/ErrorResponse' }
 components:
   securitySchemes:
     bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
@@ -676,6 +723,26 @@ components:
       required: true
       description: Offset into the video, in seconds.
       schema: { type: integer, minimum: 0 }
+    TargetField:
+      name: field
+      in: query
+      required: true
+      schema: { $ref: '#/components/schemas/PhoneInputField' }
+    PageLanguage:
+      name: language
+      in: query
+      description: The language of the phone's page. Any but es and de gives English.
+      schema: { type: string }
+    LinkId:
+      name: linkId
+      in: path
+      required: true
+      schema: { type: string }
+    FileName:
+      name: fileName
+      in: path
+      required: true
+      schema: { type: string }
   schemas:
     ErrorCode:
       type: string
@@ -1435,3 +1502,44 @@ components:
         - $ref: '#/components/schemas/ChatSendAcceptedEvent'
         - $ref: '#/components/schemas/ChatSendRefusedEvent'
         - $ref: '#/components/schemas/PongEvent'
+    PhoneInputField:
+      type: string
+      enum: [search, chat]
+    PhoneLinkEvent:
+      type: object
+      description: The first event on the TV's socket. Each connection gets a new link.
+      required: [type, url]
+      properties:
+        type: { type: string, enum: [link] }
+        url: { type: string }
+    PhoneConnectedEvent:
+      type: object
+      description: A phone has claimed the link. Sent once.
+      required: [type]
+      properties:
+        type: { type: string, enum: [phoneConnected] }
+    PhoneTextEvent:
+      type: object
+      description: The phone's field changed (text), or the viewer pressed Enter (submit).
+      required: [type, text]
+      properties:
+        type: { type: string, enum: [text, submit] }
+        text:
+          type: string
+          maxLength: 500
+          description: The whole field. A search has at most 100 characters.
+    PhoneInputServerEvent:
+      description: A frame from the server on the TV's phone input socket is an array of these.
+      oneOf:
+        - $ref: '#/components/schemas/PhoneLinkEvent'
+        - $ref: '#/components/schemas/PhoneConnectedEvent'
+        - $ref: '#/components/schemas/PhoneTextEvent'
+        - $ref: '#/components/schemas/PongEvent'
+    PhoneStatusEvent:
+      type: object
+      description: |
+        The first event on the page's socket is ready, alreadyClaimed or ended. submitted means that
+        a submit reached the TV's socket, and tooLong that a text was not relayed.
+      required: [type]
+      properties:
+        type: { type: string, enum: [ready, alreadyClaimed, ended, submitted, tooLong] }

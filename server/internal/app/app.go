@@ -62,5 +62,6 @@ func New(ctx context.Context, cfg config.Config, logger *slog.Logger) (*App, err
 	a.addCatalog(cfg)
 	a.addPlayback()
 	a.addChat(cfg)
+	a.addPhoneInput(cfg)
 	return a, nil
 }

@@ -16,6 +16,7 @@ import (
 	"tallylight/server/internal/chat"
 	"tallylight/server/internal/config"
 	"tallylight/server/internal/emote"
+	"tallylight/server/internal/phoneinput"
 	"tallylight/server/internal/playback"
 	"tallylight/server/internal/socket"
 )
@@ -32,6 +33,7 @@ type Server struct {
 
 	Catalog        *catalog.Service
 	CatalogReplies *ReplyCache
+	PhoneInput     *phoneinput.Service
 	Auth           *auth.Service
 	Chat           *chat.Relay
 	Replay         *chat.Replay

@@ -24,8 +24,7 @@ type Subscription struct {
 
 // Listener receives a replica's notifications over one connection outside the pool.
 type Listener struct {
-	listener         pgxlisten.Listener
-	hasSubscriptions bool
+	listener pgxlisten.Listener
 }
 
 // NewListener returns a Listener for the database of pool. Run connects it.
@@ -45,15 +44,11 @@ func NewListener(pool *pgxpool.Pool, logger *slog.Logger) *Listener {
 
 // Subscribe sets the only Subscription of channel. It must be called before Run.
 func (l *Listener) Subscribe(channel string, subscription Subscription) {
-	l.hasSubscriptions = true
 	l.listener.Handle(channel, subscriptionHandler(subscription))
 }
 
-// Run listens until ctx ends, and reconnects after a failure.
+// Run listens until ctx ends, and reconnects after a failure. It needs at least one Subscription.
 func (l *Listener) Run(ctx context.Context) error {
-	if !l.hasSubscriptions {
-		return nil
-	}
 	if err := l.listener.Listen(ctx); ctx.Err() == nil {
 		return err
 	}
