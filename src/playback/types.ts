@@ -1,9 +1,8 @@
 import type { StoreApi } from 'zustand/vanilla'
-
-import type { ContentKind, Quality } from '@/api/types'
+import type { ContentKind, Quality } from '@/api/schema.gen'
 import type { NetworkHealth } from '@/lib/playback/networkHealth'
 import type { SourceOptions } from '@/lib/playback/sourceUrl'
-import type { VideoPlayer, VideoTrack } from '@/services/video/VideoService'
+import type { VideoPlayer, VideoTrack } from '@/services/video/types'
 
 export type PlaybackContent = {
   kind: ContentKind
@@ -39,8 +38,8 @@ export type PlaybackFailure =
         | 'unplayable'
         | 'unreachable'
     }
-  /** Retries by itself at `retryAtMs`, on the scale of `Date.now()`. */
-  | { cause: 'rateLimited'; retryAtMs: number }
+  /** Retries by itself at `retryAt`, on the scale of `Date.now()`. */
+  | { cause: 'rateLimited'; retryAt: number }
 
 export type PlaybackNotice = 'droppedFrames' | 'jumpedToLive' | 'lowLatencyFallback' | 'speedReset'
 

@@ -1,4 +1,4 @@
-import type { Playback } from '@/api/types'
+import type { Playback } from '@/api/schema.gen'
 
 export type SourceOptions = {
   /** `auto`, or a name such as `720p60`. The server falls back to the nearest lower quality. */
@@ -14,8 +14,8 @@ export function buildSourceUrl(
   { quality, maxHeight, lowLatency }: SourceOptions,
 ): string {
   const query = new URLSearchParams({ quality })
-  const highestQuality = qualities.find(({ name }) => name === quality) ?? qualities[0]
-  if (maxHeight !== null && highestQuality && highestQuality.height > maxHeight) {
+  const preferredHeight = quality === 'auto' ? Infinity : parseInt(quality, 10)
+  if (maxHeight !== null && maxHeight < Math.min(preferredHeight, qualities[0]?.height ?? 0)) {
     query.append('maxHeight', String(maxHeight))
   }
   if (lowLatency) query.append('lowLatency', 'true')

@@ -1,0 +1,20 @@
+import { sendRequest } from './client'
+import type { LiveEdge, Playback, PlaybackRequest, StreamPage } from './schema.gen'
+
+export function createPlayback(request: PlaybackRequest, signal: AbortSignal): Promise<Playback> {
+  return sendRequest('/playback', { method: 'POST', data: request, signal })
+}
+
+export function getPlayback(playbackId: string, signal: AbortSignal): Promise<Playback> {
+  return sendRequest(`/playback/${playbackId}`, { signal })
+}
+
+export function getLiveEdge(playbackId: string, signal: AbortSignal): Promise<LiveEdge> {
+  return sendRequest(`/playback/${playbackId}/live-edge`, { signal })
+}
+
+export async function isChannelLive(channelId: string, signal: AbortSignal): Promise<boolean> {
+  const path = `/channels/${encodeURIComponent(channelId)}/live`
+  const { items } = await sendRequest<StreamPage>(path, { signal })
+  return items.length > 0
+}
