@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import * as Network from 'expo-network'
 import { createExpoConnectivity } from '@/services/connectivity/expoConnectivity'
 import type { Services } from '@/services/services'
+import { hlsVideo } from './hlsVideo'
 import { createKeyboardRemote } from './keyboardRemote'
 
 const DEFAULT_API_URL = 'http://127.0.0.1:8080'
@@ -12,6 +13,7 @@ export function createPreviewServices(parameters: URLSearchParams): Services {
     network: { apiUrl: parameters.get('api') ?? DEFAULT_API_URL, httpAdapter: 'xhr', WebSocket },
     connectivity: createExpoConnectivity(Network),
     remote: createKeyboardRemote(),
+    video: hlsVideo,
     storage: AsyncStorage,
     secureStorage: {
       getItem: (key) => AsyncStorage.getItem(`secure.${key}`),

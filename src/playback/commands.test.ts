@@ -105,7 +105,9 @@ describe('readouts', () => {
 describe('quality', () => {
   it('keeps a preference that the stream lacks', async () => {
     const services = createTestServices()
-    setPlaybackReplies(services.api, { qualities: [{ name: '720p30', height: 720, frameRate: 30 }] })
+    setPlaybackReplies(services.api, {
+      qualities: [{ name: '720p30', height: 720, frameRate: 30 }],
+    })
 
     const { getState, player } = await openPlayback(STREAM, { quality: '1080p60' }, services)
 

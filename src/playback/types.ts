@@ -16,14 +16,7 @@ export type PlaybackOptions = SourceOptions & { muted: boolean }
 
 /** A suspended playback is `paused`. A stream is `ended` only once the API confirms it. */
 export type PlaybackStatus =
-  | 'loading'
-  | 'playing'
-  | 'paused'
-  | 'buffering'
-  | 'reconnecting'
-  | 'offline'
-  | 'ended'
-  | 'failed'
+  'loading' | 'playing' | 'paused' | 'buffering' | 'reconnecting' | 'offline' | 'ended' | 'failed'
 
 export type PlaybackFailure =
   | {

@@ -1,16 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
+import { requireOptionalNativeModule } from 'expo'
 import { getLocales } from 'expo-localization'
 import * as Network from 'expo-network'
 import * as SecureStore from 'expo-secure-store'
+import * as Video from 'expo-video'
 import { createExpoConnectivity } from './connectivity/expoConnectivity'
 import { tvRemote } from './remote/tvRemote'
 import type { Services } from './services'
+import { createExpoVideoService } from './video/expoVideo'
 
 export function createDeviceServices(apiUrl: string): Services {
   return {
     network: { apiUrl, httpAdapter: 'xhr', WebSocket },
     connectivity: createExpoConnectivity(Network),
     remote: tvRemote,
+    video: createExpoVideoService(Video, requireOptionalNativeModule('DroppedFrames')),
     storage: AsyncStorage,
     secureStorage: {
       getItem: SecureStore.getItemAsync,

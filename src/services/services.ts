@@ -3,12 +3,14 @@ import type { ConnectivityService } from './connectivity/types'
 import type { NetworkService } from './network/types'
 import type { RemoteService } from './remote/types'
 import type { KeyValueStorage } from './storage/types'
+import type { VideoService } from './video/types'
 
 /** Everything that the app needs from the device. An entry point passes it to `App`. */
 export type Services = {
   network: NetworkService
   connectivity: ConnectivityService
   remote: RemoteService
+  video: VideoService
   storage: KeyValueStorage
   secureStorage: KeyValueStorage
   /** Returns the device's preferred languages as ISO 639-1 codes, first choice first. */

@@ -5,7 +5,9 @@ import type { KeyValueStorage } from '@/services/storage/types'
 import { FakeApi } from './FakeApi'
 import { FakeSocketServer } from './FakeSocketServer'
 import { createLivePage } from './fixtures'
+import { setPlaybackReplies } from './playbackReplies'
 import { focusView } from './remote'
+import { createTestVideoService } from './testVideo'
 
 export function createMemoryStorage(): KeyValueStorage & { items: Map<string, string> } {
   const items = new Map<string, string>()
@@ -40,10 +42,12 @@ export function createTestServices() {
   const api = new FakeApi()
   const sockets = new FakeSocketServer()
   api.setReply('GET /live', createLivePage())
+  setPlaybackReplies(api)
   const services = {
     network: { apiUrl: 'https://api.test', httpAdapter: api.adapter, WebSocket: sockets.WebSocket },
     connectivity: createFakeConnectivity(),
     remote: { ...tvRemote, requestFocus: focusView, setBackCaptured: jest.fn() },
+    video: createTestVideoService(),
     storage: createMemoryStorage(),
     secureStorage: createMemoryStorage(),
     getDeviceLanguages: (): string[] => ['en'],

@@ -22,7 +22,9 @@ export function createTestVideoService(): TestVideoService {
       },
       VideoView: (props) => <View testID="video-view" {...props} />,
     },
-    { getDroppedFrameCount: (player: FakeNativePlayer) => Promise.resolve(player.droppedFrameCount) },
+    {
+      getDroppedFrameCount: (player: FakeNativePlayer) => Promise.resolve(player.droppedFrameCount),
+    },
   )
 
   function getNativePlayer(index = -1): FakeNativePlayer {

@@ -19,7 +19,8 @@ export function addFrameSample(
     const { latestSample, acceptableAtMs } = frameWindow
     const frameCount = (frameRate * (sample.timeMs - latestSample.timeMs)) / 1000
     const droppedCount = sample.droppedFrameCount - latestSample.droppedFrameCount
-    if (droppedCount > frameCount * MAX_DROPPED_RATIO) return { latestSample: sample, acceptableAtMs }
+    if (droppedCount > frameCount * MAX_DROPPED_RATIO)
+      return { latestSample: sample, acceptableAtMs }
   }
   return { latestSample: sample, acceptableAtMs: sample.timeMs }
 }

@@ -11,7 +11,22 @@ const DECODER_ERROR_PATTERN = /decoder init failed|NO_UNSUPPORTED|decoder requir
 /** The members of expo-video's player that are in use. */
 export type NativePlayer = Pick<
   ExpoVideo.VideoPlayer,
-  | 'addListener' | 'audioMixingMode' | 'bufferOptions' | 'currentTime' | 'duration' | 'muted' | 'pause' | 'play' | 'playbackRate' | 'playing' | 'preservesPitch' | 'release' | 'replaceAsync' | 'seekBy' | 'status' | 'timeUpdateEventInterval'
+  | 'addListener'
+  | 'audioMixingMode'
+  | 'bufferOptions'
+  | 'currentTime'
+  | 'duration'
+  | 'muted'
+  | 'pause'
+  | 'play'
+  | 'playbackRate'
+  | 'playing'
+  | 'preservesPitch'
+  | 'release'
+  | 'replaceAsync'
+  | 'seekBy'
+  | 'status'
+  | 'timeUpdateEventInterval'
 >
 
 /** The native module in modules/dropped-frames. */

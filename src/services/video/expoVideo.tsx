@@ -7,7 +7,7 @@ import type { VideoPlayer, VideoService, VideoViewProps } from './types'
 /** The part of expo-video in use. It is passed in, because importing it needs the native module. */
 export type ExpoVideoLibrary<Native extends NativePlayer> = {
   createVideoPlayer(source: null): Native
-  VideoView: ComponentType<Omit<ExpoVideo.VideoViewProps, 'player'> & { player: Native | null }>
+  VideoView: ComponentType<Omit<ExpoVideo.VideoViewProps, 'player'> & { player?: Native | null }>
 }
 
 /** `droppedFrames` is null in a build without modules/dropped-frames. */
