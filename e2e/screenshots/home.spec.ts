@@ -1,0 +1,48 @@
+import { API_URL } from '../support/environment'
+import { APP_URL, expect, launchApp, saveScreenshot, test } from '../support/fixtures'
+
+test('Live tab and menu', async ({ page, remote }) => {
+  await launchApp(page)
+  await saveScreenshot(page, 'home-live')
+  await remote.press('down', 'down', 'right')
+  await saveScreenshot(page, 'home-live-scrolled')
+  await remote.press('back')
+  await saveScreenshot(page, 'home-menu')
+})
+
+test('loading', async ({ page }) => {
+  await page.route(`${API_URL}/live`, () => undefined)
+  await page.goto(APP_URL)
+  await expect(page.getByRole('progressbar')).toBeVisible()
+  await saveScreenshot(page, 'home-loading')
+})
+
+test('empty', async ({ page }) => {
+  await page.route(`${API_URL}/live`, (route) =>
+    route.fulfill({ json: { items: [], nextCursor: null, gameRows: [] } }),
+  )
+  await page.goto(APP_URL)
+  await expect(page.getByText('Nobody is live right now')).toBeVisible()
+  await saveScreenshot(page, 'home-empty')
+})
+
+test('error', async ({ page }) => {
+  await page.route(`${API_URL}/live`, (route) => route.fulfill({ status: 502 }))
+  await page.goto(APP_URL)
+  await expect(page.getByText('This didn’t load')).toBeVisible()
+  await saveScreenshot(page, 'home-error')
+})
+
+test('rate limited', async ({ page }) => {
+  await page.route(`${API_URL}/live`, (route) => route.fulfill({ status: 429 }))
+  await page.goto(APP_URL)
+  await expect(page.getByText('Twitch is busy')).toBeVisible()
+  await saveScreenshot(page, 'home-rate-limited')
+})
+
+test('offline', async ({ page, context }) => {
+  await launchApp(page)
+  await context.setOffline(true)
+  await expect(page.getByText('No connection')).toBeVisible()
+  await saveScreenshot(page, 'home-offline')
+})
