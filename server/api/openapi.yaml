@@ -413,7 +413,7 @@ paths:
         default: { $ref: '#/components/responses/ErrorResponse' }
   /follows/ids:
     get:
-      operationId: getFollowIds
+      operationId: getFollowIDs
       tags: [follows]
       summary: Returns the ids of everything that the account follows or has muted.
       security: [{ bearerAuth: [] }]
@@ -460,8 +460,8 @@ paths:
       tags: [follows]
       summary: Follows a channel in Tallylight.
       description: |
-        An account can store 1000 follows and unfollows of channels that differ from Twitch, 1000
-        games and 1000 mutes. One more gets 400 invalid_request.
+        An account can store 1000 each of channel follows, channel unfollows, game follows and
+        mutes. One more gets 400 invalid_request. Follows on Twitch do not count.
       security: [{ bearerAuth: [] }]
       parameters:
         - $ref: '#/components/parameters/ChannelId'

@@ -11,6 +11,7 @@ import (
 
 	"tallylight/server/internal/config"
 	"tallylight/server/internal/httpapi"
+	"tallylight/server/internal/notification"
 	"tallylight/server/internal/postgres"
 	"tallylight/server/internal/socket"
 	"tallylight/server/internal/twitch"
@@ -25,6 +26,7 @@ type App struct {
 	httpClient *http.Client
 	twitch     *twitch.Client
 	server     *httpapi.Server
+	poller     *notification.Poller
 	// workers run until their context ends.
 	workers []func(context.Context) error
 	jobs    []job
@@ -58,6 +60,8 @@ func New(ctx context.Context, cfg config.Config, logger *slog.Logger) (*App, err
 		},
 	}
 	a.addAuth(cfg)
+	a.addFollows(cfg)
+	a.addNotifications()
 	a.workers = append(a.workers, a.listener.Run)
 	a.addCatalog(cfg)
 	a.addPlayback()

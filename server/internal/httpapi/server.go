@@ -16,6 +16,8 @@ import (
 	"tallylight/server/internal/chat"
 	"tallylight/server/internal/config"
 	"tallylight/server/internal/emote"
+	"tallylight/server/internal/follow"
+	"tallylight/server/internal/notification"
 	"tallylight/server/internal/phoneinput"
 	"tallylight/server/internal/playback"
 	"tallylight/server/internal/socket"
@@ -35,6 +37,8 @@ type Server struct {
 	CatalogReplies *ReplyCache
 	PhoneInput     *phoneinput.Service
 	Auth           *auth.Service
+	Follows        *follow.Service
+	Notifications  *notification.Service
 	Chat           *chat.Relay
 	Replay         *chat.Replay
 	Emotes         *emote.Service

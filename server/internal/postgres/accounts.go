@@ -8,6 +8,9 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 )
 
+// lockAccountStatement serializes the transactions that change one account.
+const lockAccountStatement = `SELECT FROM accounts WHERE id = $1 FOR NO KEY UPDATE`
+
 // Session is one account's sign-in on one device.
 type Session struct {
 	ID        string

@@ -1,0 +1,134 @@
+package notification_test
+
+import (
+	"encoding/json"
+	"net/http"
+	"testing"
+
+	"github.com/samber/lo"
+	"github.com/stretchr/testify/require"
+	"go.uber.org/goleak"
+
+	"tallylight/server/api"
+	"tallylight/server/dev/fakeplatform"
+	"tallylight/server/dev/testserver"
+)
+
+const (
+	registrationPath     = "/notifications/registration"
+	followedStreamsPath  = "/helix/streams/followed"
+	followedChannelsPath = "/helix/channels/followed"
+
+	// CouchPilot follows the first two channels and not the third.
+	offlineID    = fakeplatform.OfflineChannelID
+	liveID       = fakeplatform.FollowedChannelID
+	unfollowedID = fakeplatform.LiveChannelID
+)
+
+var (
+	allKinds = api.Registration{NotifyLive: true, NotifyGame: true, NotifyTitle: true, PollMinutes: 2}
+
+	goLive      = fakeplatform.ChannelPatch{IsLive: new(true)}
+	goOffline   = fakeplatform.ChannelPatch{IsLive: new(false)}
+	changeGame  = fakeplatform.ChannelPatch{GameID: new(fakeplatform.EmptyGameID)}
+	changeTitle = fakeplatform.ChannelPatch{Title: new("Finals <b>tonight</b> 🎉")}
+)
+
+func TestMain(m *testing.M) {
+	goleak.VerifyTestMain(m)
+}
+
+// startWithBaseline returns a device of CouchPilot that is registered for every kind, after one poll.
+func startWithBaseline(t *testing.T, options ...testserver.Option) (*testserver.Server, testserver.Session) {
+	t.Helper()
+	server := testserver.Start(t, options...)
+	session := registerDevice(t, server, fakeplatform.CouchPilot, allKinds)
+	pollFollows(t, server)
+	return server, session
+}
+
+func registerDevice(tb testing.TB, server *testserver.Server, login string, body api.Registration) testserver.Session {
+	tb.Helper()
+	session := server.SignIn(tb, login)
+	session.Put(tb, registrationPath, body).RequireStatus(tb, http.StatusNoContent)
+	return session
+}
+
+func pollFollows(tb testing.TB, server *testserver.Server) {
+	tb.Helper()
+	require.NoError(tb, server.App.PollFollows(tb.Context()))
+}
+
+func updateAndPoll(tb testing.TB, server *testserver.Server, channelID string, patch fakeplatform.ChannelPatch) {
+	tb.Helper()
+	require.NoError(tb, server.Fake.UpdateChannel(channelID, patch))
+	pollFollows(tb, server)
+}
+
+func executeSQL(t *testing.T, server *testserver.Server, statements string) {
+	t.Helper()
+	_, err := server.OpenDatabase(t).Exec(t.Context(), statements)
+	require.NoError(t, err)
+}
+
+func dialWithToken(t *testing.T, client testserver.Client, accessToken string) *testserver.Socket {
+	t.Helper()
+	socket := client.Dial(t, "/notifications")
+	socket.Send(t, api.AuthenticateEvent{Type: api.AuthenticateEventTypeAuthenticate, AccessToken: accessToken})
+	return socket
+}
+
+// connectDevice returns a ready socket and its summary, which is empty if the server sent none.
+func connectDevice(t *testing.T, session testserver.Session) (*testserver.Socket, api.NotificationSummaryEvent) {
+	t.Helper()
+	socket := dialWithToken(t, session.Client, session.AccessToken)
+	var summary api.NotificationSummaryEvent
+	event := socket.ReadNext(t)
+	if event.Type == "summary" {
+		require.NoError(t, json.Unmarshal(event.JSON, &summary))
+		event = socket.ReadNext(t)
+	}
+	require.JSONEq(t, `{"type":"ready"}`, string(event.JSON))
+	return socket, summary
+}
+
+// listMissed describes the summary that the device would get if it connected now.
+func listMissed(t *testing.T, session testserver.Session) []string {
+	t.Helper()
+	_, summary := connectDevice(t, session)
+	return lo.Map(summary.Notifications, func(item api.Notification, _ int) string { return describeNotification(item) })
+}
+
+func readNotification(t *testing.T, socket *testserver.Socket) api.Notification {
+	t.Helper()
+	return testserver.ReadEvent[api.NotificationEvent](t, socket, "notification").Notification
+}
+
+// listReceived describes every notification that was sent to socket. Delivery is in order, so a sentinel
+// notification proves that no other is on its way.
+func listReceived(
+	t *testing.T, server *testserver.Server, session testserver.Session, socket *testserver.Socket,
+) []string {
+	t.Helper()
+	sentinelID := server.Fake.AddLiveChannels(1)[0]
+	require.NoError(t, server.Fake.UpdateChannel(sentinelID, goOffline))
+	require.NoError(t, server.Fake.SetFollow(session.User.Login, sentinelID, true))
+	updateAndPoll(t, server, sentinelID, goLive)
+	var received []string
+	for item := readNotification(t, socket); item.ChannelID != sentinelID; item = readNotification(t, socket) {
+		received = append(received, describeNotification(item))
+	}
+	return received
+}
+
+// sendAck returns once the server has stored the cursor.
+func sendAck(t *testing.T, socket *testserver.Socket, id int64) {
+	t.Helper()
+	socket.Send(t, api.NotificationAckEvent{Type: api.NotificationAckEventTypeAck, ID: id})
+	socket.Send(t, api.PingEvent{Type: api.PingEventTypePing})
+	testserver.ReadEvent[api.PongEvent](t, socket, "pong")
+}
+
+func describeNotification(notification api.Notification) string {
+	return string(notification.Kind) + " " + notification.ChannelID
+}

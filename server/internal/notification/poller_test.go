@@ -1,0 +1,300 @@
+package notification_test
+
+import (
+	"context"
+	"crypto/rand"
+	"fmt"
+	"net/http"
+	"sync"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+	"golang.org/x/sync/errgroup"
+
+	"tallylight/server/api"
+	"tallylight/server/dev/fakeplatform"
+	"tallylight/server/dev/testserver"
+	"tallylight/server/internal/config"
+	"tallylight/server/internal/notification"
+	"tallylight/server/internal/postgres"
+	"tallylight/server/internal/postgres/postgrestest"
+)
+
+func TestFirstPollOnlyRecordsABaseline(t *testing.T) {
+	t.Parallel()
+	_, session := startWithBaseline(t)
+
+	assert.Empty(t, listMissed(t, session))
+}
+
+func TestEachChangeIsNotifiedOnce(t *testing.T) {
+	t.Parallel()
+	server, session := startWithBaseline(t)
+	socket, _ := connectDevice(t, session)
+
+	updateAndPoll(t, server, offlineID, goLive)
+	updateAndPoll(t, server, liveID, changeGame)
+	updateAndPoll(t, server, liveID, changeTitle)
+	updateAndPoll(t, server, liveID, goOffline)
+
+	expected := []string{"live " + offlineID, "game " + liveID, "title " + liveID}
+	assert.Equal(t, expected, listReceived(t, server, session, socket))
+}
+
+func TestStreamMissingFromOnePollIsNotNotifiedAgain(t *testing.T) {
+	t.Parallel()
+	server, session := startWithBaseline(t)
+	socket, _ := connectDevice(t, session)
+
+	updateAndPoll(t, server, offlineID, goLive)
+	server.Fake.AddOverride(fakeplatform.Override{PathPrefix: followedStreamsPath, Body: `{"data":[]}`, Count: 1})
+	pollFollows(t, server)
+	pollFollows(t, server)
+
+	assert.Equal(t, []string{"live " + offlineID}, listReceived(t, server, session, socket))
+}
+
+func TestNewStreamBetweenTwoPollsIsNotifiedOnlyAsLive(t *testing.T) {
+	t.Parallel()
+	server, session := startWithBaseline(t)
+	socket, _ := connectDevice(t, session)
+
+	require.NoError(t, server.Fake.UpdateChannel(liveID, goOffline))
+	require.NoError(t, server.Fake.UpdateChannel(liveID, changeTitle))
+	updateAndPoll(t, server, liveID, goLive)
+
+	assert.Equal(t, []string{"live " + liveID}, listReceived(t, server, session, socket))
+}
+
+func TestRemovedTitleAndGameAreNotNotified(t *testing.T) {
+	t.Parallel()
+	server, session := startWithBaseline(t)
+	socket, _ := connectDevice(t, session)
+
+	updateAndPoll(t, server, liveID, fakeplatform.ChannelPatch{Title: new(" \x00"), GameID: new("")})
+
+	assert.Empty(t, listReceived(t, server, session, socket))
+}
+
+func TestFailedPollChangesNothing(t *testing.T) {
+	t.Parallel()
+	server, session := startWithBaseline(t)
+	socket, _ := connectDevice(t, session)
+	require.NoError(t, server.Fake.UpdateChannel(offlineID, goLive))
+
+	for _, path := range []string{followedStreamsPath, followedChannelsPath} {
+		server.Fake.AddOverride(fakeplatform.Override{PathPrefix: path, Status: http.StatusBadGateway, Count: 1})
+		require.Error(t, server.App.PollFollows(t.Context()))
+	}
+
+	assert.Equal(t, []string{"live " + offlineID}, listReceived(t, server, session, socket))
+}
+
+func TestExpiredAccountDoesNotStopThePoll(t *testing.T) {
+	t.Parallel()
+	server, session := startWithBaseline(t)
+	registerDevice(t, server, fakeplatform.LateNightLurk, allKinds)
+	require.NoError(t, server.Fake.RevokeTokens(fakeplatform.LateNightLurk))
+
+	updateAndPoll(t, server, offlineID, goLive)
+
+	assert.Equal(t, []string{"live " + offlineID}, listMissed(t, session))
+}
+
+func TestNewFollowInTheAppStartsWithABaseline(t *testing.T) {
+	t.Parallel()
+	server, session := startWithBaseline(t)
+
+	session.Put(t, "/follows/channels/"+unfollowedID, nil)
+	pollFollows(t, server)
+	updateAndPoll(t, server, unfollowedID, changeTitle)
+
+	assert.Equal(t, []string{"title " + unfollowedID}, listMissed(t, session))
+}
+
+func TestNewFollowOnTwitchStartsWithABaseline(t *testing.T) {
+	t.Parallel()
+	server, session := startWithBaseline(t)
+
+	require.NoError(t, server.Fake.SetFollow(fakeplatform.CouchPilot, unfollowedID, true))
+	pollFollows(t, server)
+	updateAndPoll(t, server, unfollowedID, changeTitle)
+
+	assert.Equal(t, []string{"title " + unfollowedID}, listMissed(t, session))
+}
+
+func TestOldFollowUnfollowedInTheAppIsNotNotified(t *testing.T) {
+	t.Parallel()
+	server, session := startWithBaseline(t)
+	channelIDs, err := server.Fake.GenerateFollows(fakeplatform.CouchPilot, 150, 0)
+	require.NoError(t, err)
+	session.Delete(t, "/follows/channels/"+channelIDs[149])
+
+	updateAndPoll(t, server, channelIDs[148], goLive)
+	updateAndPoll(t, server, channelIDs[149], goLive)
+
+	assert.Equal(t, []string{"live " + channelIDs[148]}, listMissed(t, session))
+}
+
+func TestPollWithoutChangesCostsOneRequestAnAccount(t *testing.T) {
+	t.Parallel()
+	server, _ := startWithBaseline(t)
+	registerDevice(t, server, fakeplatform.CouchPilot, allKinds)
+	server.Fake.ClearRequestCounts()
+
+	pollFollows(t, server)
+
+	assert.Equal(t, map[string]int{followedStreamsPath: 1}, server.Fake.GetRequestCounts())
+}
+
+func TestAccountWithoutARegistrationIsNotPolled(t *testing.T) {
+	t.Parallel()
+	server, unregistered := startWithBaseline(t)
+	registerDevice(t, server, fakeplatform.CouchPilot, allKinds).Delete(t, "/auth/session")
+	registerDevice(t, server, fakeplatform.CouchPilot, api.Registration{PollMinutes: 2})
+	unregistered.Delete(t, registrationPath).RequireStatus(t, http.StatusNoContent)
+	server.Fake.ClearRequestCounts()
+
+	pollFollows(t, server)
+
+	assert.Empty(t, server.Fake.GetRequestCounts())
+}
+
+func TestRegisteringAgainStartsWithABaseline(t *testing.T) {
+	t.Parallel()
+	server, session := startWithBaseline(t)
+	session.Delete(t, registrationPath)
+	require.NoError(t, server.Fake.UpdateChannel(offlineID, goLive))
+
+	session.Put(t, registrationPath, allKinds)
+	pollFollows(t, server)
+
+	assert.Empty(t, listMissed(t, session))
+}
+
+func TestSchedulerPollsAtTheSmallestIntervalOfTheDevices(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	database := server.OpenDatabase(t)
+
+	registerDevice(t, server, fakeplatform.CouchPilot, api.Registration{NotifyLive: true, PollMinutes: 10})
+	registerDevice(t, server, fakeplatform.CouchPilot, api.Registration{NotifyLive: true, PollMinutes: 30})
+
+	var actual time.Duration
+	testserver.WaitUntil(t, func() bool {
+		return database.QueryRow(t.Context(), `SELECT due_at - now() FROM polls WHERE has_baseline`).Scan(&actual) == nil
+	})
+	assert.InDelta(t, 10, actual.Minutes(), 1)
+}
+
+func TestPollIntervalOutsideItsRangeIsRefused(t *testing.T) {
+	t.Parallel()
+	session := testserver.Start(t).SignIn(t, fakeplatform.CouchPilot)
+
+	for _, pollMinutes := range []int{-1, 1, 31} {
+		actual := session.Put(t, registrationPath, api.Registration{NotifyLive: true, PollMinutes: pollMinutes})
+		actual.RequireError(t, http.StatusBadRequest, api.ErrorCodeInvalidRequest)
+	}
+}
+
+func TestTwoReplicasDeliverEachNotificationOnce(t *testing.T) {
+	t.Parallel()
+	server, session := startWithBaseline(t)
+	replica := server.StartReplica(t)
+	socket, _ := connectDevice(t, session)
+	require.NoError(t, server.Fake.UpdateChannel(offlineID, goLive))
+	// The delay follows the read of the snapshots, so both replicas find the change.
+	server.Fake.AddOverride(fakeplatform.Override{PathPrefix: followedChannelsPath, DelayMs: 300, Count: 1})
+
+	var slowPoll sync.WaitGroup
+	slowPoll.Go(func() { assert.NoError(t, server.App.PollFollows(t.Context())) })
+	testserver.WaitUntil(t, func() bool { return server.Fake.CountRequests(followedChannelsPath) == 1 })
+	pollFollows(t, replica)
+	slowPoll.Wait()
+
+	assert.Equal(t, []string{"live " + offlineID}, listReceived(t, replica, session, socket))
+}
+
+func TestReplicaStoppedDuringAPollLosesAndDoublesNothing(t *testing.T) {
+	t.Parallel()
+	stopped, session := startWithBaseline(t)
+	require.NoError(t, stopped.Fake.UpdateChannel(offlineID, goLive))
+	stopped.Fake.AddOverride(fakeplatform.Override{PathPrefix: followedChannelsPath, DelayMs: 60_000, Count: 1})
+	executeSQL(t, stopped, `UPDATE polls SET due_at = now()`)
+	testserver.WaitUntil(t, func() bool { return stopped.Fake.CountRequests(followedChannelsPath) == 1 })
+
+	stopped.Stop()
+
+	server := stopped.StartReplica(t)
+	session.Client = server.WithToken(session.AccessToken)
+	socket, summary := connectDevice(t, session)
+	assert.Empty(t, summary.Notifications)
+	assert.Equal(t, []string{"live " + offlineID}, listReceived(t, server, session, socket))
+}
+
+func TestPollOccupiesNoDatabaseConnectionWhileItWaitsForTwitch(t *testing.T) {
+	t.Parallel()
+	server, _ := startWithBaseline(t, func(cfg *config.Config) {
+		cfg.DatabaseURL = postgrestest.LimitPoolSize(t, cfg.DatabaseURL, 1)
+	})
+	server.Fake.ClearRequestCounts()
+	server.Fake.AddOverride(fakeplatform.Override{PathPrefix: followedStreamsPath, DelayMs: 60_000})
+	ctx, cancelPoll := context.WithCancel(t.Context())
+	var poll errgroup.Group
+	poll.Go(func() error { return server.App.PollFollows(ctx) })
+	testserver.WaitUntil(t, func() bool { return server.Fake.CountRequests(followedStreamsPath) == 1 })
+
+	server.Get(t, "/healthz").RequireStatus(t, http.StatusNoContent)
+
+	cancelPoll()
+	assert.ErrorIs(t, poll.Wait(), context.Canceled)
+}
+
+func TestOldNotificationsAndOfflineSnapshotsAreDeleted(t *testing.T) {
+	t.Parallel()
+	server, session := startWithBaseline(t)
+	database := server.OpenDatabase(t)
+	updateAndPoll(t, server, offlineID, goLive)
+	updateAndPoll(t, server, liveID, goOffline)
+	executeSQL(t, server, `
+		UPDATE notifications SET created_at = now() - interval '49 hours';
+		UPDATE follow_snapshots SET checked_at = now() - interval '49 hours' WHERE channel_id <> '`+offlineID+`'`)
+	updateAndPoll(t, server, offlineID, changeTitle)
+
+	poller := notification.Poller{Store: postgres.NewPollStore(database)}
+	require.NoError(t, poller.DeleteExpiredRows(t.Context()))
+
+	assert.Equal(t, []string{"title " + offlineID}, listMissed(t, session))
+	snapshots, err := poller.Store.ListSnapshots(t.Context(), session.User.ID)
+	require.NoError(t, err)
+	assert.Len(t, snapshots, 5)
+}
+
+// BenchmarkPoll polls at 100 ms of upstream latency. In a real interval only some accounts have a change.
+func BenchmarkPoll(b *testing.B) {
+	for _, accountCount := range []int{1000, 10_000} {
+		b.Run(fmt.Sprintf("accounts=%d", accountCount), func(b *testing.B) {
+			server := testserver.Start(b)
+			for _, account := range server.Fake.CreateAccounts(accountCount) {
+				registerDevice(b, server, account.Login, api.Registration{NotifyTitle: true, PollMinutes: 30})
+			}
+			pollFollows(b, server)
+			server.Fake.AddOverride(fakeplatform.Override{PathPrefix: "/helix", DelayMs: 100})
+
+			b.Run("changed=none", func(b *testing.B) { measurePolls(b, server, accountCount, unfollowedID) })
+			b.Run("changed=all", func(b *testing.B) { measurePolls(b, server, accountCount, liveID) })
+		})
+	}
+}
+
+func measurePolls(b *testing.B, server *testserver.Server, accountCount int, changedChannelID string) {
+	b.Helper()
+	server.Fake.ClearRequestCounts()
+	b.ReportAllocs()
+	for b.Loop() {
+		updateAndPoll(b, server, changedChannelID, fakeplatform.ChannelPatch{Title: new(rand.Text())})
+	}
+	b.ReportMetric(float64(server.Fake.CountRequests("/"))/float64(b.N*accountCount), "requests/account")
+}

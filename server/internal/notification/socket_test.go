@@ -1,0 +1,234 @@
+package notification_test
+
+import (
+	"math"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"tallylight/server/api"
+	"tallylight/server/dev/fakeplatform"
+	"tallylight/server/dev/testserver"
+)
+
+const mutePath = "/notifications/mutes/" + offlineID
+
+func requireClosedWithError(t *testing.T, socket *testserver.Socket, expected api.ErrorCode) {
+	t.Helper()
+	require.Equal(t, expected, testserver.ReadEvent[api.NotificationErrorEvent](t, socket, "error").Code)
+	socket.RequireClosed(t)
+}
+
+func TestNotificationDescribesTheStream(t *testing.T) {
+	t.Parallel()
+	server, session := startWithBaseline(t)
+	socket, _ := connectDevice(t, session)
+
+	updateAndPoll(t, server, liveID, changeTitle)
+
+	actual := readNotification(t, socket)
+	assert.Equal(t, *changeTitle.Title, actual.Title)
+	assert.Equal(t, fakeplatform.FollowedChannelLogin, actual.Login)
+	assert.NotContains(t, []string{actual.DisplayName, actual.AvatarURL, actual.GameName}, "")
+	assert.NotZero(t, actual.CreatedAt)
+}
+
+func TestSocketOpenedBeforeTheRegistrationReceivesNotifications(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	session := server.SignIn(t, fakeplatform.CouchPilot)
+	socket, _ := connectDevice(t, session)
+	session.Put(t, registrationPath, allKinds)
+	pollFollows(t, server)
+
+	updateAndPoll(t, server, offlineID, goLive)
+
+	assert.Equal(t, offlineID, readNotification(t, socket).ChannelID)
+}
+
+func TestEachDeviceReceivesOnlyItsOwnKinds(t *testing.T) {
+	t.Parallel()
+	server, allKindsDevice := startWithBaseline(t)
+	liveOnlyDevice := registerDevice(t, server, fakeplatform.CouchPilot, api.Registration{NotifyLive: true, PollMinutes: 2})
+	socket, _ := connectDevice(t, liveOnlyDevice)
+
+	updateAndPoll(t, server, liveID, changeGame)
+
+	assert.Equal(t, []string{"game " + liveID}, listMissed(t, allKindsDevice))
+	assert.Empty(t, listReceived(t, server, liveOnlyDevice, socket))
+}
+
+func TestAccountReceivesNoNotificationOfAnother(t *testing.T) {
+	t.Parallel()
+	server, _ := startWithBaseline(t)
+	other := registerDevice(t, server, fakeplatform.SecondScreen, allKinds)
+	pollFollows(t, server)
+	socket, _ := connectDevice(t, other)
+
+	updateAndPoll(t, server, offlineID, goLive)
+
+	assert.Empty(t, listReceived(t, server, other, socket))
+}
+
+func TestMuteAppliesToOneAccountUntilItIsRemoved(t *testing.T) {
+	t.Parallel()
+	server, session := startWithBaseline(t)
+	other := registerDevice(t, server, fakeplatform.LateNightLurk, allKinds)
+	pollFollows(t, server)
+
+	session.Put(t, mutePath, nil)
+	updateAndPoll(t, server, offlineID, goLive)
+	session.Delete(t, mutePath)
+	updateAndPoll(t, server, offlineID, changeTitle)
+
+	assert.Equal(t, []string{"title " + offlineID}, listMissed(t, session))
+	assert.Equal(t, []string{"live " + offlineID}, listMissed(t, other))
+}
+
+func TestSummaryHasOneCurrentNotificationForEachChannel(t *testing.T) {
+	t.Parallel()
+	server, session := startWithBaseline(t)
+	updateAndPoll(t, server, offlineID, goLive)
+	updateAndPoll(t, server, liveID, changeGame)
+	updateAndPoll(t, server, offlineID, changeTitle)
+
+	socket := dialWithToken(t, server.Client, session.AccessToken)
+
+	actual := testserver.ReadEvent[api.NotificationSummaryEvent](t, socket, "summary").Notifications
+	require.Len(t, actual, 2)
+	assert.Equal(t, "game "+liveID, describeNotification(actual[0]))
+	assert.Equal(t, "live "+offlineID, describeNotification(actual[1]))
+	assert.Equal(t, *changeTitle.Title, actual[1].Title)
+}
+
+func TestSummaryOmitsAStreamThatHasEnded(t *testing.T) {
+	t.Parallel()
+	server, session := startWithBaseline(t)
+
+	updateAndPoll(t, server, offlineID, goLive)
+	updateAndPoll(t, server, offlineID, changeGame)
+	updateAndPoll(t, server, offlineID, goOffline)
+
+	assert.Empty(t, listMissed(t, session))
+}
+
+func TestSummaryOmitsChannelsMutedOrUnfollowedSince(t *testing.T) {
+	t.Parallel()
+	server, session := startWithBaseline(t)
+	updateAndPoll(t, server, offlineID, goLive)
+	updateAndPoll(t, server, liveID, changeGame)
+
+	session.Put(t, mutePath, nil)
+	session.Delete(t, "/follows/channels/"+liveID)
+
+	assert.Empty(t, listMissed(t, session))
+}
+
+func TestAcknowledgedSummaryIsRepeatedOnlyToOtherDevices(t *testing.T) {
+	t.Parallel()
+	server, session := startWithBaseline(t)
+	otherDevice := registerDevice(t, server, fakeplatform.CouchPilot, allKinds)
+	updateAndPoll(t, server, offlineID, goLive)
+	updateAndPoll(t, server, offlineID, changeTitle)
+	socket, summary := connectDevice(t, session)
+
+	sendAck(t, socket, summary.ID)
+
+	assert.Empty(t, listMissed(t, session))
+	assert.Equal(t, []string{"live " + offlineID}, listMissed(t, otherDevice))
+}
+
+func TestUnacknowledgedNotificationIsRepeatedAtTheNextLaunch(t *testing.T) {
+	t.Parallel()
+	server, session := startWithBaseline(t)
+	socket, _ := connectDevice(t, session)
+	updateAndPoll(t, server, offlineID, goLive)
+	expected := []api.Notification{readNotification(t, socket)}
+
+	session.Put(t, registrationPath, allKinds)
+	_, actual := connectDevice(t, session)
+
+	assert.Equal(t, expected, actual.Notifications)
+}
+
+func TestNewDeviceGetsNoEarlierNotifications(t *testing.T) {
+	t.Parallel()
+	server, _ := startWithBaseline(t)
+	updateAndPoll(t, server, offlineID, goLive)
+
+	newDevice := registerDevice(t, server, fakeplatform.CouchPilot, allKinds)
+
+	assert.Empty(t, listMissed(t, newDevice))
+}
+
+func TestCursorMovesNeitherBackNorIntoTheFuture(t *testing.T) {
+	t.Parallel()
+	server, session := startWithBaseline(t)
+	updateAndPoll(t, server, liveID, changeGame)
+	socket, _ := connectDevice(t, session)
+
+	sendAck(t, socket, math.MaxInt64)
+	sendAck(t, socket, 0)
+	updateAndPoll(t, server, offlineID, goLive)
+
+	assert.Equal(t, []string{"live " + offlineID}, listMissed(t, session))
+}
+
+func TestSocketCatchesUpAfterTheListenerReconnects(t *testing.T) {
+	t.Parallel()
+	server, session := startWithBaseline(t)
+	socket, _ := connectDevice(t, session)
+	database := server.OpenDatabase(t)
+	testserver.WaitUntil(t, func() bool {
+		tag, err := database.Exec(t.Context(), `
+			SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity
+			WHERE datname = current_database() AND query ILIKE 'listen %'`)
+		require.NoError(t, err)
+		return tag.RowsAffected() == 1
+	})
+
+	updateAndPoll(t, server, offlineID, goLive)
+
+	assert.Equal(t, offlineID, readNotification(t, socket).ChannelID)
+}
+
+func TestSocketClosesWhenItsSessionIsRemovedOnAnotherReplica(t *testing.T) {
+	t.Parallel()
+	server, session := startWithBaseline(t)
+	socket, _ := connectDevice(t, session)
+
+	server.StartReplica(t).WithToken(session.AccessToken).Delete(t, "/auth/session")
+
+	requireClosedWithError(t, socket, api.ErrorCodeSignInExpired)
+}
+
+func TestSocketClosesWhenThePollFindsTheSignInRevoked(t *testing.T) {
+	t.Parallel()
+	server, session := startWithBaseline(t)
+	socket, _ := connectDevice(t, session)
+
+	require.NoError(t, server.Fake.RevokeTokens(fakeplatform.CouchPilot))
+	pollFollows(t, server)
+
+	requireClosedWithError(t, socket, api.ErrorCodeSignInExpired)
+}
+
+func TestSocketRefusesInvalidEvents(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+
+	t.Run("invalid token", func(t *testing.T) {
+		requireClosedWithError(t, dialWithToken(t, server.Client, "invalid"), api.ErrorCodeUnauthorized)
+	})
+	t.Run("ack before authenticate", func(t *testing.T) {
+		socket := server.Dial(t, "/notifications")
+		socket.Send(t, `{"type":"ack","id":1}`)
+		requireClosedWithError(t, socket, api.ErrorCodeUnauthorized)
+	})
+	t.Run("malformed ack", func(t *testing.T) {
+		socket, _ := connectDevice(t, server.SignIn(t, fakeplatform.CouchPilot))
+		socket.Send(t, `{"type":"ack","id":"latest"}`)
+		requireClosedWithError(t, socket, api.ErrorCodeInvalidRequest)
+	})
+}

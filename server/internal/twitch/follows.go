@@ -1,0 +1,67 @@
+package twitch
+
+import (
+	"context"
+	"net/url"
+	"time"
+
+	"github.com/samber/lo"
+
+	"tallylight/server/api"
+)
+
+// Follow is a user's follow of a channel on Twitch.
+type Follow struct {
+	ChannelID  string    `json:"broadcaster_id"`
+	FollowedAt time.Time `json:"followed_at"`
+}
+
+// ListFollows returns all of a user's follows. One can occur twice.
+func (c *Client) ListFollows(ctx context.Context, tokens TokenSource, userID string) ([]Follow, error) {
+	return listAllPages[Follow](ctx, c, newFollowsRequest(tokens, userID))
+}
+
+// ListRecentFollows returns the newest follows of a user, as many as one request gives.
+func (c *Client) ListRecentFollows(ctx context.Context, tokens TokenSource, userID string) ([]Follow, error) {
+	request := newFollowsRequest(tokens, userID)
+	request.query = addPaging(request.query, PageRequest{Size: maxPageSize})
+	page, err := callHelix[Follow](ctx, c, request)
+	return page.Data, err
+}
+
+// ListFollowedStreams returns the streams of a user's follows and of extraChannelIDs, by viewers and
+// without avatars. Every request counts against the user's rate limit, not the app's.
+func (c *Client) ListFollowedStreams(
+	ctx context.Context, tokens TokenSource, userID string, extraChannelIDs []string,
+) ([]api.Stream, error) {
+	listStreams := func(ctx context.Context, path string, userIDs []string) ([]helixStream, error) {
+		request := helixRequest{tokens: tokens, path: path, query: url.Values{"user_id": userIDs}}
+		return listAllPages[helixStream](ctx, c, request)
+	}
+	followed, err := listStreams(ctx, "/streams/followed", []string{userID})
+	if err != nil {
+		return nil, err
+	}
+	extra, err := fetchInBatches(ctx, extraChannelIDs, func(ctx context.Context, batch []string) ([]helixStream, error) {
+		return listStreams(ctx, "/streams", batch)
+	})
+	if err != nil {
+		return nil, err
+	}
+	return convertStreams(append(followed, extra...)), nil
+}
+
+// ListLatestVideos returns the archives and highlights among the latest count videos of channel.
+func (c *Client) ListLatestVideos(
+	ctx context.Context, tokens TokenSource, channel User, count int,
+) ([]api.Video, error) {
+	query := addPaging(url.Values{"user_id": {channel.ID}}, PageRequest{Size: count})
+	page, err := callHelix[helixVideo](ctx, c, helixRequest{tokens: tokens, path: "/videos", query: query})
+	return lo.FilterMap(page.Data, func(video helixVideo, _ int) (api.Video, bool) {
+		return convertVideo(video, channel), video.Type.Valid()
+	}), err
+}
+
+func newFollowsRequest(tokens TokenSource, userID string) helixRequest {
+	return helixRequest{tokens: tokens, path: "/channels/followed", query: url.Values{"user_id": {userID}}}
+}

@@ -1,0 +1,1 @@
+DROP TABLE channel_mutes, game_follows, channel_overrides;
