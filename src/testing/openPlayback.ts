@@ -1,10 +1,14 @@
 import { configureHttpClient } from '@/api/client'
 import { createPlaybackController } from '@/playback/createPlaybackController'
-import type { PlaybackContent, PlaybackOptions, PlaybackStatus } from '@/playback/types'
+import type { PlaybackContent, PlaybackController, PlaybackOptions, PlaybackStatus } from '@/playback/types'
 import { createTestServices } from './testServices'
 
 export const STREAM: PlaybackContent = { kind: 'live', contentId: '1' }
 export const VIDEO: PlaybackContent = { kind: 'vod', contentId: 'video-1', startPositionSec: 100 }
+
+const openControllers: PlaybackController[] = []
+
+afterEach(() => openControllers.splice(0).forEach((controller) => controller.release()))
 
 export function advanceSeconds(durationSec: number): Promise<void> {
   return jest.advanceTimersByTimeAsync(durationSec * 1000)
@@ -19,6 +23,7 @@ export async function openPlayback(
   configureHttpClient(services.network)
   const defaults = { quality: 'auto', maxHeight: null, lowLatency: false, muted: false }
   const controller = createPlaybackController(services.video, content, { ...defaults, ...options })
+  openControllers.push(controller)
   const statuses: PlaybackStatus[] = []
   controller.store.subscribe(({ status }, previous) => {
     if (status !== previous.status) statuses.push(status)

@@ -72,9 +72,9 @@ func (r *lowLatencyRewriter) pinURLs(segments []twitch.Segment, playlist twitch.
 func buildPrefetchSegments(playlist twitch.MediaPlaylist) []twitch.Segment {
 	streamSegments := lo.Reject(playlist.Segments, func(segment twitch.Segment, _ int) bool { return segment.IsAd })
 	duration := lo.MeanBy(streamSegments, getDuration).Round(time.Millisecond)
-	tags := []string{fmt.Sprintf("#EXTINF:%.3f,live", duration.Seconds())}
-	return lo.Map(playlist.PrefetchURLs, func(segmentURL string, _ int) twitch.Segment {
-		return twitch.Segment{Tags: tags, URL: segmentURL, Duration: duration}
+	durationTags := []string{fmt.Sprintf("#EXTINF:%.3f,live", duration.Seconds())}
+	return lo.Map(playlist.PrefetchSegments, func(segment twitch.Segment, _ int) twitch.Segment {
+		return twitch.Segment{Tags: slices.Concat(segment.Tags, durationTags), URL: segment.URL, Duration: duration}
 	})
 }
 

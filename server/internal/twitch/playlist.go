@@ -29,7 +29,7 @@ type Variant struct {
 	Codecs    string  `json:"codecs"`
 }
 
-// Segment is one complete segment of a live media playlist.
+// Segment is one segment of a live media playlist.
 type Segment struct {
 	// Tags holds every line since the previous segment's URL, unchanged.
 	Tags     []string
@@ -44,11 +44,11 @@ type MediaPlaylist struct {
 	MediaSequence int
 	// Segments has at least one element.
 	Segments []Segment
-	// PrefetchURLs names the segments that are still being encoded, up to the next discontinuity.
-	PrefetchURLs []string
-	// TrailingTags holds the other lines after the last segment.
+	// PrefetchSegments are still being encoded, and have no duration yet.
+	PrefetchSegments []Segment
+	// TrailingTags holds the lines after the last segment of either kind.
 	TrailingTags []string
-	// EndTime is the program date-time at the end of the last segment, or zero without one.
+	// EndTime is the program date-time at the end of Segments, or zero without one.
 	EndTime time.Time
 }
 
@@ -116,16 +116,17 @@ func ParseMediaPlaylist(text string) (MediaPlaylist, error) {
 	if len(parser.playlist.Segments) == 0 {
 		return MediaPlaylist{}, errors.New("playlist has no segment")
 	}
-	parser.playlist.TrailingTags = parser.segment.Tags
+	parser.playlist.TrailingTags = parser.segment.Tags[parser.prefetchTagCount:]
 	return parser.playlist, nil
 }
 
 type mediaParser struct {
 	playlist MediaPlaylist
 	// The remaining fields describe the segment whose URL comes next.
-	segment          Segment
-	startTime        time.Time
-	hasDiscontinuity bool
+	segment   Segment
+	startTime time.Time
+	// prefetchTagCount is how many of segment.Tags precede the last prefetch line.
+	prefetchTagCount int
 }
 
 func (p *mediaParser) parseLine(line string) error {
@@ -140,12 +141,10 @@ func (p *mediaParser) parseLine(line string) error {
 	name, value, _ := strings.Cut(line, ":")
 	switch name {
 	case "#EXT-X-TWITCH-PREFETCH":
-		if !p.hasDiscontinuity && strings.HasPrefix(value, "http") {
-			p.playlist.PrefetchURLs = append(p.playlist.PrefetchURLs, value)
+		if strings.HasPrefix(value, "http") {
+			p.appendPrefetchSegment(value)
 		}
 		return nil
-	case "#EXT-X-DISCONTINUITY":
-		p.hasDiscontinuity = true
 	case "#EXT-X-MEDIA-SEQUENCE":
 		p.playlist.MediaSequence, err = strconv.Atoi(value)
 	case "#EXT-X-PROGRAM-DATE-TIME":
@@ -169,7 +168,13 @@ func (p *mediaParser) appendSegment(segmentURL string) {
 		p.startTime = p.startTime.Add(p.segment.Duration)
 		p.playlist.EndTime = p.startTime
 	}
-	p.segment, p.hasDiscontinuity = Segment{}, false
+	p.segment, p.playlist.PrefetchSegments, p.prefetchTagCount = Segment{}, nil, 0
+}
+
+func (p *mediaParser) appendPrefetchSegment(segmentURL string) {
+	segment := Segment{Tags: p.segment.Tags[p.prefetchTagCount:], URL: segmentURL}
+	p.playlist.PrefetchSegments = append(p.playlist.PrefetchSegments, segment)
+	p.prefetchTagCount = len(p.segment.Tags)
 }
 
 func parseSegmentDuration(text string) (time.Duration, error) {

@@ -56,11 +56,16 @@ func TestParseMediaPlaylistExtrapolatesTheEndTime(t *testing.T) {
 	assert.Equal(t, "2026-05-01T12:00:03.75Z", actual.EndTime.Format(time.RFC3339Nano))
 }
 
-func TestParseMediaPlaylistEndsPrefetchAtADiscontinuity(t *testing.T) {
+func TestParseMediaPlaylistKeepsADiscontinuityBetweenPrefetchLines(t *testing.T) {
 	actual, err := ParseMediaPlaylist(liveMediaPlaylist)
 
 	require.NoError(t, err)
-	assert.Equal(t, []string{"https://cdn.example/72.ts"}, actual.PrefetchURLs)
+	expected := []Segment{
+		{URL: "https://cdn.example/72.ts"},
+		{URL: "https://cdn.example/ad.ts", Tags: []string{"#EXT-X-DISCONTINUITY"}},
+	}
+	assert.Equal(t, expected, actual.PrefetchSegments)
+	assert.Empty(t, actual.TrailingTags)
 }
 
 func TestParseMediaPlaylistRejectsMalformedInput(t *testing.T) {
