@@ -2,6 +2,7 @@ import { DarkTheme, NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { Screen } from '@/components/primitives/Screen'
 import { HomeScreen } from '@/components/screens/HomeScreen'
+import { PlayerScreen } from '@/components/screens/PlayerScreen'
 import { useProfileStore } from '@/stores/profileStore'
 import { colors } from '@/tokens/theme'
 import { navigationRef } from './actions'
@@ -24,6 +25,7 @@ export function RootNavigator() {
         screenLayout={({ children }) => <Screen>{children}</Screen>}
       >
         <Stack.Screen name="Home" component={HomeScreen} initialParams={{ tab: 'live' }} />
+        <Stack.Screen name="Player" component={PlayerScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   )

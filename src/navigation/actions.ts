@@ -1,4 +1,4 @@
-import { createNavigationContainerRef, StackActions } from '@react-navigation/native'
+import { CommonActions, createNavigationContainerRef, StackActions } from '@react-navigation/native'
 import type { CatalogItem } from '@/lib/catalogItem'
 import type { HomeTab, RouteParams } from './routes'
 
@@ -20,8 +20,16 @@ export function openGame(gameId: string): void {
   navigationRef.navigate('Game', { gameId })
 }
 
+/** Removes any earlier Player from the stack, so that only one holds decoders. */
 export function openPlayer(params: RouteParams['Player']): void {
-  navigationRef.navigate('Player', params)
+  navigationRef.dispatch((state) => {
+    const routes = state.routes.filter(({ name }) => name !== 'Player')
+    return CommonActions.reset({
+      ...state,
+      routes: [...routes, { name: 'Player', params }],
+      index: routes.length,
+    })
+  })
 }
 
 export function openItem(item: CatalogItem): void {
