@@ -1,5 +1,6 @@
 import { sendRequest } from './client'
-import type { LiveEdge, Playback, PlaybackRequest, StreamPage } from './schema.gen'
+import type { LiveEdge, Playback, PlaybackRequest } from './schema.gen'
+import { fetchChannelStream } from './streams'
 
 export function createPlayback(request: PlaybackRequest, signal: AbortSignal): Promise<Playback> {
   return sendRequest('/playback', { method: 'POST', data: request, signal })
@@ -14,7 +15,5 @@ export function getLiveEdge(playbackId: string, signal: AbortSignal): Promise<Li
 }
 
 export async function isChannelLive(channelId: string, signal: AbortSignal): Promise<boolean> {
-  const path = `/channels/${encodeURIComponent(channelId)}/live`
-  const { items } = await sendRequest<StreamPage>(path, { signal })
-  return items.length > 0
+  return (await fetchChannelStream(channelId, signal)) !== null
 }

@@ -23,3 +23,12 @@ export async function fetchGameStreams(
   const params = { language: languages, cursor }
   return tagPage('live', await sendRequest<StreamPage>(path, { params }))
 }
+
+/** Returns null while the channel is offline. */
+export async function fetchChannelStream(
+  channelId: string,
+  signal?: AbortSignal,
+): Promise<LiveItem | null> {
+  const path = `/channels/${encodeURIComponent(channelId)}/live`
+  return tagPage('live', await sendRequest<StreamPage>(path, { signal })).items[0] ?? null
+}

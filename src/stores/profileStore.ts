@@ -1,5 +1,6 @@
 import { create } from 'zustand'
 import type { KeyValueStorage } from '@/services/storage/types'
+import { HISTORY_STORES } from './historyStore'
 import type { Persistence } from './persistedStore'
 import { useSettings } from './settingsStore'
 import { clearToasts } from './toastStore'
@@ -7,7 +8,7 @@ import { clearToasts } from './toastStore'
 export const GUEST_PROFILE_ID = 'guest'
 
 /** The stores of which each profile has its own copy. */
-const PROFILE_STORES: Persistence[] = [useSettings]
+const PROFILE_STORES: Persistence[] = [useSettings, ...HISTORY_STORES]
 
 /** `profileId` is the active account's id, or `GUEST_PROFILE_ID`. */
 export const useProfileStore = create(() => ({ profileId: GUEST_PROFILE_ID }))

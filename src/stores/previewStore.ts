@@ -1,0 +1,25 @@
+import type { MediaItem } from '@/lib/catalogItem'
+import type { PlaybackController } from '@/playback/types'
+
+/** The one preview. This module releases it, unless the Player takes it first. */
+let previewController: PlaybackController | null = null
+
+export function registerPreview(controller: PlaybackController): void {
+  previewController?.release()
+  previewController = controller
+}
+
+/** Does nothing once the Player has taken `controller`. */
+export function releasePreview(controller: PlaybackController): void {
+  if (controller !== previewController) return
+  previewController = null
+  controller.release()
+}
+
+/** Returns the running preview of `item`, still muted. The caller must then release it. */
+export function takePreviewController(item: MediaItem): PlaybackController | null {
+  const controller = previewController
+  if (item.kind !== 'live' || controller?.content.contentId !== item.channelId) return null
+  previewController = null
+  return controller
+}
