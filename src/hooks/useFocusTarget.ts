@@ -25,7 +25,8 @@ export function useFocusTarget({ priority, groupId, listIndex }: Options): Focus
   useLayoutEffect(() => {
     tracker.setTarget(id, {
       priority,
-      listPosition: listIndex === undefined ? undefined : { groupId, index: listIndex },
+      groupId,
+      listIndex,
       requestFocus() {
         if (viewRef.current) remote.requestFocus(viewRef.current)
         // The platform sends no event for a view that already has focus.

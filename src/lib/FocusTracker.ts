@@ -7,8 +7,9 @@ export type FocusPriority = 'immediate' | 'default' | 'fallback'
 
 export type FocusTarget = {
   priority?: FocusPriority
+  groupId: string
   /** When a focused list item unmounts, the nearest index in the same group takes focus. */
-  listPosition?: { groupId: string; index: number }
+  listIndex?: number
   requestFocus: () => void
 }
 
@@ -28,7 +29,7 @@ export class FocusTracker {
 
   private readonly targets = new Map<string, FocusTarget>()
   private focusedId: string | null = null
-  private lastListPosition: FocusTarget['listPosition']
+  private removedTarget: FocusTarget | undefined
   private needsRequest = false
   private isUpdateScheduled = false
   private retryTimer: ReturnType<typeof setTimeout> | undefined
@@ -49,7 +50,7 @@ export class FocusTracker {
 
   removeTarget(id: string): void {
     if (id === this.focusedId) {
-      this.lastListPosition = this.targets.get(id)?.listPosition
+      this.removedTarget = this.targets.get(id)
       this.focusedId = null
       this.releaseFocus()
     }
@@ -59,6 +60,12 @@ export class FocusTracker {
   focusTarget(id: string): void {
     this.selectTarget(id, false)
     this.scheduleUpdate()
+  }
+
+  /** Focuses the target that mounted first in a group or in the groups inside it. */
+  focusGroup(groupId: string): void {
+    const id = [...this.targets].find(([, target]) => target.groupId.startsWith(groupId))?.[0]
+    if (id) this.focusTarget(id)
   }
 
   /** Passes focus to the default target, now or when one mounts. */
@@ -97,7 +104,7 @@ export class FocusTracker {
     const preferredId = this.findNearestInList() ?? this.findByPriority('default')
     const [firstId] = this.targets.keys()
     const id = preferredId ?? this.findByPriority('fallback') ?? this.focusedId ?? firstId
-    this.lastListPosition = undefined
+    this.removedTarget = undefined
     if (id) this.selectTarget(id, id !== preferredId)
   }
 
@@ -128,11 +135,11 @@ export class FocusTracker {
   }
 
   private findNearestInList(): string | undefined {
-    const origin = this.lastListPosition
-    if (!origin) return undefined
-    const candidates = [...this.targets].flatMap(([id, { listPosition }]) =>
-      listPosition?.groupId === origin.groupId
-        ? { id, distance: Math.abs(listPosition.index - origin.index) }
+    const { groupId, listIndex } = this.removedTarget ?? {}
+    if (listIndex === undefined) return undefined
+    const candidates = [...this.targets].flatMap(([id, target]) =>
+      target.groupId === groupId && target.listIndex !== undefined
+        ? { id, distance: Math.abs(target.listIndex - listIndex) }
         : [],
     )
     return candidates.sort((first, second) => first.distance - second.distance)[0]?.id

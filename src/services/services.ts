@@ -2,7 +2,7 @@ import { createContext, use } from 'react'
 import type { ConnectivityService } from './connectivity/types'
 import type { NetworkService } from './network/types'
 import type { RemoteService } from './remote/types'
-import type { KeyValueStorage } from './storage/types'
+import type { KeyValueStorage, ListableStorage } from './storage/types'
 import type { VideoService } from './video/types'
 
 /** Everything that the app needs from the device. An entry point passes it to `App`. */
@@ -11,7 +11,7 @@ export type Services = {
   connectivity: ConnectivityService
   remote: RemoteService
   video: VideoService
-  storage: KeyValueStorage
+  storage: ListableStorage
   secureStorage: KeyValueStorage
   /** Returns the device's preferred languages as ISO 639-1 codes, first choice first. */
   getDeviceLanguages: () => string[]

@@ -10,11 +10,17 @@ function isMounted(element: Element): boolean {
   return screen.UNSAFE_root.findAll((node) => node === element).length > 0
 }
 
+function bubbleEvent(target: Element, handlerName: 'onFocus' | 'onBlur'): void {
+  for (let node: Element | null = target; node; node = node.parent) {
+    if (typeof node.type === 'string') node.props[handlerName]?.({})
+  }
+}
+
 function sendFocusEvents(element: Element): void {
   if (element === focusedElement) return
-  if (focusedElement && isMounted(focusedElement)) focusedElement.props.onBlur({})
+  if (focusedElement && isMounted(focusedElement)) bubbleEvent(focusedElement, 'onBlur')
   focusedElement = element
-  element.props.onFocus({})
+  bubbleEvent(element, 'onFocus')
 }
 
 /** The test implementation of `RemoteService.requestFocus`. */

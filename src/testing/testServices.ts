@@ -1,7 +1,7 @@
 import type { ConnectivityService } from '@/services/connectivity/types'
 import { tvRemote } from '@/services/remote/tvRemote'
 import type { Services } from '@/services/services'
-import type { KeyValueStorage } from '@/services/storage/types'
+import type { ListableStorage } from '@/services/storage/types'
 import { FakeApi } from './FakeApi'
 import { FakeSocketServer } from './FakeSocketServer'
 import { createLivePage } from './fixtures'
@@ -9,10 +9,11 @@ import { setPlaybackReplies } from './playbackReplies'
 import { focusView } from './remote'
 import { createTestVideoService } from './testVideo'
 
-export function createMemoryStorage(): KeyValueStorage & { items: Map<string, string> } {
+export function createMemoryStorage(): ListableStorage & { items: Map<string, string> } {
   const items = new Map<string, string>()
   return {
     items,
+    getAllKeys: async () => [...items.keys()],
     getItem: async (key) => items.get(key) ?? null,
     setItem: async (key, value) => void items.set(key, value),
     removeItem: async (key) => void items.delete(key),

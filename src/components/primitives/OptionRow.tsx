@@ -1,10 +1,14 @@
 import type { ReactNode } from 'react'
 import { View, type AccessibilityProps } from 'react-native'
-import { createStyles } from '@/tokens/styles'
+import { useServices } from '@/services/services'
+import { createStyles, useScale } from '@/tokens/styles'
 import { colors, spacing } from '@/tokens/theme'
 import { Focusable, type FocusProps } from './Focusable'
 import { Icon, type IconName } from './Icon'
 import { Text } from './Text'
+
+// A list scrolls the focused row to this height, so that the rows around it stay in view.
+const SCROLL_OFFSET = 220
 
 export type OptionRowProps = FocusProps & {
   label: string
@@ -22,29 +26,32 @@ type Props = OptionRowProps &
   }
 
 export function OptionRow({ label, description, icon, children, ...focusableProps }: Props) {
+  const { ScrollSnapItem } = useServices().remote
   const styles = useStyles()
   const hasDescription = description !== undefined
   return (
-    <Focusable
-      {...focusableProps}
-      label={label}
-      accessibilityHint={description}
-      style={[styles.row, hasDescription && styles.tall]}
-    >
-      {icon && <Icon name={icon} />}
-      <View style={styles.text}>
-        <Text variant="bodyMedium" numberOfLines={1}>
-          {label}
-        </Text>
-        {hasDescription && (
-          <Text variant="caption" tone="muted" numberOfLines={2}>
-            {description}
+    <ScrollSnapItem offset={SCROLL_OFFSET * useScale()}>
+      <Focusable
+        {...focusableProps}
+        label={label}
+        accessibilityHint={description}
+        style={[styles.row, hasDescription && styles.tall]}
+      >
+        {icon && <Icon name={icon} />}
+        <View style={styles.text}>
+          <Text variant="bodyMedium" numberOfLines={1}>
+            {label}
           </Text>
-        )}
-      </View>
-      {children}
-      {hasDescription && <View style={styles.divider} />}
-    </Focusable>
+          {hasDescription && (
+            <Text variant="caption" tone="muted" numberOfLines={2}>
+              {description}
+            </Text>
+          )}
+        </View>
+        {children}
+        {hasDescription && <View style={styles.divider} />}
+      </Focusable>
+    </ScrollSnapItem>
   )
 }
 

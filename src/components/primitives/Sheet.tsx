@@ -47,7 +47,9 @@ export function Sheet({ title, subtitle, side = 'right', hints, onClose, childre
             </Text>
           ) : null}
         </View>
-        <ScrollView showsVerticalScrollIndicator={false}>{children}</ScrollView>
+        <ScrollView snapToAlignment="item" showsVerticalScrollIndicator={false}>
+          {children}
+        </ScrollView>
         {hints && (
           <View style={styles.inset}>
             <KeyHints hints={hints} />

@@ -7,9 +7,11 @@ import type { HomeTab, ScreenProps } from '@/navigation/routes'
 import { createStyles } from '@/tokens/styles'
 import { fill, layout } from '@/tokens/theme'
 import { LiveTab } from './home/LiveTab'
+import { SettingsTab } from './home/SettingsTab'
 
 const TABS: { id: HomeTab; icon: IconName; Content: ComponentType }[] = [
   { id: 'live', icon: 'radio', Content: LiveTab },
+  { id: 'settings', icon: 'settings', Content: SettingsTab },
 ]
 
 export function HomeScreen({ route }: ScreenProps<'Home'>) {

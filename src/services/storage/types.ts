@@ -4,3 +4,6 @@ export type KeyValueStorage = {
   setItem: (key: string, value: string) => Promise<void>
   removeItem: (key: string) => Promise<void>
 }
+
+/** The secure store cannot list its keys. */
+export type ListableStorage = KeyValueStorage & { getAllKeys: () => Promise<readonly string[]> }
