@@ -122,6 +122,6 @@ const useStyles = createStyles({
   content: {
     paddingTop: layout.focusInset,
     paddingLeft: layout.focusInset,
-    paddingRight: layout.overscanX - CARD_GAP,
+    paddingRight: CARD_GAP,
   },
 })
