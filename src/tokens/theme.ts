@@ -36,7 +36,21 @@ export const colors = {
   warning: palette.amber,
   inverse: palette.paper100,
   inverseOutline: applyOpacity(palette.ink850, 0.28),
+  chatNotice: applyOpacity(palette.paper100, 0.07),
+  chatMention: applyOpacity(palette.crimson500, 0.22),
 }
+
+/** The colours of chatters who have chosen none. */
+export const chatNameColors = [
+  '#7db8ff',
+  '#ffa866',
+  '#86d9a0',
+  '#d0a2ff',
+  '#ff94ad',
+  '#f2cf5b',
+  '#66d9d0',
+  '#bfdc6e',
+]
 
 /** Text and icon colours, by the surface that they are drawn on. */
 export const textColors = {

@@ -6,6 +6,7 @@ import type { FocusHandle } from '@/components/primitives/Focusable'
 import { FocusGroup } from '@/components/primitives/FocusGroup'
 import type { IconName } from '@/components/primitives/Icon'
 import { TabLayout } from '@/components/sections/home/TabLayout'
+import { ChatSettings } from '@/components/sections/settings/ChatSettings'
 import { PlayerSettings } from '@/components/sections/settings/PlayerSettings'
 import { useBackKey } from '@/hooks/useRemote'
 import type { Messages } from '@/i18n/en'
@@ -21,6 +22,7 @@ type Section = {
 const SECTIONS: [Section, ...Section[]] = [
   // In the order of `settings.sections`.
   { id: 'player', icon: 'play', Content: PlayerSettings },
+  { id: 'chat', icon: 'message-square', Content: ChatSettings },
 ]
 
 export function SettingsTab() {

@@ -1,0 +1,92 @@
+import type { ChatMessage, ChatServerEvent } from '@/api/schema.gen'
+import type { PlaybackController } from '@/playback/types'
+import type { NetworkService } from '@/services/network/types'
+import { ChatFeed } from './ChatFeed'
+import { openChatRoom } from './chatRoom'
+
+const BATCH_INTERVAL_MS = 250
+/** A large batch replaces much of the panel, so it stays longer: easier to read, half the work. */
+const LARGE_BATCH_INTERVAL_MS = 500
+const LARGE_BATCH_SIZE = 6
+
+type Options = {
+  network: NetworkService
+  channelId: string
+  playbackStore: PlaybackController['store']
+  /** The signed-in user, whose messages are not delayed. */
+  viewerId: string | undefined
+}
+
+/** A channel's live chat, delayed by the video's latency. */
+export class LiveChatFeed extends ChatFeed {
+  private delayMs = 0
+  private batchTimer: ReturnType<typeof setTimeout> | undefined
+
+  constructor(private readonly options: Options) {
+    super()
+  }
+
+  start(): () => void {
+    const room = openChatRoom({
+      network: this.options.network,
+      channelId: this.options.channelId,
+      onEvent: (event) => this.handleEvent(event),
+      onStatus: (status) => this.store.setState({ status }),
+    })
+    this.publishBatch()
+    return () => {
+      clearTimeout(this.batchTimer)
+      room.close()
+    }
+  }
+
+  private handleEvent(event: ChatServerEvent): void {
+    switch (event.type) {
+      case 'joined':
+        return this.addRecentMessages(event.messages)
+      case 'message':
+        return this.addMessage(event.message)
+      case 'delete':
+        return this.log.markDeleted(({ id }) => id === event.id)
+      case 'clear':
+        return event.userId
+          ? this.log.markDeleted(({ userId }) => userId === event.userId)
+          : this.clearRoom()
+      case 'roomState':
+        return this.store.setState({ roomState: event.state })
+    }
+  }
+
+  private addMessage(message: ChatMessage): void {
+    if (message.userId === this.options.viewerId && !this.isPaused) this.log.appendMessage(message)
+    else this.log.enqueueMessage(message, performance.now())
+  }
+
+  // The device's date may be wrong, so an age is measured from the newest message.
+  private addRecentMessages(messages: ChatMessage[]): void {
+    const newestSentAt = Math.max(...messages.map(({ sentAt }) => Date.parse(sentAt)))
+    for (const message of messages) {
+      const ageMs = newestSentAt - Date.parse(message.sentAt)
+      this.log.enqueueMessage(message, performance.now() - ageMs)
+    }
+    this.publishBatch()
+  }
+
+  private clearRoom(): void {
+    this.log.clearMessages()
+    this.store.setState({ wasCleared: true, entries: this.log.getEntries() })
+  }
+
+  private publishBatch(): void {
+    // While the video reloads its latency is unknown, and the last delay holds.
+    const { broadcasterLatencySec } = this.options.playbackStore.getState()
+    if (broadcasterLatencySec !== null) this.delayMs = broadcasterLatencySec * 1000
+
+    const batchSize = this.isPaused ? 0 : this.log.releaseMessages(performance.now() - this.delayMs)
+    this.publishEntries()
+
+    clearTimeout(this.batchTimer)
+    const intervalMs = batchSize < LARGE_BATCH_SIZE ? BATCH_INTERVAL_MS : LARGE_BATCH_INTERVAL_MS
+    this.batchTimer = setTimeout(() => this.publishBatch(), intervalMs)
+  }
+}

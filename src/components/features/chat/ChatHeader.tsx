@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Text } from '@/components/primitives/Text'
+import { LINE_PADDING_X } from '@/lib/chat/lineLayout'
+import { listRoomModes } from '@/lib/chat/roomModes'
+import type { ChatRoomState } from '@/api/schema.gen'
+import { joinDetails } from '@/lib/format'
+import { createStyles } from '@/tokens/styles'
+import { colors, layout, spacing } from '@/tokens/theme'
+
+type Props = { title: string; roomState: ChatRoomState | null }
+
+export function ChatHeader({ title, roomState }: Props) {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const modes = roomState ? listRoomModes(roomState) : []
+  return (
+    <View style={styles.header}>
+      <Text variant="label" role="heading">
+        {title}
+      </Text>
+      <Text variant="label" tone="muted" style={styles.modes}>
+        {joinDetails(...modes.map((mode) => t(`chat.modes.${mode}`)))}
+      </Text>
+    </View>
+  )
+}
+
+const useStyles = createStyles({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    paddingTop: layout.overscanY,
+    paddingBottom: spacing.md,
+    paddingHorizontal: LINE_PADDING_X,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+  },
+  modes: { flexShrink: 1 },
+})

@@ -1,0 +1,32 @@
+import { StyleSheet, Text } from 'react-native'
+import type { ChatAppearance } from '@/hooks/useChatAppearance'
+import type { MessagePart } from '@/lib/chat/messageParts'
+import { fonts } from '@/tokens/theme'
+import { InlineEmote } from './InlineEmote'
+
+type Props = { parts: MessagePart[]; appearance: ChatAppearance }
+
+/** Belongs inside a text. */
+export function MessageParts({ parts, appearance }: Props) {
+  return parts.map((part, index) => {
+    if (part.kind === 'emote') {
+      return (
+        <InlineEmote
+          key={index}
+          layers={part.layers}
+          fallbackText={part.text}
+          appearance={appearance}
+        />
+      )
+    }
+    return part.kind === 'mention' ? (
+      <Text key={index} style={styles.mention}>
+        {part.text}
+      </Text>
+    ) : (
+      part.text
+    )
+  })
+}
+
+const styles = StyleSheet.create({ mention: { fontFamily: fonts.medium } })

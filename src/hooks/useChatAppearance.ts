@@ -1,0 +1,62 @@
+import { useMemo } from 'react'
+import { StyleSheet } from 'react-native'
+import { EMOTE_HEIGHT_EM, LINE_PADDING_X, LINE_PADDING_Y } from '@/lib/chat/lineLayout'
+import { useSettings } from '@/stores/settingsStore'
+import { useScale } from '@/tokens/styles'
+import { colors, fonts, textColors } from '@/tokens/theme'
+
+/** Below this panel opacity, in percent, text needs a shadow to stand out from the video. */
+const MIN_OPACITY_WITHOUT_SHADOW = 60
+
+export type ChatAppearance = {
+  styles: ReturnType<typeof createLineStyles>
+  /** In frame units. */
+  fontSize: number
+  showTimestamps: boolean
+  animateEmotes: boolean
+}
+
+// A message is one text with inline images. It has no lineHeight, under which Android lets an
+// inline view overflow. An inline view stands on the baseline, so images are shifted down.
+function createLineStyles(fontSize: number, scale: number, hasShadow: boolean) {
+  const em = fontSize * scale
+  const shadow = {
+    textShadowColor: colors.videoBackground,
+    textShadowOffset: { width: 0, height: scale },
+    textShadowRadius: 3 * scale,
+  }
+  const font = { fontFamily: fonts.regular, textAlign: 'left', ...(hasShadow && shadow) } as const
+  return StyleSheet.create({
+    padding: { paddingHorizontal: LINE_PADDING_X * scale, paddingVertical: LINE_PADDING_Y * scale },
+    text: { ...font, fontSize: em, color: textColors.dark.primary },
+    caption: { ...font, flex: 1, fontSize: 0.86 * em, color: textColors.dark.muted },
+    captionRow: { flexDirection: 'row', gap: 0.45 * em, paddingVertical: 0.2 * em },
+    timestamp: { fontFamily: fonts.mono, fontSize: 0.8 * em, color: textColors.dark.muted },
+    badge: {
+      width: em,
+      height: em,
+      borderRadius: 0.15 * em,
+      transform: [{ translateY: 0.15 * em }],
+    },
+    emoteCell: { height: 1.15 * em },
+    emote: { position: 'absolute', top: 0, left: 0, width: '100%', height: EMOTE_HEIGHT_EM * em },
+  })
+}
+
+/** Returns the look of chat lines under the viewer's settings. It changes only with them. */
+export function useChatAppearance(fixedFontSize?: number): ChatAppearance {
+  const scale = useScale()
+  const fontSize = useSettings((settings) => fixedFontSize ?? settings.chatFontSize)
+  const hasShadow = useSettings((settings) => settings.chatOpacity < MIN_OPACITY_WITHOUT_SHADOW)
+  const showTimestamps = useSettings((settings) => settings.showTimestamps)
+  const animateEmotes = useSettings((settings) => settings.animateEmotes)
+  return useMemo(
+    () => ({
+      styles: createLineStyles(fontSize, scale, hasShadow),
+      fontSize,
+      showTimestamps,
+      animateEmotes,
+    }),
+    [fontSize, scale, hasShadow, showTimestamps, animateEmotes],
+  )
+}
