@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query'
 import { useEffect, useLayoutEffect, useState } from 'react'
 import { queryClient } from '@/api/queryClient'
+import { FollowNotice } from '@/components/features/follows/FollowNotice'
 import { ErrorBoundary } from '@/components/features/status/ErrorBoundary'
 import { Frame } from '@/components/primitives/Frame'
 import { LayerHost } from '@/components/primitives/LayerHost'
@@ -32,6 +33,7 @@ export function App({ services }: Props) {
           {isReady && (
             <ErrorBoundary>
               <RootNavigator />
+              <FollowNotice />
               <LayerHost />
               <ToastHost />
             </ErrorBoundary>

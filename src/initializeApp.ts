@@ -6,8 +6,9 @@ import { loadAsync as loadFonts } from 'expo-font'
 import { configureHttpClient } from '@/api/client'
 import { connectQueryManagers } from '@/api/queryClient'
 import type { Services } from '@/services/services'
+import { loadLaunchProfile } from '@/stores/accountActions'
+import { loadAccounts } from '@/stores/accountStore'
 import { loadDeviceStore } from '@/stores/persistedStore'
-import { GUEST_PROFILE_ID, loadProfile } from '@/stores/profileStore'
 import { useGlobalSettings } from '@/stores/settingsStore'
 
 /** Does everything that must precede the first screen. It sends no request. */
@@ -22,6 +23,7 @@ export async function initializeApp(services: Services): Promise<void> {
       ...Feather.font,
     }),
     loadDeviceStore(services.storage, useGlobalSettings),
-    loadProfile(services.storage, GUEST_PROFILE_ID),
+    loadAccounts(services.secureStorage),
   ])
+  await loadLaunchProfile(services.storage)
 }

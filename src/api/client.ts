@@ -1,5 +1,6 @@
 import axios, { isAxiosError, isCancel, type AxiosRequestConfig } from 'axios'
 import type { NetworkService } from '@/services/network/types'
+import { getActiveAccount } from '@/stores/accountStore'
 import type { components, ErrorCode } from './schema.gen'
 
 const REQUEST_TIMEOUT_MS = 10_000
@@ -53,12 +54,21 @@ export function configureHttpClient({ apiUrl, httpAdapter }: NetworkService): vo
   httpClient.defaults.adapter = httpAdapter
 }
 
-/** Sends a request to the server, by default a GET. It rejects with an `ApiError`. */
+export function createBearerHeader(accessToken: string | undefined): AxiosRequestConfig['headers'] {
+  return accessToken ? { Authorization: `Bearer ${accessToken}` } : {}
+}
+
+/**
+ * Sends a request to the server, by default a GET. It rejects with an `ApiError`. It passes on the
+ * active account's token but never waits for a refresh: a route that requires the token is called
+ * through `sendAccountRequest`.
+ */
 export async function sendRequest<Reply = void>(
   path: string,
   config?: AxiosRequestConfig,
 ): Promise<Reply> {
-  const response = await httpClient<Reply>(path, config).catch((error: unknown) => {
+  const headers = createBearerHeader(getActiveAccount()?.accessToken)
+  const response = await httpClient<Reply>(path, { headers, ...config }).catch((error: unknown) => {
     throw convertError(error)
   })
   // A captive portal answers every address with its own page.

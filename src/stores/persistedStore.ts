@@ -15,7 +15,7 @@ export type Persistence = {
 
 export type PersistedStore<State> = UseBoundStore<StoreApi<State>> & Persistence
 
-function showFailure(kind: 'readFailed' | 'saveFailed'): void {
+export function showStorageFailure(kind: 'readFailed' | 'saveFailed'): void {
   showToast({
     icon: 'alert-triangle',
     title: i18n.t(`common.${kind}.title`),
@@ -43,14 +43,14 @@ export function createPersistedStore<State extends object>(
       return () => {
         replaceState(text)
         stopSaving = store.subscribe((state) => {
-          storage.setItem(key, encodeRecord(state)).catch(() => showFailure('saveFailed'))
+          storage.setItem(key, encodeRecord(state)).catch(() => showStorageFailure('saveFailed'))
         })
       }
     } catch {
       // Nothing is saved, so that the defaults cannot overwrite a record that is still intact.
       return () => {
         replaceState(null)
-        showFailure('readFailed')
+        showStorageFailure('readFailed')
       }
     }
   }

@@ -2,9 +2,22 @@ import { accounts } from './accounts'
 import { catalog } from './catalog'
 import { chat } from './chat'
 import { common } from './common'
+import { follows } from './follows'
 import { history } from './history'
+import { notifications } from './notifications'
 import { player } from './player'
 import { search } from './search'
 import { settings } from './settings'
 
-export const de = { accounts, catalog, chat, common, history, player, search, settings }
+export const de = {
+  accounts,
+  catalog,
+  chat,
+  common,
+  follows,
+  history,
+  notifications,
+  player,
+  search,
+  settings,
+}

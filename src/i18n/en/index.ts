@@ -2,12 +2,25 @@ import { accounts } from './accounts'
 import { catalog } from './catalog'
 import { chat } from './chat'
 import { common } from './common'
+import { follows } from './follows'
 import { history } from './history'
+import { notifications } from './notifications'
 import { player } from './player'
 import { search } from './search'
 import { settings } from './settings'
 
-export const en = { accounts, catalog, chat, common, history, player, search, settings }
+export const en = {
+  accounts,
+  catalog,
+  chat,
+  common,
+  follows,
+  history,
+  notifications,
+  player,
+  search,
+  settings,
+}
 
 /** Every language has this shape, so a missing key fails the type check. */
 export type Messages = typeof en

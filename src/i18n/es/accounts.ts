@@ -1,3 +1,57 @@
 import type { Messages } from '../en'
 
-export const accounts: Messages['accounts'] = {}
+export const accounts: Messages['accounts'] = {
+  signedInAs: 'Sesión iniciada como {{name}}',
+  default: 'Predeterminada',
+  add: 'Añadir cuenta',
+  switchUser: 'Cambiar de usuario',
+  select: { title: '¿Quién está viendo?', guest: 'Continuar sin cuenta' },
+  signIn: {
+    title: 'Añade tu cuenta de Twitch',
+    openStep: 'Escanea el código QR con el móvil o abre',
+    enterStep: 'Inicia sesión e introduce el código.',
+    waitStep: 'Esta pantalla avanza sola.',
+    code: 'Tu código',
+    expiresIn: 'Caduca en {{time}}',
+    retrying: 'Sin respuesta. Seguimos intentándolo…',
+    newCode: 'Obtener otro código',
+    expired: { title: 'Este código ha caducado', body: 'Obtén otro para continuar.' },
+    declined: {
+      title: 'Inicio de sesión rechazado',
+      body: 'No se ha añadido nada. Obtén otro código para volver a intentarlo.',
+    },
+  },
+  expired: {
+    title: 'Sesión caducada',
+    body: 'Añade de nuevo a {{name}} para recuperar los seguidos, el chat y las notificaciones. El historial y los ajustes se conservan.',
+    signInAgain: 'Iniciar sesión',
+    later: 'Ahora no',
+  },
+  settings: {
+    accountsHeading: 'Cuentas en este dispositivo',
+    startOnSelect: 'Empezar eligiendo usuario',
+    startOnSelectHint: 'Pregunta quién está viendo cada vez que se abre Tallylight.',
+    addHint: 'Cada persona tiene sus seguidos, su historial y sus ajustes.',
+    active: 'Viendo ahora',
+    signedIn: 'Sesión iniciada',
+    setDefault: 'Usar por defecto',
+    setDefaultHint: 'Tallylight se abre con esta cuenta.',
+    signInAgainHint: 'El historial y los ajustes se conservan.',
+  },
+  remove: {
+    action: 'Quitar',
+    hint: 'Cierra la sesión solo en este dispositivo.',
+    title: '¿Quitar a {{name}}?',
+    body: 'Se cierra la sesión aquí y se borran su historial y sus ajustes de este dispositivo. Sus seguidos y los demás dispositivos no cambian.',
+  },
+  deleteData: {
+    action: 'Borrar mis datos',
+    hint: 'Borra lo que guarda Tallylight y cierra todas las sesiones.',
+    title: '¿Borrar los datos de {{name}}?',
+    body: 'Se borran los seguidos y las notificaciones elegidos en Tallylight, y el historial y los ajustes de este dispositivo. Se cierran todas las sesiones y Tallylight pierde el acceso a Twitch. La cuenta de Twitch se conserva. No se puede deshacer.',
+    pending: 'Borrando…',
+    failed: 'No se ha podido completar. Comprueba la conexión e inténtalo de nuevo.',
+    needsSignIn: 'La sesión ha caducado. Inicia sesión primero para que sepamos que eres tú.',
+    done: 'Tus datos se han borrado',
+  },
+}

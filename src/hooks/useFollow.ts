@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next'
+import { queryClient } from '@/api/queryClient'
+import type { FollowTarget } from '@/lib/followTarget'
+import { showFollowNoticeOnce } from '@/stores/followNoticeStore'
+import { useFollowMembership } from './useFollowMembership'
+import { getFollowsKey } from './useFollows'
+
+type Follow = { isFollowing: boolean; toggleFollow: () => void }
+
+/** Returns null when signed out. The caller may unmount as soon as it has called `toggleFollow`. */
+export function useFollow(target: FollowTarget): Follow | null {
+  const { t } = useTranslation()
+  const membership = useFollowMembership({
+    setName: target.kind === 'channel' ? 'channelIds' : 'gameIds',
+    id: target.id,
+    getFailureTitle: (isFollowing) =>
+      t(`follows.failure.${isFollowing ? 'follow' : 'unfollow'}`, { name: target.name }),
+    onSaved(accountId) {
+      const queryKey = getFollowsKey(accountId)
+      void queryClient.invalidateQueries({ queryKey })
+      void queryClient.invalidateQueries({ queryKey: ['laterPages', ...queryKey] })
+      showFollowNoticeOnce(target)
+    },
+  })
+  return (
+    membership && { isFollowing: membership.isMember, toggleFollow: membership.toggleMembership }
+  )
+}

@@ -1,0 +1,38 @@
+import type { Messages } from '../en'
+
+export const follows: Messages['follows'] = {
+  follow: 'Seguir',
+  following: 'Siguiendo',
+  unfollow: 'Dejar de seguir',
+  notificationsOn: 'Notificaciones activadas',
+  notificationsOff: 'Notificaciones desactivadas',
+  liveCount: '{{value}} en vivo',
+  rows: {
+    live: 'Canales en directo',
+    games: 'Tus juegos',
+    archive: 'Emisiones recientes',
+    highlight: 'Destacados recientes',
+    channels: 'Todos tus canales',
+  },
+  empty: {
+    title: 'No sigues ningún canal en directo',
+    notifyBody: 'Te avisaremos cuando empiece alguno.',
+    body: 'Los canales que sigues aparecen aquí cuando están en directo.',
+    browse: 'Explorar directos',
+  },
+  notice: {
+    title: 'Guardado en Tallylight',
+    channelBody:
+      'Twitch no deja que otras apps cambien tus seguidos, así que esto solo vale en Tallylight. Escanea el código para hacer lo mismo con {{name}} en Twitch.',
+    gameBody:
+      'Twitch no deja que otras apps cambien tus seguidos, así que tu elección para {{name}} solo vale en Tallylight.',
+    confirm: 'Entendido',
+  },
+  failure: {
+    follow: 'No se pudo seguir a {{name}}',
+    unfollow: 'No se pudo dejar de seguir a {{name}}',
+    notifications: 'No se pudieron cambiar las notificaciones de {{name}}',
+    tryAgain: 'Inténtalo de nuevo en un momento.',
+    limitReached: 'La lista está llena. Quita algo primero.',
+  },
+}

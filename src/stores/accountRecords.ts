@@ -1,0 +1,59 @@
+import * as v from 'valibot'
+import { accountSchema, type Account } from '@/lib/account'
+import { decodeRecord, encodeRecord } from '@/lib/storedRecord'
+import type { KeyValueStorage } from '@/services/storage/types'
+
+// The secure store can reject a value over 2 KB, so each account is one record. The records have
+// consecutive keys, which makes the key sequence the index of accounts.
+
+const recordSchema = v.object({ account: v.fallback(v.nullable(accountSchema), null) })
+
+type AccountRecords = {
+  accounts: Account[]
+  /** Writes the records that differ from the stored ones. Calls run in order. */
+  saveAccounts: (accounts: Account[]) => Promise<void>
+}
+
+function getRecordKey(index: number): string {
+  return `account.${index}`
+}
+
+async function readRecords(storage: KeyValueStorage): Promise<string[]> {
+  const records: string[] = []
+  for (;;) {
+    const record = await storage.getItem(getRecordKey(records.length))
+    if (record === null) return records
+    records.push(record)
+  }
+}
+
+function decodeAccounts(records: string[]): Account[] {
+  const accounts = records.flatMap((record) => decodeRecord(recordSchema, record).account ?? [])
+  // An interrupted removal leaves one account in two records, of which the first is the newer.
+  return accounts.filter((account) => account === accounts.find(({ id }) => id === account.id))
+}
+
+export async function openAccountRecords(storage: KeyValueStorage): Promise<AccountRecords> {
+  const storedRecords = await readRecords(storage)
+  let lastWrite = Promise.resolve()
+
+  async function writeRecords(accounts: Account[]) {
+    for (const [index, account] of accounts.entries()) {
+      const record = encodeRecord({ account })
+      if (record !== storedRecords[index]) await storage.setItem(getRecordKey(index), record)
+      storedRecords[index] = record
+    }
+    while (storedRecords.length > accounts.length) {
+      await storage.removeItem(getRecordKey(storedRecords.length - 1))
+      storedRecords.pop()
+    }
+  }
+
+  return {
+    accounts: decodeAccounts(storedRecords),
+    saveAccounts(accounts) {
+      lastWrite = Promise.allSettled([lastWrite]).then(() => writeRecords(accounts))
+      return lastWrite
+    },
+  }
+}
