@@ -1,5 +1,7 @@
-/** Twitch keeps 30 s of a stream. The margin keeps a player off the segment that expires next. */
-const MAX_EDGE_LATENCY_SEC = 26
+/** The length of a live stream that Twitch keeps. */
+export const LIVE_WINDOW_SEC = 30
+/** The margin keeps a player off the segment that expires next. */
+const MAX_EDGE_LATENCY_SEC = LIVE_WINDOW_SEC - 4
 /** A larger excess would take over half a minute to remove by rate. */
 const MAX_EXCESS_WITHOUT_SEEK_SEC = 3
 const MIN_CATCH_UP_BUFFER_SEC = 1
