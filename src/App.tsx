@@ -8,6 +8,7 @@ import { LayerHost } from '@/components/primitives/LayerHost'
 import { ToastHost } from '@/components/sections/ToastHost'
 import { applyLanguage } from '@/i18n'
 import { initializeApp } from '@/initializeApp'
+import { startMaintenance } from '@/maintenance/schedule'
 import { RootNavigator } from '@/navigation/RootNavigator'
 import { ServicesContext, type Services } from '@/services/services'
 import { useGlobalSettings } from '@/stores/settingsStore'
@@ -19,6 +20,7 @@ export function App({ services }: Props) {
   useEffect(() => {
     void initializeApp(services).finally(() => setIsReady(true))
   }, [services])
+  useEffect(() => (isReady ? startMaintenance(services) : undefined), [isReady, services])
 
   const language = useGlobalSettings((settings) => settings.language)
   useLayoutEffect(

@@ -10,6 +10,7 @@ import { loadLaunchProfile } from '@/stores/accountActions'
 import { loadAccounts } from '@/stores/accountStore'
 import { loadDeviceStore } from '@/stores/persistedStore'
 import { useGlobalSettings } from '@/stores/settingsStore'
+import { useUpdateInfo } from '@/stores/updateStore'
 
 /** Does everything that must precede the first screen. It sends no request. */
 export async function initializeApp(services: Services): Promise<void> {
@@ -23,6 +24,7 @@ export async function initializeApp(services: Services): Promise<void> {
       ...Feather.font,
     }),
     loadDeviceStore(services.storage, useGlobalSettings),
+    loadDeviceStore(services.storage, useUpdateInfo),
     loadAccounts(services.secureStorage),
   ])
   await loadLaunchProfile(services.storage)

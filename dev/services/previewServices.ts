@@ -2,8 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import * as Network from 'expo-network'
 import { createExpoConnectivity } from '@/services/connectivity/expoConnectivity'
 import type { Services } from '@/services/services'
+import packageJson from '../../package.json'
 import { hlsVideo } from './hlsVideo'
 import { createKeyboardRemote } from './keyboardRemote'
+import { createPreviewImageCache } from './previewImageCache'
 
 const DEFAULT_API_URL = 'http://127.0.0.1:8080'
 
@@ -20,6 +22,8 @@ export function createPreviewServices(parameters: URLSearchParams): Services {
       setItem: (key, value) => AsyncStorage.setItem(`secure.${key}`, value),
       removeItem: (key) => AsyncStorage.removeItem(`secure.${key}`),
     },
+    imageCache: createPreviewImageCache(),
+    appVersion: packageJson.version,
     getDeviceLanguages: () => navigator.languages.map((tag) => tag.slice(0, 2)),
   }
 }

@@ -41,6 +41,14 @@ export function formatCount(count: number): string {
   return i18n.t(isMillions ? 'common.millions' : 'common.thousands', { value })
 }
 
+/** Formats a size as 48 KB or 21.4 MB. It rounds up, so a size over a limit never reads as equal. */
+export function formatBytes(byteCount: number): string {
+  const kilobytes = Math.ceil(byteCount / 1000)
+  return kilobytes < 1000
+    ? `${kilobytes} KB`
+    : `${formatNumber(Math.ceil(kilobytes / 100) / 10)} MB`
+}
+
 export function formatViewCount(count: number): string {
   return i18n.t('common.views', { count, value: formatCount(count) })
 }

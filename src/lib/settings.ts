@@ -1,6 +1,9 @@
 import * as v from 'valibot'
+import { LANGUAGE_NAMES } from '@/i18n/languageNames'
+import { createListSchema } from './storedRecord'
 
 export const APP_LANGUAGES = ['en', 'es', 'de'] as const
+export const LANGUAGE_SETTINGS = ['device', ...APP_LANGUAGES] as const
 export const QUALITIES = ['auto', '1080p60', '720p60', '480p30', '360p30', '160p30'] as const
 export const PLAYER_MODES = ['single', 'chatSide', 'pip', 'multi'] as const
 export const CHAT_SIDES = ['left', 'right'] as const
@@ -23,7 +26,7 @@ function createRange(min: number, max: number, step: number): number[] {
 
 export const globalSettingsSchema = v.object({
   startOnUserSelect: v.fallback(v.boolean(), false),
-  language: v.fallback(v.picklist(['device', ...APP_LANGUAGES]), 'device'),
+  language: v.fallback(v.picklist(LANGUAGE_SETTINGS), 'device'),
 })
 
 export const profileSettingsSchema = v.object({
@@ -53,7 +56,7 @@ export const profileSettingsSchema = v.object({
   notifyGame: v.fallback(v.boolean(), false),
   notifyTitle: v.fallback(v.boolean(), false),
   pollMinutes: v.fallback(v.picklist(POLL_MINUTES), 2),
-  streamLanguages: v.fallback(v.array(v.string()), () => []),
+  streamLanguages: createListSchema(v.picklist(Object.keys(LANGUAGE_NAMES))),
 })
 
 export type GlobalSettings = v.InferOutput<typeof globalSettingsSchema>

@@ -1,10 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { requireOptionalNativeModule } from 'expo'
+import { nativeApplicationVersion } from 'expo-application'
+import * as FileSystem from 'expo-file-system/legacy'
 import { getLocales } from 'expo-localization'
 import * as Network from 'expo-network'
 import * as SecureStore from 'expo-secure-store'
 import * as Video from 'expo-video'
 import { createExpoConnectivity } from './connectivity/expoConnectivity'
+import { createExpoImageCache } from './imageCache/expoImageCache'
 import { tvRemote } from './remote/tvRemote'
 import type { Services } from './services'
 import { createExpoVideoService } from './video/expoVideo'
@@ -21,6 +24,8 @@ export function createDeviceServices(apiUrl: string): Services {
       setItem: SecureStore.setItemAsync,
       removeItem: SecureStore.deleteItemAsync,
     },
+    imageCache: createExpoImageCache(FileSystem),
+    appVersion: nativeApplicationVersion ?? '',
     getDeviceLanguages: () => getLocales().flatMap((locale) => locale.languageCode ?? []),
   }
 }

@@ -1,5 +1,6 @@
 import { createContext, use } from 'react'
 import type { ConnectivityService } from './connectivity/types'
+import type { ImageCacheService } from './imageCache/types'
 import type { NetworkService } from './network/types'
 import type { RemoteService } from './remote/types'
 import type { KeyValueStorage, ListableStorage } from './storage/types'
@@ -13,6 +14,9 @@ export type Services = {
   video: VideoService
   storage: ListableStorage
   secureStorage: KeyValueStorage
+  imageCache: ImageCacheService
+  /** The installed version, such as 1.0.0. */
+  appVersion: string
   /** Returns the device's preferred languages as ISO 639-1 codes, first choice first. */
   getDeviceLanguages: () => string[]
 }

@@ -7,6 +7,7 @@ import { FakeSocketServer } from './FakeSocketServer'
 import { createLivePage } from './fixtures'
 import { setPlaybackReplies } from './playbackReplies'
 import { focusView } from './remote'
+import { createTestImageCache } from './testImageCache'
 import { createTestVideoService } from './testVideo'
 
 export function createMemoryStorage(): ListableStorage & { items: Map<string, string> } {
@@ -43,6 +44,7 @@ export function createTestServices() {
   const api = new FakeApi()
   const sockets = new FakeSocketServer()
   api.setReply('GET /live', createLivePage())
+  api.setReply('GET /app/version', { latestVersion: '', downloadUrl: '', releaseNotes: '' })
   setPlaybackReplies(api)
   const services = {
     network: { apiUrl: 'https://api.test', httpAdapter: api.adapter, WebSocket: sockets.WebSocket },
@@ -51,6 +53,8 @@ export function createTestServices() {
     video: createTestVideoService(),
     storage: createMemoryStorage(),
     secureStorage: createMemoryStorage(),
+    imageCache: createTestImageCache(),
+    appVersion: '1.0.0',
     getDeviceLanguages: (): string[] => ['en'],
   } satisfies Services
   return { ...services, api, sockets }

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react'
 import { Clock } from '@/components/features/status/Clock'
+import { UpdateNotice } from '@/components/features/update/UpdateNotice'
+import { UpdatePopup } from '@/components/features/update/UpdatePopup'
 import { FocusGroup } from '@/components/primitives/FocusGroup'
 import type { IconName } from '@/components/primitives/Icon'
 import { SideMenu } from '@/components/sections/home/SideMenu'
@@ -25,6 +27,8 @@ export function HomeScreen({ route }: ScreenProps<'Home'>) {
       </FocusGroup>
       <SideMenu tabs={TABS} selectedTab={selectedTab} />
       <Clock />
+      <UpdateNotice />
+      <UpdatePopup />
     </>
   )
 }

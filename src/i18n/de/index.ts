@@ -3,6 +3,7 @@ import { catalog } from './catalog'
 import { chat } from './chat'
 import { common } from './common'
 import { follows } from './follows'
+import { help } from './help'
 import { history } from './history'
 import { notifications } from './notifications'
 import { player } from './player'
@@ -15,6 +16,7 @@ export const de = {
   chat,
   common,
   follows,
+  help,
   history,
   notifications,
   player,

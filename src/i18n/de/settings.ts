@@ -41,4 +41,56 @@ export const settings: Messages['settings'] = {
     bottomRight: 'Unten rechts',
   },
   pipSize: { label: 'Größe', description: 'So viel der Breite nimmt der kleine Stream ein.' },
+  appLanguage: {
+    label: 'Sprache der App',
+    description: 'Menüs, Datum und Zahlen, für alle an diesem Gerät.',
+    device: 'Wie das Gerät',
+  },
+  streamLanguages: {
+    title: 'Sprachen der Streams',
+    all: 'Alle Sprachen',
+    description: 'Oder wähle eine oder mehrere. Gefolgte Kanäle siehst du immer.',
+  },
+  storage: {
+    title: 'Belegter Speicher',
+    images: { label: 'Bilder', description: 'Cover, Profilbilder und Emotes.' },
+    data: { label: 'Daten', description: 'Einstellungen, Verlauf und gespeicherte Listen.' },
+    usage: '{{used}} von {{budget}}',
+    measuring: 'Wird berechnet …',
+    unknown: 'Nicht messbar',
+    clean: {
+      label: 'Jetzt aufräumen',
+      description: 'Entfernt alte Emote-Listen und alles über dem Limit.',
+    },
+    cleaning: 'Räumt auf …',
+    freed: '{{size}} freigegeben',
+    nothingToClean: 'Nichts aufzuräumen',
+    cleanFailed: 'Hat nicht geklappt',
+    note: 'Tallylight räumt auch beim Start und einmal täglich auf, Ältestes zuerst. Deine Konten, Einstellungen und dein Verlauf werden nie entfernt.',
+  },
+  update: {
+    label: 'Update',
+    available: 'Version {{version}} ist verfügbar',
+    installed: 'Du hast Version {{version}}.',
+    howTo: 'So aktualisierst du',
+    later: 'Später',
+    scanCode:
+      'Scanne den Code mit dem Handy oder öffne diese Adresse, um die neue Version zu laden.',
+    openStore: 'Lade die neue Version im Store oder auf der Website, von der du Tallylight hast.',
+    keepsData: 'Konten, Einstellungen und Verlauf bleiben erhalten.',
+  },
+  about: {
+    version: 'Version {{version}}',
+    summary:
+      'Twitch-Streams, Videos und Chat, gemacht für Fernseher und Fernbedienung. Tallylight ist eine unabhängige App und steht in keiner Verbindung zu Twitch.',
+    check: {
+      label: 'Nach Updates suchen',
+      description: 'Tallylight sucht auch einmal täglich von selbst.',
+    },
+    checking: 'Sucht …',
+    upToDate: 'Alles aktuell',
+    checkFailed: 'Versuche es später',
+    trademarks:
+      'Twitch ist eine Marke von Twitch Interactive, Inc. 7TV, FrankerFaceZ und BetterTTV gehören ihren Inhabern.',
+  },
 }

@@ -39,4 +39,55 @@ export const settings = {
     bottomRight: 'Bottom right',
   },
   pipSize: { label: 'Size', description: 'How much of the width the small stream takes.' },
+  appLanguage: {
+    label: 'App language',
+    description: 'Menus, dates and numbers, for everyone on this device.',
+    device: 'Same as device',
+  },
+  streamLanguages: {
+    title: 'Stream languages',
+    all: 'All languages',
+    description: 'Or choose one or more. Channels you follow always show.',
+  },
+  storage: {
+    title: 'Space used',
+    images: { label: 'Images', description: 'Covers, profile pictures and emotes.' },
+    data: { label: 'Data', description: 'Settings, history and saved lists.' },
+    usage: '{{used}} of {{budget}}',
+    measuring: 'Measuring…',
+    unknown: 'Couldn’t measure',
+    clean: {
+      label: 'Clean now',
+      description: 'Remove old emote lists, and anything over the limits.',
+    },
+    cleaning: 'Cleaning…',
+    freed: 'Freed {{size}}',
+    nothingToClean: 'Nothing to clean',
+    cleanFailed: 'Couldn’t finish',
+    note: 'Tallylight also cleans when it starts and once a day, oldest items first. Your accounts, settings and history are never removed.',
+  },
+  update: {
+    label: 'Update',
+    available: 'Version {{version}} is available',
+    installed: 'You have version {{version}}.',
+    howTo: 'How to update',
+    later: 'Later',
+    scanCode: 'Scan the code with your phone, or open this address, to get the new version.',
+    openStore: 'Get the new version from the store or website where you got Tallylight.',
+    keepsData: 'Updating keeps your accounts, settings and history.',
+  },
+  about: {
+    version: 'Version {{version}}',
+    summary:
+      'Twitch streams, videos and chat, made for your TV and its remote. Tallylight is an independent app. It is not affiliated with Twitch.',
+    check: {
+      label: 'Check for updates',
+      description: 'Tallylight also checks by itself once a day.',
+    },
+    checking: 'Checking…',
+    upToDate: 'You’re up to date',
+    checkFailed: 'Try again later',
+    trademarks:
+      'Twitch is a trademark of Twitch Interactive, Inc. 7TV, FrankerFaceZ and BetterTTV belong to their owners.',
+  },
 }

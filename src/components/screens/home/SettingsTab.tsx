@@ -6,8 +6,12 @@ import type { FocusHandle } from '@/components/primitives/Focusable'
 import { FocusGroup } from '@/components/primitives/FocusGroup'
 import type { IconName } from '@/components/primitives/Icon'
 import { TabLayout } from '@/components/sections/home/TabLayout'
+import { AboutSettings } from '@/components/sections/settings/AboutSettings'
+import { HelpSettings } from '@/components/sections/settings/HelpSettings'
+import { LanguageSettings } from '@/components/sections/settings/LanguageSettings'
 import { ChatSettings } from '@/components/sections/settings/ChatSettings'
 import { PlayerSettings } from '@/components/sections/settings/PlayerSettings'
+import { StorageSettings } from '@/components/sections/settings/StorageSettings'
 import { useBackKey } from '@/hooks/useRemote'
 import type { Messages } from '@/i18n/en'
 import { createStyles } from '@/tokens/styles'
@@ -23,6 +27,10 @@ const SECTIONS: [Section, ...Section[]] = [
   // In the order of `settings.sections`.
   { id: 'player', icon: 'play', Content: PlayerSettings },
   { id: 'chat', icon: 'message-square', Content: ChatSettings },
+  { id: 'language', icon: 'globe', Content: LanguageSettings },
+  { id: 'storage', icon: 'hard-drive', Content: StorageSettings },
+  { id: 'help', icon: 'help-circle', Content: HelpSettings },
+  { id: 'about', icon: 'info', Content: AboutSettings },
 ]
 
 export function SettingsTab() {

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Text } from '@/components/primitives/Text'
+import { useAvailableVersion } from '@/hooks/useAvailableVersion'
+import { createStyles } from '@/tokens/styles'
+import { colors, layout, radius } from '@/tokens/theme'
+
+/** The line below Home's clock, which stays until the app is updated. */
+export function UpdateNotice() {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const version = useAvailableVersion()
+  if (version === null) return null
+  return (
+    <View style={styles.notice}>
+      <View style={styles.dot} />
+      <Text variant="caption">{t('settings.update.available', { version })}</Text>
+    </View>
+  )
+}
+
+const useStyles = createStyles({
+  notice: {
+    position: 'absolute',
+    top: 50,
+    right: layout.overscanX,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+  },
+  dot: { width: 6, height: 6, borderRadius: radius.full, backgroundColor: colors.accent },
+})
