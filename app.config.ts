@@ -66,6 +66,8 @@ const config: ExpoConfig = {
         },
       },
     ],
+    // Every language of the app is left-to-right, whatever the device's language is.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT_COLOR }],
     [
       'expo-splash-screen',
