@@ -15,8 +15,8 @@ type Props = {
   label?: string
   title: string
   body: string
-  /** Shown beside the text as a QR code. */
-  qrCodeUrl?: string
+  /** Shown beside the text as a QR code. Null reserves its space. */
+  qrCodeUrl?: string | null
   /** The first one takes focus, so it must be the safe choice. */
   actions: Action[]
   onClose: () => void
@@ -45,7 +45,7 @@ export function Dialog({ label, title, body, qrCodeUrl, actions, onClose, childr
               {children}
               <ActionBar actions={actions} />
             </View>
-            {qrCodeUrl ? <QrCode url={qrCodeUrl} size={148} /> : null}
+            {qrCodeUrl !== undefined && <QrCode url={qrCodeUrl} size={148} />}
           </SurfaceContext>
         </View>
       </Scrim>

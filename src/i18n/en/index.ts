@@ -6,6 +6,7 @@ import { follows } from './follows'
 import { help } from './help'
 import { history } from './history'
 import { notifications } from './notifications'
+import { keyboard } from './keyboard'
 import { player } from './player'
 import { search } from './search'
 import { settings } from './settings'
@@ -18,6 +19,7 @@ export const en = {
   follows,
   help,
   history,
+  keyboard,
   notifications,
   player,
   search,
