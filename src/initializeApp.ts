@@ -8,7 +8,8 @@ import { connectQueryManagers } from '@/api/queryClient'
 import type { Services } from '@/services/services'
 import { loadLaunchProfile } from '@/stores/accountActions'
 import { loadAccounts } from '@/stores/accountStore'
-import { loadDeviceStore } from '@/stores/persistedStore'
+import { loadCacheStore, loadDeviceStore } from '@/stores/persistedStore'
+import { savedLivePageStore } from '@/stores/savedLivePageStore'
 import { useGlobalSettings } from '@/stores/settingsStore'
 import { useUpdateInfo } from '@/stores/updateStore'
 
@@ -25,6 +26,7 @@ export async function initializeApp(services: Services): Promise<void> {
     }),
     loadDeviceStore(services.storage, useGlobalSettings),
     loadDeviceStore(services.storage, useUpdateInfo),
+    loadCacheStore(services.storage, savedLivePageStore),
     loadAccounts(services.secureStorage),
   ])
   await loadLaunchProfile(services.storage)

@@ -5,15 +5,15 @@ import { getRetryAt } from './client'
 
 const STALE_TIME_MS = 60_000
 
+/** Only a rate limit retries by itself. Any other failure waits for the viewer's Retry. */
+export const RATE_LIMIT_RETRY = {
+  retry: (_failureCount: number, error: Error) => getRetryAt(error) !== undefined,
+  retryDelay: (_failureCount: number, error: Error) =>
+    Math.max(0, (getRetryAt(error) ?? 0) - Date.now()),
+}
+
 export const queryClient = new QueryClient({
-  defaultOptions: {
-    queries: {
-      staleTime: STALE_TIME_MS,
-      // Only a rate limit retries by itself. Any other failure waits for the viewer's Retry.
-      retry: (_failureCount, error) => getRetryAt(error) !== undefined,
-      retryDelay: (_failureCount, error) => Math.max(0, (getRetryAt(error) ?? 0) - Date.now()),
-    },
-  },
+  defaultOptions: { queries: { staleTime: STALE_TIME_MS, ...RATE_LIMIT_RETRY } },
 })
 
 /** Makes `onlineManager` and `focusManager` the app's source of connectivity and foreground state. */

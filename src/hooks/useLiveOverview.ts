@@ -3,6 +3,7 @@ import { useCallback } from 'react'
 import type { LivePage } from '@/api/schema.gen'
 import { fetchGameStreams, fetchLiveOverview, fetchLiveStreams } from '@/api/streams'
 import { tagPage, type LiveItem, type PagedList } from '@/lib/catalogItem'
+import { getSavedLivePage, saveLivePage } from '@/stores/savedLivePageStore'
 import { useSettings } from '@/stores/settingsStore'
 import { useScreenQuery } from './useScreenQuery'
 
@@ -34,7 +35,13 @@ export function useLiveOverview(): UseQueryResult<LiveOverview> {
   const languages = useSettings((settings) => settings.streamLanguages)
   return useScreenQuery({
     queryKey: ['live', languages],
-    queryFn: () => fetchLiveOverview(languages),
+    async queryFn() {
+      const page = await fetchLiveOverview(languages)
+      saveLivePage(page, languages)
+      return page
+    },
+    // Unlike initial data, a placeholder gives way to the error state if the first request fails.
+    placeholderData: getSavedLivePage(languages),
     select: useCallback((page: LivePage) => createOverview(page, languages), [languages]),
   })
 }

@@ -25,14 +25,14 @@ export const historyListSchema = v.object({ entries: createListSchema(entrySchem
 export type HistoryKind = (typeof HISTORY_KINDS)[number]
 export type HistoryEntry = v.InferOutput<typeof entrySchema>
 
-export type WatchProgress = {
+type PlaybackProgress = {
   playedSec: number
   hasEnded: boolean
   /** Whether playback started from the position of an existing entry. */
   isResumed: boolean
 }
 
-export function shouldRecordPlayback(item: MediaItem, progress: WatchProgress): boolean {
+export function shouldRecordPlayback(item: MediaItem, progress: PlaybackProgress): boolean {
   if (progress.playedSec >= MIN_PLAYED_SEC) return true
   if (item.kind === 'live' || progress.playedSec === 0) return false
   const isShort = item.kind === 'clip' || item.durationSec <= MIN_PLAYED_SEC

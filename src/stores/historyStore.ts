@@ -6,6 +6,7 @@ import {
   historyListSchema,
   isResumable,
   removeEntry,
+  sortNewestFirst,
   upsertEntry,
   type HistoryEntry,
   type HistoryKind,
@@ -69,6 +70,11 @@ export function getHistoryEntries(kind: HistoryKind): HistoryEntry[] {
   return listStores[kind].getState().entries
 }
 
+export function getLastWatchedKind(): HistoryKind {
+  const newestEntries = HISTORY_KINDS.flatMap((kind) => getHistoryEntries(kind)[0] ?? [])
+  return sortNewestFirst(newestEntries)[0]?.item.kind ?? 'live'
+}
+
 /** Returns 0 for a live stream, and for a video or clip that is unwatched or finished. */
 export function getResumePositionSec(item: MediaItem): number {
   const entry = findEntry(getHistoryEntries(item.kind), item)
@@ -93,9 +99,8 @@ export function deleteHistoryEntry({ item }: HistoryEntry): void {
   }
 }
 
-export function clearHistory(kinds: readonly HistoryKind[] = HISTORY_KINDS): void {
-  checkpointStore.setState(({ entries }) => ({
-    entries: entries.filter(({ item }) => !kinds.includes(item.kind)),
-  }))
-  for (const kind of kinds) listStores[kind].setState({ entries: [] })
+export function clearHistory(): void {
+  for (const store of [checkpointStore, ...Object.values(listStores)]) {
+    store.setState({ entries: [] })
+  }
 }

@@ -4,6 +4,9 @@ import { decodeRecord, encodeRecord, type RecordSchema } from '@/lib/storedRecor
 import type { KeyValueStorage } from '@/services/storage/types'
 import { showToast } from './toastStore'
 
+/** Marks a record that can be downloaded again, which storage cleaning may delete. */
+export const CACHE_KEY_PREFIX = 'cache.'
+
 export type Persistence = {
   recordName: string
   /**
@@ -61,5 +64,16 @@ export function createPersistedStore<State extends object>(
 /** Loads a store that belongs to the device rather than to a profile. */
 export async function loadDeviceStore(storage: KeyValueStorage, store: Persistence): Promise<void> {
   const applyRecord = await store.readRecord(storage, 'device.')
+  applyRecord()
+}
+
+/** Loads a store of downloaded data. A storage failure loses nothing of the viewer's, so it is silent. */
+export async function loadCacheStore(storage: KeyValueStorage, store: Persistence): Promise<void> {
+  const silentStorage: KeyValueStorage = {
+    ...storage,
+    getItem: (key) => storage.getItem(key).catch(() => null),
+    setItem: (key, value) => storage.setItem(key, value).catch(() => undefined),
+  }
+  const applyRecord = await store.readRecord(silentStorage, CACHE_KEY_PREFIX)
   applyRecord()
 }

@@ -1,8 +1,9 @@
+import { useRef } from 'react'
 import { View } from 'react-native'
 import type { FocusPriority } from '@/lib/FocusTracker'
 import { createStyles } from '@/tokens/styles'
 import { colors, spacing } from '@/tokens/theme'
-import { Focusable } from './Focusable'
+import { Focusable, type FocusHandle } from './Focusable'
 import { FocusGroup } from './FocusGroup'
 import { Text } from './Text'
 
@@ -22,16 +23,28 @@ export function TabBar<Id extends string>({
   focusPriority,
 }: Props<Id>) {
   const styles = useStyles()
+  const selectedTabRef = useRef<FocusHandle>(null)
+  const hasHadFocusRef = useRef(false)
+
+  function handleFocus(id: Id) {
+    // The platform enters a group at its first control until one of them has had focus.
+    const isFirstEntry = !hasHadFocusRef.current && id === tabs[0]?.id
+    hasHadFocusRef.current = true
+    if (isFirstEntry && id !== selectedId) selectedTabRef.current?.requestFocus()
+    else onSelect(id)
+  }
+
   return (
     <FocusGroup role="tablist" style={styles.bar}>
       {tabs.map(({ id, label }) => (
         <Focusable
           key={id}
+          ref={id === selectedId ? selectedTabRef : undefined}
           role="tab"
           label={label}
           aria-selected={id === selectedId}
           focusPriority={id === selectedId ? focusPriority : undefined}
-          onFocus={() => onSelect(id)}
+          onFocus={() => handleFocus(id)}
           onPress={() => onSelect(id)}
           style={styles.tab}
         >

@@ -8,11 +8,13 @@ import { SideMenu } from '@/components/sections/home/SideMenu'
 import type { HomeTab, ScreenProps } from '@/navigation/routes'
 import { createStyles } from '@/tokens/styles'
 import { fill, layout } from '@/tokens/theme'
+import { HistoryTab } from './home/HistoryTab'
 import { LiveTab } from './home/LiveTab'
 import { SettingsTab } from './home/SettingsTab'
 
 const TABS: { id: HomeTab; icon: IconName; Content: ComponentType }[] = [
   { id: 'live', icon: 'radio', Content: LiveTab },
+  { id: 'history', icon: 'clock', Content: HistoryTab },
   { id: 'settings', icon: 'settings', Content: SettingsTab },
 ]
 

@@ -155,3 +155,14 @@ it('gives a view no released player', async () => {
 
   expect(screen.getByTestId('video-view').props.player).toBeNull()
 })
+
+it('replaces the native view instead of changing its player', async () => {
+  const { player, VideoView } = await startPlayer()
+  render(<VideoView player={player} surfaceType="surfaceView" />)
+  const firstView = screen.getByTestId('video-view')
+  player.release()
+
+  screen.rerender(<VideoView player={player} surfaceType="surfaceView" />)
+
+  expect(firstView).not.toBeOnTheScreen()
+})

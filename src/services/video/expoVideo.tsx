@@ -15,15 +15,19 @@ export function createExpoVideoService<Native extends NativePlayer>(
   library: ExpoVideoLibrary<Native>,
   droppedFrames: DroppedFramesModule | null,
 ): VideoService {
-  const adapters = new WeakMap<VideoPlayer, ExpoVideoPlayer<Native>>()
+  const adapters = new WeakMap<VideoPlayer, { id: number; adapter: ExpoVideoPlayer<Native> }>()
+  let playerCount = 0
 
   function VideoView({ player, surfaceType, contentFit = 'contain', style }: VideoViewProps) {
+    const { id, adapter } = adapters.get(player) ?? {}
+    const nativePlayer = adapter?.getNativePlayer() ?? null
     return (
       // On tvOS the native view takes focus unless a guide blocks it.
       <TVFocusGuideView focusable={false} pointerEvents="none" style={style}>
         <library.VideoView
-          key={surfaceType}
-          player={adapters.get(player)?.getNativePlayer() ?? null}
+          // On Android, a mounted view whose player changes throws if that player is still attached.
+          key={`${surfaceType}:${nativePlayer && id}`}
+          player={nativePlayer}
           surfaceType={surfaceType}
           contentFit={contentFit}
           nativeControls={false}
@@ -36,7 +40,7 @@ export function createExpoVideoService<Native extends NativePlayer>(
   return {
     createPlayer(listener) {
       const adapter = new ExpoVideoPlayer(library.createVideoPlayer(null), droppedFrames, listener)
-      adapters.set(adapter, adapter)
+      adapters.set(adapter, { id: playerCount++, adapter })
       return adapter
     },
     VideoView,

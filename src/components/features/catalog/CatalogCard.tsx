@@ -10,6 +10,7 @@ import { useServices } from '@/services/services'
 import { createStyles, useScale } from '@/tokens/styles'
 import { layout, spacing } from '@/tokens/theme'
 import { CardArt } from './CardArt'
+import { CardFocusReporter } from './CardFocusReporter'
 import { CARD_TEXT_GAP, getCardSize } from './cardSizes'
 import { getCardLabel, getCardText } from './cardText'
 
@@ -53,6 +54,7 @@ export const CatalogCard = memo(function CatalogCard({
         onLongPress={onLongPress && (() => onLongPress(item))}
         style={{ width: size.width * scale, height: size.height * scale }}
       >
+        <CardFocusReporter item={item} />
         <CardArt item={item} size={size} />
         <View style={styles.footer}>
           {(item.kind === 'live' || item.kind === 'vod') && (

@@ -1,4 +1,5 @@
 import { View } from 'react-native'
+import { WatchProgress } from '@/components/features/history/WatchProgress'
 import { Artwork } from '@/components/primitives/Artwork'
 import { Text } from '@/components/primitives/Text'
 import { formatCount } from '@/i18n/format'
@@ -30,6 +31,7 @@ export function MediaThumbnail({ item, width, height }: Props) {
           <Text variant="figure">{formatDuration(item.durationSec)}</Text>
         </View>
       )}
+      {item.kind !== 'live' && <WatchProgress item={item} />}
     </Artwork>
   )
 }

@@ -4,6 +4,7 @@ import { StatusMessage } from '@/components/primitives/StatusMessage'
 import { Text } from '@/components/primitives/Text'
 import { CardRow } from '@/components/sections/catalog/CardRow'
 import { RowList } from '@/components/sections/catalog/RowList'
+import { ContinueWatchingRow } from '@/components/sections/home/ContinueWatchingRow'
 import { HeroLayout } from '@/components/sections/home/HeroLayout'
 import { HeroSkeleton } from '@/components/sections/home/HeroSkeleton'
 import { useLiveOverview, type LiveOverview } from '@/hooks/useLiveOverview'
@@ -39,6 +40,7 @@ export function LiveTab() {
               focusPriority="default"
               onItemFocus={onItemFocus}
             />
+            <ContinueWatchingRow onItemFocus={onItemFocus} />
             {gameRows.map(({ gameId, gameName, streams }) => (
               <CardRow key={gameId} title={gameName} list={streams} onItemFocus={onItemFocus} />
             ))}

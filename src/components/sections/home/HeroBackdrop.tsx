@@ -6,23 +6,37 @@ import { useMotion } from '@/hooks/useMotion'
 import type { MediaItem } from '@/lib/catalogItem'
 import { createStyles } from '@/tokens/styles'
 import { fill, motion } from '@/tokens/theme'
+import { HeroPreview } from './HeroPreview'
 
-type Props = { item: MediaItem }
+type Props = { item: MediaItem; previewChannelId: string | null }
 
-export const HeroBackdrop = memo(function HeroBackdrop({ item }: Props) {
+/** It renders on every arrow key, so the layers around the preview are memoized. */
+export function HeroBackdrop({ item, previewChannelId }: Props) {
   const styles = useStyles()
   return (
     <View style={styles.backdrop}>
-      <Image
-        source={item.kind === 'live' ? item.posterUrl : item.thumbnailUrl}
-        cachePolicy="memory"
-        transition={useMotion(motion.layerMs)}
-        style={fill}
-      />
+      <Poster url={item.kind === 'live' ? item.posterUrl : item.thumbnailUrl} />
+      {previewChannelId !== null && (
+        <HeroPreview key={previewChannelId} channelId={previewChannelId} />
+      )}
+      <EdgeGradients />
+    </View>
+  )
+}
+
+const Poster = memo(function Poster({ url }: { url: string }) {
+  const transitionMs = useMotion(motion.layerMs)
+  return <Image source={url} cachePolicy="memory" transition={transitionMs} style={fill} />
+})
+
+const EdgeGradients = memo(function EdgeGradients() {
+  const styles = useStyles()
+  return (
+    <>
       <Gradient from="left" style={styles.left} />
       <Gradient from="top" style={styles.top} />
       <Gradient from="bottom" style={styles.bottom} />
-    </View>
+    </>
   )
 })
 

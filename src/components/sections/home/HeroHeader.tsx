@@ -1,7 +1,9 @@
 import { View } from 'react-native'
 import { MediaSummary } from '@/components/features/catalog/MediaSummary'
 import { useDebouncedValue } from '@/hooks/useDebouncedValue'
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible'
 import type { MediaItem } from '@/lib/catalogItem'
+import { useSettings } from '@/stores/settingsStore'
 import { createStyles } from '@/tokens/styles'
 import { layout } from '@/tokens/theme'
 import { HeroBackdrop } from './HeroBackdrop'
@@ -11,14 +13,20 @@ export const HERO_HEIGHT = 264
 // A large image is not loaded for a card that focus only passes over.
 const BACKDROP_DELAY_MS = 250
 
-type Props = { item: MediaItem }
+type Props = { item: MediaItem; isLiveCardFocused: boolean }
 
 /** The focused card's details, above the rows of a Home tab. */
-export function HeroHeader({ item }: Props) {
+export function HeroHeader({ item, isLiveCardFocused }: Props) {
   const styles = useStyles()
+  const isScreenVisible = useIsScreenVisible()
+  const showPreviews = useSettings((settings) => settings.showPreviews)
+  const hasPreview = showPreviews && isScreenVisible && isLiveCardFocused
   return (
     <View style={styles.header}>
-      <HeroBackdrop item={useDebouncedValue(item, BACKDROP_DELAY_MS)} />
+      <HeroBackdrop
+        item={useDebouncedValue(item, BACKDROP_DELAY_MS)}
+        previewChannelId={hasPreview ? item.channelId : null}
+      />
       <View style={styles.summary}>
         <MediaSummary item={item} />
       </View>

@@ -1,5 +1,6 @@
 import { useCallback, useMemo, useState, type ReactNode } from 'react'
 import { View } from 'react-native'
+import { CardFocusContext } from '@/components/features/catalog/CardFocusReporter'
 import type { CatalogItem, MediaItem } from '@/lib/catalogItem'
 import { createStyles } from '@/tokens/styles'
 import { colors } from '@/tokens/theme'
@@ -18,12 +19,23 @@ export function HeroLayout({ initialItem, children: renderRows }: Props) {
   const handleItemFocus = useCallback((item: CatalogItem) => {
     if (item.kind !== 'game' && item.kind !== 'channel') setFocusedItem(item)
   }, [])
+  // A count, because the next card's focus can arrive before the previous card's blur.
+  const [liveFocusCount, setLiveFocusCount] = useState(0)
+  const trackCardFocus = useCallback(
+    (item: CatalogItem) => {
+      const increment = item.kind === 'live' ? 1 : 0
+      handleItemFocus(item)
+      setLiveFocusCount((count) => count + increment)
+      return () => setLiveFocusCount((count) => count - increment)
+    },
+    [handleItemFocus],
+  )
   // Memoized, so that a focus change renders the header alone.
   const rows = useMemo(() => renderRows(handleItemFocus), [renderRows, handleItemFocus])
   return (
     <>
-      <HeroHeader item={focusedItem} />
-      {rows}
+      <HeroHeader item={focusedItem} isLiveCardFocused={liveFocusCount > 0} />
+      <CardFocusContext value={trackCardFocus}>{rows}</CardFocusContext>
       <View style={styles.nextRowScrim} />
     </>
   )

@@ -1,0 +1,16 @@
+import { createContext, use, useEffect } from 'react'
+import { useHasFocus } from '@/components/primitives/Focusable'
+import type { CatalogItem } from '@/lib/catalogItem'
+
+/** Runs when a card takes focus or its data is refreshed. Its result runs when that state ends. */
+export const CardFocusContext = createContext<((item: CatalogItem) => () => void) | null>(null)
+
+type Props = { item: CatalogItem }
+
+/** Reports to `CardFocusContext` for as long as the enclosing card has focus. */
+export function CardFocusReporter({ item }: Props) {
+  const trackFocus = use(CardFocusContext)
+  const hasFocus = useHasFocus()
+  useEffect(() => (hasFocus ? trackFocus?.(item) : undefined), [hasFocus, trackFocus, item])
+  return null
+}

@@ -1,0 +1,14 @@
+import type { LivePage } from '@/api/schema.gen'
+import { savedLivePageSchema, selectUsablePage } from '@/lib/savedLivePage'
+import { createPersistedStore } from './persistedStore'
+
+/** The last reply for Home's Live tab, which the next launch draws until a new one arrives. */
+export const savedLivePageStore = createPersistedStore('livePage', savedLivePageSchema)
+
+export function saveLivePage(page: LivePage, languages: string[]): void {
+  savedLivePageStore.setState({ snapshot: { page, languages, savedAtMs: Date.now() } })
+}
+
+export function getSavedLivePage(languages: string[]): LivePage | undefined {
+  return selectUsablePage(savedLivePageStore.getState().snapshot, languages, Date.now())
+}
