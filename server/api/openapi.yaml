@@ -716,6 +716,7 @@ components:
       name: channel
       in: query
       required: true
+      description: A channel id, or global for the global emotes and badges alone.
       schema: { type: string }
     FromOffset:
       name: from

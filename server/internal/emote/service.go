@@ -79,17 +79,28 @@ func NewService(
 
 // ListEmotes returns what a channel's chat can show. A source that fails is named, not an error.
 func (s *Service) ListEmotes(ctx context.Context, channelID string) (api.EmoteList, error) {
+	scopes, err := s.listScopes(ctx, channelID)
+	if err != nil {
+		return api.EmoteList{}, err
+	}
+	keys := lo.CrossJoinBy2(sourcesInResolutionOrder, scopes, func(source api.EmoteSource, scope string) setKey {
+		return setKey{Source: source, Scope: scope}
+	})
+	return mergeSets(parallel.Map(keys, func(key setKey, _ int) setResult { return s.getSet(ctx, key) })), nil
+}
+
+func (s *Service) listScopes(ctx context.Context, channelID string) ([]string, error) {
+	if channelID == globalScope {
+		return []string{globalScope}, nil
+	}
 	if !channelIDPattern.MatchString(channelID) {
-		return api.EmoteList{}, apierror.New(api.ErrorCodeInvalidRequest, "channel must be a numeric channel id")
+		return nil, apierror.New(api.ErrorCodeInvalidRequest, "channel must be a numeric channel id or %q", globalScope)
 	}
 	// Unknown ids must not fill the store, but the other sources must work while Twitch is down.
 	if _, err := s.twitch.GetUser(ctx, channelID); apierror.HasCode(err, api.ErrorCodeNotFound) {
-		return api.EmoteList{}, err
+		return nil, err
 	}
-	keys := lo.FlatMap(sourcesInResolutionOrder, func(source api.EmoteSource, _ int) []setKey {
-		return []setKey{{Source: source, Scope: channelID}, {Source: source, Scope: globalScope}}
-	})
-	return mergeSets(parallel.Map(keys, func(key setKey, _ int) setResult { return s.getSet(ctx, key) })), nil
+	return []string{channelID, globalScope}, nil
 }
 
 func (s *Service) getSet(ctx context.Context, key setKey) setResult {

@@ -41,6 +41,15 @@ func TestListsEmotesInResolutionOrder(t *testing.T) {
 	assert.Equal(t, expected, slices.Compact(actual))
 }
 
+func TestListsTheGlobalScopeAlone(t *testing.T) {
+	t.Parallel()
+	list := testserver.Decode[api.EmoteList](t, testserver.Start(t).Get(t, "/emotes?channel=global"))
+
+	actual := lo.Map(list.Items, func(item api.Emote, _ int) string { return fmt.Sprint(item.Source, " ", item.Scope) })
+
+	assert.Equal(t, []string{"platform global", "seventv global", "ffz global", "bttv global"}, slices.Compact(actual))
+}
+
 func TestEveryImageLoads(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
