@@ -2,8 +2,12 @@ import { sendRequest } from './client'
 import type { DeviceCode, SignIn, User } from './schema.gen'
 import { sendAccountRequest } from './session'
 
-export function createDeviceCode(): Promise<DeviceCode> {
-  return sendRequest('/auth/device', { method: 'POST' })
+/** `expiresAt` is in milliseconds on the device's clock. */
+export type IssuedCode = DeviceCode & { expiresAt: number }
+
+export async function createDeviceCode(): Promise<IssuedCode> {
+  const code = await sendRequest<DeviceCode>('/auth/device', { method: 'POST' })
+  return { ...code, expiresAt: Date.now() + code.expiresInSec * 1000 }
 }
 
 export function exchangeDeviceCode(deviceCode: string): Promise<SignIn> {

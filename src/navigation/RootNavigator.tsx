@@ -1,8 +1,10 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { Screen } from '@/components/primitives/Screen'
+import { AddAccountScreen } from '@/components/screens/AddAccountScreen'
 import { HomeScreen } from '@/components/screens/HomeScreen'
 import { PlayerScreen } from '@/components/screens/PlayerScreen'
+import { UserSelectScreen } from '@/components/screens/UserSelectScreen'
 import { useProfileStore } from '@/stores/profileStore'
 import { colors } from '@/tokens/theme'
 import { navigationRef } from './actions'
@@ -16,16 +18,19 @@ const NAVIGATION_THEME = {
 }
 
 export function RootNavigator() {
-  const profileId = useProfileStore((state) => state.profileId)
+  const { profileId, initialRouteName } = useProfileStore()
   return (
     // The key discards every screen of the previous profile.
     <NavigationContainer key={profileId} ref={navigationRef} theme={NAVIGATION_THEME}>
       <Stack.Navigator
+        initialRouteName={initialRouteName}
         screenOptions={{ headerShown: false, animation: 'none' }}
         screenLayout={({ children }) => <Screen>{children}</Screen>}
       >
         <Stack.Screen name="Home" component={HomeScreen} initialParams={{ tab: 'live' }} />
         <Stack.Screen name="Player" component={PlayerScreen} />
+        <Stack.Screen name="UserSelect" component={UserSelectScreen} />
+        <Stack.Screen name="AddAccount" component={AddAccountScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   )

@@ -12,6 +12,14 @@ export function openHomeTab(tab: HomeTab): void {
   navigationRef.dispatch(StackActions.popTo('Home', { tab }))
 }
 
+export function openUserSelect(): void {
+  navigationRef.navigate('UserSelect')
+}
+
+export function openAddAccount(): void {
+  navigationRef.navigate('AddAccount')
+}
+
 export function openChannel(channelId: string): void {
   navigationRef.navigate('Channel', { channelId })
 }

@@ -4,7 +4,7 @@ import type { SignIn } from '@/api/schema.gen'
 import { markDefaultAccount, omitAccount, upsertAccount } from '@/lib/account'
 import { navigationRef } from '@/navigation/actions'
 import type { KeyValueStorage } from '@/services/storage/types'
-import { updateAccounts, useAccountStore } from './accountStore'
+import { findAccount, updateAccounts, useAccountStore } from './accountStore'
 import { closeFollowNotice } from './followNoticeStore'
 import {
   createProfile,
@@ -34,6 +34,7 @@ export async function switchProfile(
   routeName: InitialRouteName = 'Home',
 ): Promise<void> {
   if (profileId === useProfileStore.getState().profileId) {
+    void queryClient.invalidateQueries()
     navigationRef.reset({ routes: [{ name: routeName }] })
     return
   }
@@ -44,8 +45,15 @@ export async function switchProfile(
   applyProfile()
 }
 
+// It neither waits nor fails, so that removal works offline. A session that stays on the server
+// is unusable once its tokens are deleted here.
+function endSession(accountId: string): void {
+  void Promise.allSettled([deleteSession(accountId)])
+}
+
 /** Saves a completed sign-in and opens its account. */
 export async function addAccount(storage: KeyValueStorage, signIn: SignIn): Promise<void> {
+  if (findAccount(signIn.user.id)) endSession(signIn.user.id)
   updateAccounts((accounts) => upsertAccount(accounts, signIn, Date.now()))
   await createProfile(storage, signIn.user.id)
   await switchProfile(storage, signIn.user.id)
@@ -66,8 +74,7 @@ async function deleteLocalAccount(storage: KeyValueStorage, accountId: string): 
 
 /** Ends this device's session, and deletes the account's tokens, settings and history here. */
 export async function removeAccount(storage: KeyValueStorage, accountId: string): Promise<void> {
-  // Removal must work offline. A session that stays on the server is unusable without its tokens.
-  void Promise.allSettled([deleteSession(accountId)])
+  endSession(accountId)
   await deleteLocalAccount(storage, accountId)
 }
 

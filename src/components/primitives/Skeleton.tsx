@@ -1,6 +1,8 @@
+import { use } from 'react'
 import { View } from 'react-native'
 import { createStyles, useScale } from '@/tokens/styles'
 import { colors, radius } from '@/tokens/theme'
+import { SurfaceContext } from './surface'
 
 type Props = { width: number; height: number; marginTop?: number }
 
@@ -11,6 +13,7 @@ export function Skeleton({ width, height, marginTop = 0 }: Props) {
     <View
       style={[
         styles.block,
+        styles[use(SurfaceContext)],
         { width: width * scale, height: height * scale, marginTop: marginTop * scale },
       ]}
     />
@@ -18,5 +21,7 @@ export function Skeleton({ width, height, marginTop = 0 }: Props) {
 }
 
 const useStyles = createStyles({
-  block: { borderRadius: radius.sm, backgroundColor: colors.raised },
+  block: { borderRadius: radius.sm },
+  dark: { backgroundColor: colors.raised },
+  inverse: { backgroundColor: colors.inverseOutline, opacity: 0.4 },
 })

@@ -1,3 +1,4 @@
+import { use } from 'react'
 import { View } from 'react-native'
 import type { FocusPriority } from '@/lib/FocusTracker'
 import { createStyles } from '@/tokens/styles'
@@ -5,6 +6,7 @@ import { colors, radius, spacing } from '@/tokens/theme'
 import { ActionBar } from './ActionBar'
 import type { Action } from './Button'
 import { Icon, type IconName } from './Icon'
+import { SurfaceContext } from './surface'
 import { Text } from './Text'
 
 type Props = {
@@ -20,7 +22,7 @@ export function StatusMessage({ icon, title, body, actions, focusPriority }: Pro
   const styles = useStyles()
   return (
     <View style={styles.message} aria-live="polite">
-      <View style={styles.iconBox}>
+      <View style={[styles.iconBox, styles[use(SurfaceContext)]]}>
         <Icon name={icon} size={24} />
       </View>
       <Text variant="title" align="center" role="heading">
@@ -44,7 +46,8 @@ const useStyles = createStyles({
     marginBottom: spacing.sm,
     borderWidth: 1,
     borderRadius: radius.sm,
-    borderColor: colors.outline,
   },
+  dark: { borderColor: colors.outline },
+  inverse: { borderColor: colors.inverseOutline },
   body: { maxWidth: 360 },
 })

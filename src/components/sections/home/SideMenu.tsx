@@ -2,15 +2,17 @@ import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Animated from 'react-native-reanimated'
+import { AccountBadge } from '@/components/features/accounts/AccountBadge'
 import { MenuItem } from '@/components/features/menu/MenuItem'
 import type { FocusHandle } from '@/components/primitives/Focusable'
 import { FocusGroup } from '@/components/primitives/FocusGroup'
 import type { IconName } from '@/components/primitives/Icon'
 import { Logo } from '@/components/primitives/Logo'
+import { useFollows } from '@/hooks/useFollows'
 import { useMenuFocus } from '@/hooks/useMenuFocus'
 import { useMotion } from '@/hooks/useMotion'
 import { useBackKey } from '@/hooks/useRemote'
-import { openHomeTab } from '@/navigation/actions'
+import { openHomeTab, openUserSelect } from '@/navigation/actions'
 import type { HomeTab } from '@/navigation/routes'
 import { createStyles } from '@/tokens/styles'
 import { colors, fadeIn, fill, layout, spacing } from '@/tokens/theme'
@@ -24,6 +26,8 @@ export function SideMenu({ tabs, selectedTab }: Props) {
   const { hasFocus, isExpanded, focusHandlers, focusContent } = useMenuFocus(selectedTab)
   const selectedItemRef = useRef<FocusHandle>(null)
   useBackKey(hasFocus ? undefined : () => selectedItemRef.current?.requestFocus())
+  const liveCount = useFollows().data?.streams.firstPage.items.length ?? 0
+  const followingDetail = liveCount > 0 ? t('follows.liveCount', { value: liveCount }) : undefined
 
   return (
     <>
@@ -48,13 +52,22 @@ export function SideMenu({ tabs, selectedTab }: Props) {
             ref={id === selectedTab ? selectedItemRef : undefined}
             label={t(`common.menu.${id}`)}
             icon={icon}
+            detail={id === 'following' ? followingDetail : undefined}
             isExpanded={isExpanded}
             isSelected={id === selectedTab}
             focusPriority={id === selectedTab ? 'fallback' : undefined}
             onPress={() => (id === selectedTab ? focusContent() : openHomeTab(id))}
           />
         ))}
+        <MenuItem
+          {...focusHandlers}
+          label={t('common.menu.users')}
+          icon="users"
+          isExpanded={isExpanded}
+          onPress={openUserSelect}
+        />
       </FocusGroup>
+      <AccountBadge isExpanded={isExpanded} />
     </>
   )
 }

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next'
+import { FocusGroup } from '@/components/primitives/FocusGroup'
+import { StatusMessage } from '@/components/primitives/StatusMessage'
+import { openHomeTab } from '@/navigation/actions'
+import { useSettings } from '@/stores/settingsStore'
+import { createStyles } from '@/tokens/styles'
+import { layout, spacing } from '@/tokens/theme'
+
+type Props = { hasFollows: boolean }
+
+export function NoLiveFollows({ hasFollows }: Props) {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const notifyLive = useSettings((settings) => settings.notifyLive)
+  return (
+    <FocusGroup trap={['right']} style={styles.region}>
+      <StatusMessage
+        icon="heart"
+        title={t('follows.empty.title')}
+        body={t(hasFollows && notifyLive ? 'follows.empty.notifyBody' : 'follows.empty.body')}
+        actions={[
+          { label: t('follows.empty.browse'), icon: 'radio', onPress: () => openHomeTab('live') },
+        ]}
+      />
+    </FocusGroup>
+  )
+}
+
+const useStyles = createStyles({
+  region: {
+    height: 245,
+    paddingRight: layout.overscanX - layout.focusInset,
+    paddingBottom: spacing.xxxl,
+  },
+})
