@@ -1,11 +1,47 @@
-import { test as base, expect, type Locator, type Page } from '@playwright/test'
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type Locator,
+  type Page,
+} from '@playwright/test'
 import { API_URL, PREVIEW_URL } from './environment'
 import { FakePlatform } from './FakePlatform'
 import { Remote } from './Remote'
 
 export const APP_URL = `${PREVIEW_URL}/?api=${API_URL}`
 
-export const test = base.extend<{ remote: Remote; platform: FakePlatform }>({
+type Fixtures = {
+  remote: Remote
+  platform: FakePlatform
+  /** Off unless a test asks with `test.use`, because a preview decodes video while it rests on Home. */
+  showPreviews: boolean
+}
+
+/** Stores a record of the guest profile before each launch, unless the app has saved its own. */
+export async function seedGuestRecord(
+  context: BrowserContext,
+  name: string,
+  data: object,
+): Promise<void> {
+  await context.addInitScript(
+    ({ origin, key, value }) => {
+      if (location.origin === origin && !localStorage.getItem(key)) localStorage.setItem(key, value)
+    },
+    {
+      origin: PREVIEW_URL,
+      key: `profile.guest.${name}`,
+      value: JSON.stringify({ version: 1, data }),
+    },
+  )
+}
+
+export const test = base.extend<Fixtures>({
+  showPreviews: [false, { option: true }],
+  context: async ({ context, showPreviews }, provide) => {
+    if (!showPreviews) await seedGuestRecord(context, 'settings', { showPreviews })
+    await provide(context)
+  },
   remote: ({ page }, provide) => provide(new Remote(page)),
   platform: [
     async ({ request }, provide) => {

@@ -8,32 +8,28 @@ const MAX_AGE_MS = 6 * 60 * 60 * 1000
 
 const pageFields = { items: createListSchema(streamSchema), nextCursor: v.nullable(v.string()) }
 
-const snapshotSchema = v.object({
-  /** The stream-language filter of the request. */
-  languages: v.array(v.string()),
-  savedAtMs: v.number(),
-  page: v.object({
-    ...pageFields,
-    gameRows: createListSchema(
-      v.object({ gameId: v.string(), gameName: v.string(), streams: v.object(pageFields) }),
-    ),
-  }),
+const livePageSchema = v.object({
+  ...pageFields,
+  gameRows: createListSchema(
+    v.object({ gameId: v.string(), gameName: v.string(), streams: v.object(pageFields) }),
+  ),
 })
 
 export const savedLivePageSchema = v.object({
-  snapshot: v.fallback(v.nullable(snapshotSchema), null),
+  page: v.fallback(v.nullable(livePageSchema), null),
+  /** The stream-language filter of the request. */
+  languages: v.fallback(v.nullable(v.array(v.string())), null),
+  fetchedAt: v.fallback(v.number(), 0),
 })
-
-type Snapshot = v.InferOutput<typeof snapshotSchema>
 
 /** Returns the saved page if it is recent, has streams and was filtered by the same `languages`. */
 export function selectUsablePage(
-  snapshot: Snapshot | null,
+  saved: v.InferOutput<typeof savedLivePageSchema>,
   languages: string[],
   nowMs: number,
 ): LivePage | undefined {
-  if (!snapshot || snapshot.page.items.length === 0) return undefined
+  if (!saved.page?.items.length) return undefined
   // The age is negative when the device's clock has been set back.
-  const isRecent = Math.abs(nowMs - snapshot.savedAtMs) <= MAX_AGE_MS
-  return isRecent && snapshot.languages.join() === languages.join() ? snapshot.page : undefined
+  const isRecent = Math.abs(nowMs - saved.fetchedAt) <= MAX_AGE_MS
+  return isRecent && saved.languages?.join() === languages.join() ? saved.page : undefined
 }

@@ -11,12 +11,10 @@ import { decodeRecord } from '@/lib/storedRecord'
 import type { ImageCacheService } from '@/services/imageCache/types'
 import type { Services } from '@/services/services'
 import type { ListableStorage } from '@/services/storage/types'
+import { CACHE_KEY_PREFIX } from '@/stores/persistedStore'
 
 /** The query key of `measureStorage`'s result, which each cleaning invalidates. */
 export const STORAGE_USAGE_KEY = ['storageUsage']
-
-/** Marks a record that can be downloaded again. Cleaning deletes no other record. */
-const CACHE_KEY_PREFIX = 'cache.'
 
 const cacheAgeSchema = v.object({ fetchedAt: v.fallback(v.number(), 0) })
 

@@ -4,7 +4,7 @@ import { decodeRecord, encodeRecord, type RecordSchema } from '@/lib/storedRecor
 import type { KeyValueStorage } from '@/services/storage/types'
 import { showToast } from './toastStore'
 
-/** Marks a record that can be downloaded again, which storage cleaning may delete. */
+/** Marks a record that can be downloaded again. Cleaning deletes no other record. */
 export const CACHE_KEY_PREFIX = 'cache.'
 
 export type Persistence = {

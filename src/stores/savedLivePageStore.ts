@@ -6,9 +6,9 @@ import { createPersistedStore } from './persistedStore'
 export const savedLivePageStore = createPersistedStore('livePage', savedLivePageSchema)
 
 export function saveLivePage(page: LivePage, languages: string[]): void {
-  savedLivePageStore.setState({ snapshot: { page, languages, savedAtMs: Date.now() } })
+  savedLivePageStore.setState({ page, languages, fetchedAt: Date.now() })
 }
 
 export function getSavedLivePage(languages: string[]): LivePage | undefined {
-  return selectUsablePage(savedLivePageStore.getState().snapshot, languages, Date.now())
+  return selectUsablePage(savedLivePageStore.getState(), languages, Date.now())
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Avatar } from '@/components/primitives/Avatar'
@@ -13,7 +14,7 @@ import { LiveTag } from './LiveTag'
 type Props = { item: MediaItem }
 
 /** An item's status, title and channel in large type. Its height does not depend on the title. */
-export function MediaSummary({ item }: Props) {
+export const MediaSummary = memo(function MediaSummary({ item }: Props) {
   useTranslation()
   const styles = useStyles()
   const isLive = item.kind === 'live'
@@ -45,7 +46,7 @@ export function MediaSummary({ item }: Props) {
       </View>
     </View>
   )
-}
+})
 
 const useStyles = createStyles({
   summary: { gap: 14 },
