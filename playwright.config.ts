@@ -9,6 +9,11 @@ import {
   PREVIEW_URL,
 } from './e2e/support/environment'
 
+const BENCHMARK_PROJECT = {
+  testDir: 'e2e/benchmarks',
+  use: { viewport: { width: 1920, height: 1080 } },
+}
+
 export default defineConfig({
   // The tests share one fake platform.
   workers: 1,
@@ -28,6 +33,8 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e/tests' },
     { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
+    { ...BENCHMARK_PROJECT, name: 'benchmarks', grepInvert: /@soak/, repeatEach: 3 },
+    { ...BENCHMARK_PROJECT, name: 'soak', grep: /@soak/, timeout: 900_000 },
   ],
   webServer: [
     {
