@@ -73,6 +73,7 @@ func runServer(resetsDatabase bool) error {
 	if err != nil {
 		return err
 	}
+	fake.SetFollowPoller(application.PollFollows)
 	logger.Info("fake platform started", "controls", fake.URL+"/control", "sign_in", fake.URL+"/activate")
 	return application.Serve(ctx, listener)
 }

@@ -25,8 +25,6 @@ import (
 
 // Server implements api.ServerInterface, with one file for each resource.
 type Server struct {
-	api.ServerInterface
-
 	Config   config.Config
 	Logger   *slog.Logger
 	Database *pgxpool.Pool
