@@ -1,8 +1,10 @@
-import { useId, useLayoutEffect, useRef, useState, type RefObject } from 'react'
+import { createContext, use, useId, useLayoutEffect, useRef, useState, type RefObject } from 'react'
 import type { View } from 'react-native'
-import type { FocusPriority } from '@/lib/FocusTracker'
+import type { FocusPriority, RowPosition } from '@/lib/FocusTracker'
 import { useServices } from '@/services/services'
 import { useFocusTracker } from './useFocusTracker'
+
+export const RowPositionContext = createContext<RowPosition | undefined>(undefined)
 
 type Options = { priority?: FocusPriority; groupId: string; listIndex?: number }
 
@@ -19,6 +21,7 @@ export function useFocusTarget({ priority, groupId, listIndex }: Options): Focus
   const id = useId()
   const { remote } = useServices()
   const tracker = useFocusTracker()
+  const rowPosition = use(RowPositionContext)
   const viewRef = useRef<View>(null)
   const [isFocused, setIsFocused] = useState(false)
 
@@ -27,13 +30,14 @@ export function useFocusTarget({ priority, groupId, listIndex }: Options): Focus
       priority,
       groupId,
       listIndex,
+      rowPosition,
       requestFocus() {
         if (viewRef.current) remote.requestFocus(viewRef.current)
         // The platform sends no event for a view that already has focus.
         if (isFocused) tracker.recordFocus(id)
       },
     })
-  }, [tracker, remote, id, priority, groupId, listIndex, isFocused])
+  }, [tracker, remote, id, priority, groupId, listIndex, rowPosition, isFocused])
   useLayoutEffect(() => () => tracker.removeTarget(id), [tracker, id])
 
   return {

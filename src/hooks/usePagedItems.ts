@@ -5,8 +5,12 @@ import type { CatalogItem, PagedList } from '@/lib/catalogItem'
 import { removeDuplicates } from '@/lib/itemOrder'
 import { useIsScreenVisible } from './useIsScreenVisible'
 import { REFRESH_INTERVAL_MS } from './useScreenQuery'
+import { useVisibleItems } from './useVisibleItems'
 
 const RETRY_DELAY_MS = 5000
+
+// Without a limit, a list of one hidden game would request every page in search of a card.
+const MAX_TRAILING_HIDDEN_COUNT = 200
 
 type PagedItems<Item> = {
   items: Item[]
@@ -15,7 +19,7 @@ type PagedItems<Item> = {
   loadMore: () => void
 }
 
-/** Joins a list's first page with the later pages that `loadMore` requests. */
+/** Joins a list's first page with the later pages that `loadMore` requests, less hidden items. */
 export function usePagedItems<Item extends CatalogItem>({
   key,
   firstPage,
@@ -25,7 +29,9 @@ export function usePagedItems<Item extends CatalogItem>({
     queryKey: ['laterPages', ...key],
     queryFn: fetchPage ? ({ pageParam }) => fetchPage(pageParam) : skipToken,
     initialPageParam: firstPage.nextCursor ?? '',
-    getNextPageParam: (page) => page.nextCursor,
+    // A cursor that comes back a second time would page for ever.
+    getNextPageParam: ({ nextCursor }, _pages, _cursor, cursors) =>
+      nextCursor === null || cursors.includes(nextCursor) ? null : nextCursor,
     // Only fetchNextPage starts the query. From then on it refreshes like the first page.
     enabled: (query) => query.state.data !== undefined && firstPage.nextCursor !== null,
     subscribed: useIsScreenVisible(),
@@ -37,11 +43,18 @@ export function usePagedItems<Item extends CatalogItem>({
   })
 
   const hasLaterPages = firstPage.nextCursor !== null
-  const hasMore = hasLaterPages && (data === undefined || hasNextPage)
-  const items = useMemo(() => {
+  const loadedItems = useMemo(() => {
     const pages = hasLaterPages && data ? [firstPage, ...data.pages] : [firstPage]
     return removeDuplicates(pages.flatMap((page) => page.items))
   }, [firstPage, hasLaterPages, data])
+  const items = useVisibleItems(loadedItems)
+  const lastItem = items.at(-1)
+  const trailingHiddenCount =
+    loadedItems.length - (lastItem ? loadedItems.lastIndexOf(lastItem) + 1 : 0)
+  const hasMore =
+    hasLaterPages &&
+    (data === undefined || hasNextPage) &&
+    trailingHiddenCount < MAX_TRAILING_HIDDEN_COUNT
 
   // A page can be empty or hold only repeats, so paging continues until the list has grown.
   const [minItemCount, setMinItemCount] = useState(1)

@@ -8,13 +8,18 @@ import {
 } from 'react'
 import type { FlatList } from 'react-native'
 import type { CatalogItem } from '@/lib/catalogItem'
-import { findItemIndex, pinOrder } from '@/lib/itemOrder'
+import { findItemIndex, findNearestRemainingItem, pinOrder } from '@/lib/itemOrder'
 
 type Options = { visibleCount: number; getScrollOffset: (index: number) => number }
 
-type StableOrder = {
-  listRef: RefObject<FlatList<CatalogItem> | null>
-  orderedItems: CatalogItem[]
+type StableOrder<Item> = {
+  listRef: RefObject<FlatList<Item> | null>
+  orderedItems: Item[]
+  /**
+   * Add it to each card's index for its `listIndex`. The focused card, or the one that replaces it,
+   * then keeps its `listIndex` when earlier cards leave, and so gets the focus if it is remounted.
+   */
+  indexShift: number
   recordFocus: (item: CatalogItem) => void
 }
 
@@ -22,24 +27,28 @@ type StableOrder = {
  * Applies a change of `items` without moving anything under the focus: the cards up to the last
  * focused one, and the `visibleCount` after it, keep their order.
  */
-export function useStableOrder(
-  items: CatalogItem[],
+export function useStableOrder<Item extends CatalogItem>(
+  items: Item[],
   { visibleCount, getScrollOffset }: Options,
-): StableOrder {
-  const listRef = useRef<FlatList<CatalogItem>>(null)
+): StableOrder<Item> {
+  const listRef = useRef<FlatList<Item>>(null)
   const focusedItemRef = useRef<CatalogItem>(null)
   const [orderedItems, setOrderedItems] = useState(items)
+  const [indexShift, setIndexShift] = useState(0)
 
-  const applyItems = useEffectEvent((newItems: CatalogItem[]) => {
+  const applyItems = useEffectEvent((newItems: Item[]) => {
     const focusedItem = focusedItemRef.current
     if (!focusedItem) return setOrderedItems(newItems)
 
     const oldIndex = findItemIndex(orderedItems, focusedItem)
     const newOrder = pinOrder(newItems, orderedItems.slice(0, oldIndex + 1 + visibleCount))
-    const newIndex = findItemIndex(newOrder, focusedItem)
+    const anchorItem = findNearestRemainingItem(orderedItems, oldIndex, newOrder)
+    const newIndex = anchorItem ? findItemIndex(newOrder, anchorItem) : 0
+    focusedItemRef.current = anchorItem ?? null
     setOrderedItems(newOrder)
     // Cards before the focused one have left the list.
-    if (newIndex !== -1 && newIndex !== oldIndex) {
+    if (newIndex !== oldIndex) {
+      setIndexShift(indexShift + oldIndex - newIndex)
       listRef.current?.scrollToOffset({ offset: getScrollOffset(newIndex), animated: false })
     }
   })
@@ -48,5 +57,5 @@ export function useStableOrder(
   const recordFocus = useCallback((item: CatalogItem) => {
     focusedItemRef.current = item
   }, [])
-  return { listRef, orderedItems, recordFocus }
+  return { listRef, orderedItems, indexShift, recordFocus }
 }

@@ -5,11 +5,16 @@
  */
 export type FocusPriority = 'immediate' | 'default' | 'fallback'
 
+/** A row's position in a vertical list of rows. */
+export type RowPosition = { listId: string; index: number }
+
 export type FocusTarget = {
   priority?: FocusPriority
   groupId: string
   /** When a focused list item unmounts, the nearest index in the same group takes focus. */
   listIndex?: number
+  /** When a focused target unmounts with its whole group, the nearest row takes focus. */
+  rowPosition?: RowPosition
   requestFocus: () => void
 }
 
@@ -101,7 +106,8 @@ export class FocusTracker {
   }
 
   private selectReplacement(): void {
-    const preferredId = this.findNearestInList() ?? this.findByPriority('default')
+    const preferredId =
+      this.findNearestInList() ?? this.findInNearestRow() ?? this.findByPriority('default')
     const [firstId] = this.targets.keys()
     const id = preferredId ?? this.findByPriority('fallback') ?? this.focusedId ?? firstId
     this.removedTarget = undefined
@@ -137,11 +143,27 @@ export class FocusTracker {
   private findNearestInList(): string | undefined {
     const { groupId, listIndex } = this.removedTarget ?? {}
     if (listIndex === undefined) return undefined
-    const candidates = [...this.targets].flatMap(([id, target]) =>
-      target.groupId === groupId && target.listIndex !== undefined
-        ? { id, distance: Math.abs(target.listIndex - listIndex) }
-        : [],
+    return this.findNearest(listIndex, (target) =>
+      target.groupId === groupId ? target.listIndex : undefined,
     )
+  }
+
+  private findInNearestRow(): string | undefined {
+    const origin = this.removedTarget?.rowPosition
+    if (!origin) return undefined
+    return this.findNearest(origin.index, ({ rowPosition }) =>
+      rowPosition?.listId === origin.listId ? rowPosition.index : undefined,
+    )
+  }
+
+  private findNearest(
+    originIndex: number,
+    getIndex: (target: FocusTarget) => number | undefined,
+  ): string | undefined {
+    const candidates = [...this.targets].flatMap(([id, target]) => {
+      const index = getIndex(target)
+      return index === undefined ? [] : { id, distance: Math.abs(index - originIndex) }
+    })
     return candidates.sort((first, second) => first.distance - second.distance)[0]?.id
   }
 }

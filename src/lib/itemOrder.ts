@@ -17,6 +17,17 @@ export function pinOrder<Item extends CatalogItem>(items: Item[], pinnedItems: I
   return removeDuplicates([...leadingItems, ...items])
 }
 
+/** Returns the first of `oldItems` from `oldIndex` on that is in `newItems`, else the last before. */
+export function findNearestRemainingItem<Item extends CatalogItem>(
+  oldItems: Item[],
+  oldIndex: number,
+  newItems: Item[],
+): Item | undefined {
+  const newKeys = new Set(newItems.map(getItemKey))
+  const candidates = [...oldItems.slice(oldIndex), ...oldItems.slice(0, oldIndex).reverse()]
+  return candidates.find((item) => newKeys.has(getItemKey(item)))
+}
+
 export function findItemIndex(items: CatalogItem[], item: CatalogItem): number {
   const key = getItemKey(item)
   return items.findIndex((candidate) => getItemKey(candidate) === key)

@@ -2,6 +2,8 @@ import { DarkTheme, NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { Screen } from '@/components/primitives/Screen'
 import { AddAccountScreen } from '@/components/screens/AddAccountScreen'
+import { ChannelScreen } from '@/components/screens/ChannelScreen'
+import { GameScreen } from '@/components/screens/GameScreen'
 import { HomeScreen } from '@/components/screens/HomeScreen'
 import { PlayerScreen } from '@/components/screens/PlayerScreen'
 import { UserSelectScreen } from '@/components/screens/UserSelectScreen'
@@ -28,6 +30,8 @@ export function RootNavigator() {
         screenLayout={({ children }) => <Screen>{children}</Screen>}
       >
         <Stack.Screen name="Home" component={HomeScreen} initialParams={{ tab: 'live' }} />
+        <Stack.Screen name="Channel" component={ChannelScreen} />
+        <Stack.Screen name="Game" component={GameScreen} />
         <Stack.Screen name="Player" component={PlayerScreen} />
         <Stack.Screen name="UserSelect" component={UserSelectScreen} />
         <Stack.Screen name="AddAccount" component={AddAccountScreen} />

@@ -1,5 +1,6 @@
 import { CommonActions, createNavigationContainerRef, StackActions } from '@react-navigation/native'
 import type { CatalogItem } from '@/lib/catalogItem'
+import { pushRoute } from '@/lib/routeStack'
 import type { HomeTab, RouteParams } from './routes'
 
 export const navigationRef = createNavigationContainerRef<RouteParams>()
@@ -20,12 +21,31 @@ export function openAddAccount(): void {
   navigationRef.navigate('AddAccount')
 }
 
+function pushScreen<Name extends 'Channel' | 'Game'>(
+  name: Name,
+  params: RouteParams[Name],
+  { replacesCurrent = false } = {},
+): void {
+  navigationRef.dispatch((state) => {
+    const routes = pushRoute(replacesCurrent ? state.routes.slice(0, -1) : state.routes, {
+      name,
+      params,
+    })
+    return CommonActions.reset({ ...state, routes, index: routes.length - 1 })
+  })
+}
+
 export function openChannel(channelId: string): void {
-  navigationRef.navigate('Channel', { channelId })
+  pushScreen('Channel', { channelId })
+}
+
+/** Closes the current screen and shows the channel, which may be the screen under it. */
+export function replaceWithChannel(channelId: string): void {
+  pushScreen('Channel', { channelId }, { replacesCurrent: true })
 }
 
 export function openGame(gameId: string): void {
-  navigationRef.navigate('Game', { gameId })
+  pushScreen('Game', { gameId })
 }
 
 /** Removes any earlier Player from the stack, so that only one holds decoders. */

@@ -2,6 +2,7 @@ import { create } from 'zustand'
 import { encodeRecord } from '@/lib/storedRecord'
 import type { KeyValueStorage } from '@/services/storage/types'
 import { useFollowNoticeRecord } from './followNoticeStore'
+import { useHiddenStore } from './hiddenStore'
 import { HISTORY_STORES } from './historyStore'
 import { showStorageFailure, type Persistence } from './persistedStore'
 import { useSettings } from './settingsStore'
@@ -9,7 +10,12 @@ import { useSettings } from './settingsStore'
 export const GUEST_PROFILE_ID = 'guest'
 
 /** The stores of which each profile has its own copy. */
-const PROFILE_STORES: Persistence[] = [useSettings, useFollowNoticeRecord, ...HISTORY_STORES]
+const PROFILE_STORES: Persistence[] = [
+  useSettings,
+  useFollowNoticeRecord,
+  useHiddenStore,
+  ...HISTORY_STORES,
+]
 
 export type InitialRouteName = 'Home' | 'UserSelect'
 

@@ -17,8 +17,8 @@ type Props = {
   body: string
   /** Shown beside the text as a QR code. Null reserves its space. */
   qrCodeUrl?: string | null
-  /** The first one takes focus, so it must be the safe choice. */
-  actions: Action[]
+  /** The first one takes focus, so it must be the safe choice. Without any, `children` take it. */
+  actions?: Action[]
   onClose: () => void
   children?: ReactNode
 }
@@ -39,11 +39,13 @@ export function Dialog({ label, title, body, qrCodeUrl, actions, onClose, childr
               <Text variant="title" role="heading" numberOfLines={3}>
                 {title}
               </Text>
-              <Text tone="muted" numberOfLines={8}>
-                {body}
-              </Text>
+              {body !== '' && (
+                <Text tone="muted" numberOfLines={8}>
+                  {body}
+                </Text>
+              )}
               {children}
-              <ActionBar actions={actions} />
+              {actions && <ActionBar actions={actions} />}
             </View>
             {qrCodeUrl !== undefined && <QrCode url={qrCodeUrl} size={148} />}
           </SurfaceContext>

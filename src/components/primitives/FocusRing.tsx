@@ -15,12 +15,23 @@ const TRANSITION = {
   transitionTimingFunction: 'ease-out',
 } as const
 
-type Props = { shape?: 'rectangle' | 'circle'; focusedScale?: number; children: ReactNode }
+type Props = {
+  shape?: 'rectangle' | 'circle'
+  focusedScale?: number
+  /** For artwork that stands for a control elsewhere. */
+  isShown?: boolean
+  children: ReactNode
+}
 
 /** Rings and enlarges artwork while the enclosing `Focusable` has focus. */
-export function FocusRing({ shape = 'rectangle', focusedScale = 1.04, children }: Props) {
+export function FocusRing({
+  shape = 'rectangle',
+  focusedScale = 1.04,
+  isShown = false,
+  children,
+}: Props) {
   const styles = useStyles()
-  const hasFocus = useHasFocus()
+  const hasFocus = useHasFocus() || isShown
   return (
     <Animated.View
       style={[useMotion(TRANSITION), { transform: [{ scale: hasFocus ? focusedScale : 1 }] }]}

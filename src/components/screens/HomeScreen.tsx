@@ -12,11 +12,15 @@ import { createStyles } from '@/tokens/styles'
 import { fill, layout } from '@/tokens/theme'
 import { FollowingTab } from './home/FollowingTab'
 import { HistoryTab } from './home/HistoryTab'
+import { FeaturedTab } from './home/FeaturedTab'
+import { GamesTab } from './home/GamesTab'
 import { LiveTab } from './home/LiveTab'
 import { SettingsTab } from './home/SettingsTab'
 
 const TABS: { id: HomeTab; icon: IconName; Content: ComponentType }[] = [
   { id: 'live', icon: 'radio', Content: LiveTab },
+  { id: 'featured', icon: 'star', Content: FeaturedTab },
+  { id: 'games', icon: 'grid', Content: GamesTab },
   { id: 'following', icon: 'heart', Content: FollowingTab },
   { id: 'history', icon: 'clock', Content: HistoryTab },
   { id: 'settings', icon: 'settings', Content: SettingsTab },

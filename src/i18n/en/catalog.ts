@@ -1,1 +1,53 @@
-export const catalog = {}
+export const catalog = {
+  kinds: { live: 'Live', vod: 'Video', clip: 'Clip', game: 'Game', channel: 'Channel' },
+  periods: { day: 'Today', week: 'This week', month: 'This month', all: 'All time' },
+  goTo: 'Go to {{name}}',
+  featured: {
+    streams: 'Featured streams',
+    clips: 'Clips of the week',
+    games: 'Top games',
+    empty: {
+      title: 'Nothing is featured right now',
+      body: 'New streams, clips and games appear here through the day.',
+    },
+  },
+  noGames: { title: 'No games to show', body: 'A game appears here when someone streams it.' },
+  game: {
+    watchTop: 'Watch the top {{streamCount}}',
+    streams: 'Live streams',
+    streamOrder: 'Most viewers first',
+    clips: 'Top clips',
+    noStreams: 'Nobody is streaming this right now.',
+    noStreamsInLanguages: 'Nobody is streaming this in your languages right now.',
+    noClips: 'There are no clips from this period.',
+    hiddenTitle: 'This game is hidden',
+    notFound: { title: 'We can’t find this game', body: 'Twitch may have removed it.' },
+  },
+  channel: {
+    watchLive: 'Watch live',
+    watchLatest: 'Watch the last broadcast',
+    followers_one: '{{value}} follower',
+    followers_other: '{{value}} followers',
+    lastLive: 'Last broadcast: {{age}}',
+    broadcasts: 'Past broadcasts',
+    highlights: 'Highlights',
+    clips: 'Clips',
+    empty: {
+      title: 'Nothing to watch yet',
+      body: '{{name}} is offline and has no past broadcasts, highlights or clips.',
+    },
+    hiddenTitle: 'This channel is hidden',
+    notFound: {
+      title: 'We can’t find this channel',
+      body: 'It may have been closed or suspended.',
+    },
+  },
+  hidden: {
+    hide: 'Hide',
+    hideNamed: 'Hide {{name}}',
+    show: 'Show again',
+    title: '{{name}} is hidden',
+    body: 'Its streams and clips stay out of your lists and searches until you show it again.',
+    undoHint: 'You can show it again in Settings.',
+  },
+}

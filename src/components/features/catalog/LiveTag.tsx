@@ -5,13 +5,15 @@ import { Text } from '@/components/primitives/Text'
 import { createStyles } from '@/tokens/styles'
 import { colors, radius } from '@/tokens/theme'
 
-export function LiveTag() {
+type Props = { isLive?: boolean }
+
+export function LiveTag({ isLive = true }: Props) {
   const { t } = useTranslation()
   const styles = useStyles()
   return (
-    <View style={styles.tag}>
+    <View style={[styles.tag, !isLive && styles.offline]}>
       <SurfaceContext value="dark">
-        <Text variant="label">{t('common.live')}</Text>
+        <Text variant="label">{t(isLive ? 'common.live' : 'common.offline')}</Text>
       </SurfaceContext>
     </View>
   )
@@ -24,4 +26,5 @@ const useStyles = createStyles({
     borderRadius: radius.sm,
     backgroundColor: colors.accent,
   },
+  offline: { backgroundColor: colors.switchTrack },
 })

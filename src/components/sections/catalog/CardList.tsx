@@ -1,4 +1,4 @@
-import { useCallback, type ReactNode } from 'react'
+import { useCallback, useState, type ReactNode } from 'react'
 import { FlatList, type ListRenderItem } from 'react-native'
 import { getCardSize } from '@/components/features/catalog/cardSizes'
 import { CARD_GAP, CatalogCard } from '@/components/features/catalog/CatalogCard'
@@ -10,6 +10,7 @@ import type { FocusPriority } from '@/lib/FocusTracker'
 import { openItem } from '@/navigation/actions'
 import { createStyles, useScale } from '@/tokens/styles'
 import { layout } from '@/tokens/theme'
+import { CardMenu } from './CardMenu'
 
 /** How many cards of a row, or lines of a grid, fit on the screen. */
 const VISIBLE_LINE_COUNTS = { row: 7, grid: 3 }
@@ -21,6 +22,7 @@ export type CardListProps = {
   focusPriority?: FocusPriority
   onItemFocus?: (item: CatalogItem) => void
   onItemPress?: (item: CatalogItem) => void
+  /** Replaces the card menu. */
   onItemLongPress?: (item: CatalogItem) => void
   /** Replaces the list and its header when there are no cards. */
   emptyState?: ReactNode
@@ -47,6 +49,7 @@ export function CardList({
 }: Props) {
   const styles = useStyles()
   const scale = useScale()
+  const [menuItem, setMenuItem] = useState<CatalogItem | null>(null)
   const isRow = columnCount === undefined
   const cardsPerLine = columnCount ?? 1
   const visibleLineCount = VISIBLE_LINE_COUNTS[isRow ? 'row' : 'grid']
@@ -54,7 +57,7 @@ export function CardList({
   const { items, isEmpty, loadMore } = usePagedItems(list)
   const cardSize = getCardSize(items[0]?.kind ?? 'live', cardWidth)
   const lineLength = ((isRow ? cardSize.width : cardSize.height) + CARD_GAP) * scale
-  const { listRef, orderedItems, recordFocus } = useStableOrder(items, {
+  const { listRef, orderedItems, indexShift, recordFocus } = useStableOrder(items, {
     visibleCount: visibleLineCount * cardsPerLine,
     getScrollOffset: (index) => Math.floor(index / cardsPerLine) * lineLength,
   })
@@ -70,15 +73,15 @@ export function CardList({
     ({ item, index }) => (
       <CatalogCard
         item={item}
-        index={index}
+        index={index + indexShift}
         width={cardWidth}
         focusPriority={index === 0 ? focusPriority : undefined}
         onFocus={handleFocus}
         onPress={onItemPress}
-        onLongPress={onItemLongPress}
+        onLongPress={onItemLongPress ?? setMenuItem}
       />
     ),
-    [cardWidth, focusPriority, handleFocus, onItemPress, onItemLongPress],
+    [indexShift, cardWidth, focusPriority, handleFocus, onItemPress, onItemLongPress],
   )
 
   if (isEmpty) return emptyState
@@ -111,6 +114,7 @@ export function CardList({
           contentContainerStyle={styles.content}
         />
       </FocusGroup>
+      {menuItem && <CardMenu item={menuItem} onClose={() => setMenuItem(null)} />}
     </>
   )
 }

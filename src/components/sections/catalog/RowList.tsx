@@ -1,32 +1,51 @@
-import { Children, isValidElement, type ReactNode } from 'react'
+import { Children, isValidElement, useId, useMemo, type ReactNode } from 'react'
 import { FlatList } from 'react-native'
 import { FocusGroup } from '@/components/primitives/FocusGroup'
+import { RowPositionContext } from '@/hooks/useFocusTarget'
+import type { RowPosition } from '@/lib/FocusTracker'
 import { useServices } from '@/services/services'
-import { createStyles } from '@/tokens/styles'
+import { createStyles, useScale } from '@/tokens/styles'
 
 type Props = {
   /** One element for each row. */
   children: ReactNode
+  /** The space under the last row, which lets it scroll up. The default suits `HeroLayout`. */
+  endPadding?: number
 }
 
 /** A vertical list that scrolls the focused row to its top, and mounts the lower rows later. */
-export function RowList({ children }: Props) {
-  const { ScrollSnapItem } = useServices().remote
+export function RowList({ children, endPadding = 66 }: Props) {
   const styles = useStyles()
+  const scale = useScale()
+  const listId = useId()
   return (
     <FocusGroup trap={['down']} style={styles.group}>
       <FlatList
         data={Children.toArray(children).filter(isValidElement)}
-        renderItem={({ item }) => <ScrollSnapItem offset={0}>{item}</ScrollSnapItem>}
+        renderItem={({ item, index }) => (
+          <Row listId={listId} index={index}>
+            {item}
+          </Row>
+        )}
         initialNumToRender={3}
         maxToRenderPerBatch={1}
         removeClippedSubviews={false}
         snapToAlignment="item"
         showsVerticalScrollIndicator={false}
         style={styles.list}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={{ paddingBottom: endPadding * scale }}
       />
     </FocusGroup>
+  )
+}
+
+function Row({ listId, index, children }: RowPosition & { children: ReactNode }) {
+  const { ScrollSnapItem } = useServices().remote
+  const position = useMemo(() => ({ listId, index }), [listId, index])
+  return (
+    <ScrollSnapItem offset={0}>
+      <RowPositionContext value={position}>{children}</RowPositionContext>
+    </ScrollSnapItem>
   )
 }
 
@@ -34,5 +53,4 @@ const useStyles = createStyles({
   group: { flex: 1 },
   // On a TV, FlatList sits in an unstyled focus guide, where flex gives it no height.
   list: { height: '100%' },
-  content: { paddingBottom: 66 },
 })

@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next'
+import { StatusMessage } from '@/components/primitives/StatusMessage'
+import type { Subject } from '@/lib/hiddenSubjects'
+import { goBack, openHomeTab } from '@/navigation/actions'
+
+type Props = { kind: Subject['kind'] }
+
+export function NotFoundMessage({ kind }: Props) {
+  const { t } = useTranslation()
+  return (
+    <StatusMessage
+      icon="compass"
+      title={t(`catalog.${kind}.notFound.title`)}
+      body={t(`catalog.${kind}.notFound.body`)}
+      actions={[
+        { label: t('common.goBack'), icon: 'arrow-left', onPress: goBack },
+        { label: t('common.menu.search'), icon: 'search', onPress: () => openHomeTab('search') },
+      ]}
+    />
+  )
+}

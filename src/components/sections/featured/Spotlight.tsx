@@ -1,0 +1,95 @@
+import { useCallback, useState } from 'react'
+import { FlatList, View } from 'react-native'
+import { MediaSummary } from '@/components/features/catalog/MediaSummary'
+import { Artwork } from '@/components/primitives/Artwork'
+import { FocusGroup } from '@/components/primitives/FocusGroup'
+import { FocusRing } from '@/components/primitives/FocusRing'
+import { TouchTarget } from '@/components/primitives/TouchTarget'
+import { CardMenu } from '@/components/sections/catalog/CardMenu'
+import { useStableOrder } from '@/hooks/useStableOrder'
+import { getItemKey, type LiveItem } from '@/lib/catalogItem'
+import { openItem } from '@/navigation/actions'
+import { createStyles, useScale } from '@/tokens/styles'
+import { layout, spacing } from '@/tokens/theme'
+import { CENTER_INDEX, SpotlightThumbnail, THUMBNAIL_STRIDE } from './SpotlightThumbnail'
+
+export const POSTER_SIZE = { width: 432, height: 243 }
+
+type Props = { streams: LiveItem[] }
+
+/**
+ * One large stream beside a strip of the others. The platform moves focus along the strip, and the
+ * ring is drawn on the poster of the stream that OK would play.
+ */
+export function Spotlight({ streams }: Props) {
+  const styles = useSpotlightStyles()
+  const scale = useScale()
+  const [selection, setSelection] = useState({ channelId: '', hasFocus: false })
+  const [menuItem, setMenuItem] = useState<LiveItem | null>(null)
+  const { listRef, orderedItems, indexShift, recordFocus } = useStableOrder(streams, {
+    visibleCount: streams.length,
+    getScrollOffset: (index) => Math.max(0, index - CENTER_INDEX) * THUMBNAIL_STRIDE * scale,
+  })
+
+  const handleFocus = useCallback(
+    (stream: LiveItem) => {
+      recordFocus(stream)
+      setSelection({ channelId: stream.channelId, hasFocus: true })
+    },
+    [recordFocus],
+  )
+  // A thumbnail's blur event can arrive after the focus event of the next one.
+  const handleBlur = useCallback(({ channelId }: LiveItem) => {
+    setSelection((current) =>
+      current.channelId === channelId ? { channelId, hasFocus: false } : current,
+    )
+  }, [])
+
+  const selectedStream =
+    orderedItems.find(({ channelId }) => channelId === selection.channelId) ?? orderedItems[0]
+  if (!selectedStream) return null
+  return (
+    <FocusGroup trap={['right']} style={styles.spotlight}>
+      <TouchTarget testID="spotlight-poster" onPress={() => openItem(selectedStream)}>
+        <FocusRing isShown={selection.hasFocus} focusedScale={1}>
+          <Artwork
+            {...POSTER_SIZE}
+            url={selectedStream.posterUrl}
+            fallbackIcon="video"
+            isVolatile
+          />
+        </FocusRing>
+      </TouchTarget>
+      <View style={styles.details}>
+        <MediaSummary item={selectedStream} />
+        <FlatList
+          ref={listRef}
+          data={orderedItems}
+          renderItem={({ item, index }) => (
+            <SpotlightThumbnail
+              stream={item}
+              listIndex={index + indexShift}
+              isSelected={item === selectedStream}
+              onFocus={handleFocus}
+              onBlur={handleBlur}
+              onLongPress={setMenuItem}
+            />
+          )}
+          keyExtractor={getItemKey}
+          horizontal
+          removeClippedSubviews={false}
+          snapToAlignment="item"
+          showsHorizontalScrollIndicator={false}
+          style={styles.strip}
+        />
+      </View>
+      {menuItem && <CardMenu item={menuItem} onClose={() => setMenuItem(null)} />}
+    </FocusGroup>
+  )
+}
+
+export const useSpotlightStyles = createStyles({
+  spotlight: { flexDirection: 'row', gap: 28, padding: layout.focusInset, paddingBottom: 18 },
+  details: { width: THUMBNAIL_STRIDE * (CENTER_INDEX * 2 + 1), paddingTop: spacing.sm },
+  strip: { flexGrow: 0, marginTop: 28 },
+})

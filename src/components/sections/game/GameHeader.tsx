@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { HideButton } from '@/components/features/catalog/HideButton'
+import { Button } from '@/components/primitives/Button'
+import { FocusGroup } from '@/components/primitives/FocusGroup'
+import { Text } from '@/components/primitives/Text'
+import { SubjectArt } from '@/components/sections/subject/SubjectArt'
+import type { GameItem, LiveItem } from '@/lib/catalogItem'
+import { listSubjects } from '@/lib/hiddenSubjects'
+import { openPlayer } from '@/navigation/actions'
+import { createStyles } from '@/tokens/styles'
+import { spacing } from '@/tokens/theme'
+
+const MAX_SLOT_COUNT = 4
+
+type Props = {
+  game: GameItem
+  /** Most viewers first, without the hidden ones. */
+  streams: LiveItem[]
+}
+
+export function GameHeader({ game, streams }: Props) {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const [subject] = listSubjects(game)
+  const topStreams = streams.slice(0, MAX_SLOT_COUNT)
+  return (
+    <>
+      <SubjectArt kind="game" url={game.boxArtUrl} />
+      <View style={styles.text}>
+        <Text variant="label" tone="muted">
+          {t('catalog.kinds.game')}
+        </Text>
+        <Text variant="display" role="heading" numberOfLines={1}>
+          {game.name}
+        </Text>
+        <FocusGroup trap={['left', 'right']} style={styles.buttons}>
+          {topStreams.length > 1 && (
+            <Button
+              label={t('catalog.game.watchTop', { streamCount: topStreams.length })}
+              icon="grid"
+              onPress={() => openPlayer({ items: topStreams })}
+            />
+          )}
+          <HideButton subject={subject} />
+        </FocusGroup>
+      </View>
+    </>
+  )
+}
+
+const useStyles = createStyles({
+  text: { flex: 1, gap: spacing.sm, paddingTop: 18 },
+  buttons: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.sm },
+})

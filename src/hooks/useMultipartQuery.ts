@@ -1,0 +1,24 @@
+import type { QueryKey, UseQueryResult } from '@tanstack/react-query'
+import { fillFailedParts } from '@/lib/replyParts'
+import { useScreenQuery } from './useScreenQuery'
+
+type Options<Reply, Data> = {
+  queryKey: QueryKey
+  fetchReply: () => Promise<Reply>
+  /** Must keep its identity between renders. */
+  select: (reply: Reply) => Data
+}
+
+/** A screen query whose rows can fail singly. A row that fails in a refresh keeps its cards. */
+export function useMultipartQuery<Reply extends object, Data>({
+  queryKey,
+  fetchReply,
+  select,
+}: Options<Reply, Data>): UseQueryResult<Data> {
+  return useScreenQuery<Reply, Data>({
+    queryKey,
+    queryFn: async ({ client }) =>
+      fillFailedParts<Reply>(await fetchReply(), client.getQueryData<Reply>(queryKey)),
+    select,
+  })
+}
