@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query'
 import { hasErrorCode } from '@/api/client'
 import { RATE_LIMIT_RETRY } from '@/api/queryClient'
 import { fetchChannelStream } from '@/api/streams'
-import { fetchChannelVideos } from '@/api/videos'
+import { findPastBroadcast } from '@/api/broadcasts'
 import { i18n } from '@/i18n'
 import type { LiveItem, VideoItem } from '@/lib/catalogItem'
 import { isResumable, type HistoryEntry } from '@/lib/history'
@@ -11,15 +11,6 @@ import { getResumePositionSec } from '@/stores/historyStore'
 import { showToast } from '@/stores/toastStore'
 
 type EntryOpener = { isOpening: boolean; openEntry: () => void; cancelOpening: () => void }
-
-async function findPastBroadcast(stream: LiveItem, cursor?: string): Promise<VideoItem | null> {
-  const { items, nextCursor } = await fetchChannelVideos(stream.channelId, 'archive', cursor)
-  const broadcast = items.find((video) => video.streamId === stream.id)
-  if (broadcast) return broadcast
-  const startTime = Date.parse(stream.startedAt)
-  const hasOlderVideo = items.some((video) => Date.parse(video.createdAt) < startTime)
-  return nextCursor === null || hasOlderVideo ? null : findPastBroadcast(stream, nextCursor)
-}
 
 /** Returns the broadcast as it is now: still live, a video, or null when nothing of it remains. */
 async function findBroadcast(stream: LiveItem): Promise<LiveItem | VideoItem | null> {

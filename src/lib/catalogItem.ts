@@ -30,6 +30,10 @@ export function tagPage<Kind extends CatalogItem['kind'], Item>(
   return { items: page.items.map((item) => ({ ...item, kind })), nextCursor: page.nextCursor }
 }
 
+export function isMediaItem(item: CatalogItem): item is MediaItem {
+  return item.kind !== 'game' && item.kind !== 'channel'
+}
+
 /** A live stream is identified by its channel, which outlasts one broadcast. */
 export function getContentId(item: CatalogItem): string {
   return item.kind === 'live' ? item.channelId : item.id

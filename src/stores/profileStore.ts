@@ -5,6 +5,7 @@ import { useFollowNoticeRecord } from './followNoticeStore'
 import { useHiddenStore } from './hiddenStore'
 import { HISTORY_STORES } from './historyStore'
 import { showStorageFailure, type Persistence } from './persistedStore'
+import { usePlayerPreferences } from './playerPreferencesStore'
 import { useSettings } from './settingsStore'
 
 export const GUEST_PROFILE_ID = 'guest'
@@ -12,6 +13,7 @@ export const GUEST_PROFILE_ID = 'guest'
 /** The stores of which each profile has its own copy. */
 const PROFILE_STORES: Persistence[] = [
   useSettings,
+  usePlayerPreferences,
   useFollowNoticeRecord,
   useHiddenStore,
   ...HISTORY_STORES,

@@ -1,8 +1,10 @@
 import type { PlayerMode, ProfileSettings } from '@/lib/settings'
 import { layout } from '@/tokens/theme'
 
-const ASPECT_RATIO = layout.frameWidth / layout.frameHeight
+const FRAME = { left: 0, top: 0, width: layout.frameWidth, height: layout.frameHeight }
+const ASPECT_RATIO = FRAME.width / FRAME.height
 const GRID_GAP = 2
+const COMPOSER_HEIGHT = 295
 
 /** In units of the 960x540 frame. */
 export type Rect = { left: number; top: number; width: number; height: number }
@@ -13,37 +15,38 @@ export type LayoutOptions = Pick<
 > & {
   mode: PlayerMode
   isChatVisible: boolean
-  /** The height at the bottom that the video must leave free. */
-  bottomInset: number
+  isComposing: boolean
 }
 
 export type PlayerLayout = {
-  chat: Rect
+  /** Null while chat is hidden. */
+  chat: Rect | null
   isChatOverVideo: boolean
-  /** The space that chat leaves to the slots. */
-  stage: Rect
+  composer: Rect
+  /** The part of the frame that neither chat nor the composer covers. */
+  clearArea: Rect
   /** One for each slot of the mode. */
   slots: Rect[]
 }
 
 export function computeLayout(options: LayoutOptions): PlayerLayout {
-  const { mode, isChatVisible, chatSide, chatWidthPct, bottomInset } = options
-  const chatWidth = (layout.frameWidth * chatWidthPct) / 100
-  const isChatOverVideo = mode === 'single' && bottomInset === 0
-  const reservedWidth = isChatVisible && !isChatOverVideo ? chatWidth : 0
-  const stage = {
-    left: chatSide === 'left' ? reservedWidth : 0,
+  const { mode, isChatVisible, chatSide, chatWidthPct, isComposing } = options
+  const chatWidth = isChatVisible ? (FRAME.width * chatWidthPct) / 100 : 0
+  const chatLeft = chatSide === 'left' ? 0 : FRAME.width - chatWidth
+  const isChatOverVideo = mode === 'single' && !isComposing
+  const clearArea = {
+    left: chatSide === 'left' ? chatWidth : 0,
     top: 0,
-    width: layout.frameWidth - reservedWidth,
-    height: layout.frameHeight - bottomInset,
+    width: FRAME.width - chatWidth,
+    height: FRAME.height - (isComposing ? COMPOSER_HEIGHT : 0),
   }
-  const chat = {
-    left: chatSide === 'left' ? 0 : layout.frameWidth - chatWidth,
-    top: 0,
-    width: chatWidth,
-    height: layout.frameHeight,
+  return {
+    chat: isChatVisible ? { ...FRAME, left: chatLeft, width: chatWidth } : null,
+    isChatOverVideo,
+    composer: { ...clearArea, top: clearArea.height, height: FRAME.height - clearArea.height },
+    clearArea,
+    slots: computeSlots(fitPicture(isChatOverVideo ? FRAME : clearArea), options),
   }
-  return { chat, isChatOverVideo, stage, slots: computeSlots(fitPicture(stage), options) }
 }
 
 export function scaleRect({ left, top, width, height }: Rect, scale: number): Rect {
@@ -77,8 +80,8 @@ function computeGrid(picture: Rect): Rect[] {
 function computeSmallSlot(picture: Rect, { pipCorner, pipSizePct }: LayoutOptions): Rect {
   const width = (picture.width * pipSizePct) / 100
   const height = width / ASPECT_RATIO
-  const marginX = (layout.overscanX * picture.width) / layout.frameWidth
-  const marginY = (layout.overscanY * picture.height) / layout.frameHeight
+  const marginX = (layout.overscanX * picture.width) / FRAME.width
+  const marginY = (layout.overscanY * picture.height) / FRAME.height
   const isLeft = pipCorner === 'topLeft' || pipCorner === 'bottomLeft'
   const isTop = pipCorner === 'topLeft' || pipCorner === 'topRight'
   return {

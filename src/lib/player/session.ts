@@ -77,6 +77,11 @@ export function openSmallItem(session: PlayerSession, item: MediaItem): PlayerSe
   return { ...pipSession, slots: setSlot(pipSession.slots, SMALL_SLOT_INDEX, item) }
 }
 
+/** Replaces the details of an open item, such as a stream's title. */
+export function updateItem(session: PlayerSession, item: MediaItem): PlayerSession {
+  return { ...session, slots: setSlot(session.slots, findSlotIndex(session, item), item) }
+}
+
 /** In the grid, the other streams keep their positions. Returns null when no stream remains. */
 export function removeSlot(session: PlayerSession, slotIndex: number): PlayerSession | null {
   const slots = setSlot(session.slots, slotIndex, null)
