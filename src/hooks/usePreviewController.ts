@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react'
 import { getMaxHeight, MAIN_SLOT_INDEX } from '@/lib/player/session'
 import { navigationRef } from '@/navigation/actions'
 import { createPlaybackController } from '@/playback/createPlaybackController'
-import type { PlaybackController } from '@/playback/types'
+import type { PlaybackController, PlaybackState } from '@/playback/types'
 import { useServices } from '@/services/services'
 import type { VideoService } from '@/services/video/types'
 import { registerPreview, releasePreview } from '@/stores/previewStore'
@@ -35,6 +35,10 @@ function stopPreview(controller: PlaybackController): void {
   }
 }
 
+function shouldStopPreview({ status, playedSec }: PlaybackState): boolean {
+  return status === 'failed' || status === 'ended' || playedSec >= MAX_DURATION_SEC
+}
+
 /** Plays the channel, muted, from a second after mounting. Null before that, and after a failure. */
 export function usePreviewController(channelId: string): PlaybackController | null {
   const { video } = useServices()
@@ -43,26 +47,20 @@ export function usePreviewController(channelId: string): PlaybackController | nu
 
   useEffect(() => {
     if (hasStopped) return
-    let startedController: PlaybackController | undefined
+    let cleanUp = () => clearTimeout(timer)
     const timer = setTimeout(() => {
-      startedController = startPreview(video, channelId)
-      setController(startedController)
+      const preview = startPreview(video, channelId)
+      const unsubscribe = preview.store.subscribe((state) => {
+        if (shouldStopPreview(state)) setHasStopped(true)
+      })
+      setController(preview)
+      cleanUp = () => {
+        unsubscribe()
+        stopPreview(preview)
+      }
     }, START_DELAY_MS)
-    return () => {
-      clearTimeout(timer)
-      if (startedController) stopPreview(startedController)
-    }
+    return () => cleanUp()
   }, [video, channelId, hasStopped])
-
-  useEffect(
-    () =>
-      controller?.store.subscribe(({ status, playedSec }) => {
-        if (status === 'failed' || status === 'ended' || playedSec >= MAX_DURATION_SEC) {
-          setHasStopped(true)
-        }
-      }),
-    [controller],
-  )
 
   return hasStopped ? null : controller
 }

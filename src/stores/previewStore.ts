@@ -16,10 +16,17 @@ export function releasePreview(controller: PlaybackController): void {
   controller.release()
 }
 
-/** Returns the running preview of `item`, still muted. The caller must then release it. */
+/**
+ * Returns the running preview of `item`, still muted, which the caller must then release. The
+ * preview of another stream is released at once, because the caller may need its decoder.
+ */
 export function takePreviewController(item: MediaItem): PlaybackController | null {
   const controller = previewController
-  if (item.kind !== 'live' || controller?.content.contentId !== item.channelId) return null
   previewController = null
-  return controller
+  if (item.kind === 'live' && controller?.content.contentId === item.channelId) {
+    controller.dismissNotice()
+    return controller
+  }
+  controller?.release()
+  return null
 }
