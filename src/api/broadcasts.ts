@@ -1,5 +1,5 @@
 import type { LiveItem, VideoItem } from '@/lib/catalogItem'
-import { fetchChannelVideos } from './videos'
+import { fetchChannelVideos } from './catalog'
 
 /** Returns the video that recorded `stream`, or null when the channel keeps none. */
 export async function findPastBroadcast(

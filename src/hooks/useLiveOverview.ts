@@ -3,6 +3,7 @@ import { useCallback } from 'react'
 import type { LivePage } from '@/api/schema.gen'
 import { fetchGameStreams, fetchLiveOverview, fetchLiveStreams } from '@/api/streams'
 import { tagPage, type LiveItem, type PagedList } from '@/lib/catalogItem'
+import { pinRowOrder } from '@/lib/savedLivePage'
 import { getSavedLivePage, saveLivePage } from '@/stores/savedLivePageStore'
 import { useSettings } from '@/stores/settingsStore'
 import { useScreenQuery } from './useScreenQuery'
@@ -36,7 +37,7 @@ export function useLiveOverview(): UseQueryResult<LiveOverview> {
   return useScreenQuery({
     queryKey: ['live', languages],
     async queryFn() {
-      const page = await fetchLiveOverview(languages)
+      const page = pinRowOrder(await fetchLiveOverview(languages), getSavedLivePage(languages))
       saveLivePage(page, languages)
       return page
     },

@@ -33,3 +33,20 @@ export function selectUsablePage(
   const isRecent = Math.abs(nowMs - saved.fetchedAt) <= MAX_AGE_MS
   return isRecent && saved.languages?.join() === languages.join() ? saved.page : undefined
 }
+
+/** A cursor expires long before the page is too old to draw. */
+export function removeCursors({ items, gameRows }: LivePage): LivePage {
+  return {
+    items,
+    nextCursor: null,
+    gameRows: gameRows.map((row) => ({ ...row, streams: { ...row.streams, nextCursor: null } })),
+  }
+}
+
+/** Returns `page` with the game rows that `shownPage` also has first, in that page's order. */
+export function pinRowOrder(page: LivePage, shownPage: LivePage | undefined): LivePage {
+  const shownRows = (shownPage?.gameRows ?? []).flatMap(
+    ({ gameId }) => page.gameRows.find((row) => row.gameId === gameId) ?? [],
+  )
+  return { ...page, gameRows: [...new Set([...shownRows, ...page.gameRows])] }
+}

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import type { LivePage } from '@/api/schema.gen'
 import { encodeRecord } from '@/lib/storedRecord'
-import { createLivePage, createStream } from '@/testing/fixtures'
+import { createLivePage, createPage, createStream } from '@/testing/fixtures'
 import { advanceTime, getFocusedLabel, runAction } from '@/testing/remote'
 import { relaunchApp, renderApp } from '@/testing/renderApp'
 import type { TestServices } from '@/testing/testServices'
@@ -28,6 +28,12 @@ function setDelayedReply(page: LivePage): void {
   )
 }
 
+function createPageWithRows(gameIds: string[]): LivePage {
+  const streams = createPage([createStream(9)])
+  const gameRows = gameIds.map((gameId) => ({ gameId, gameName: `Row ${gameId}`, streams }))
+  return { ...createLivePage(), gameRows }
+}
+
 it('draws Home at a relaunch before any reply', async () => {
   await relaunchApp(services)
 
@@ -42,6 +48,24 @@ it('refreshes without reordering the cards under the focus', async () => {
 
   expect(listCardTitles()).toEqual(['Stream 1', 'Stream 3', 'Stream 4'])
   expect(getFocusedLabel()).toMatch(/^Stream 1/)
+})
+
+it('keeps the order of the game rows', async () => {
+  services.api.setReply('GET /live', createPageWithRows(['A', 'B']))
+  await relaunchApp(services)
+  services.api.setReply('GET /live', createPageWithRows(['C', 'B', 'A']))
+
+  await relaunchApp(services)
+
+  expect(screen.getAllByRole('heading', { name: /^Row/ })[0]).toHaveTextContent('Row A')
+})
+
+it('saves no cursor', async () => {
+  services.api.setReply('GET /live', createLivePage([1], 'expiring-cursor'))
+
+  await relaunchApp(services)
+
+  expect(services.storage.items.get(STORAGE_KEY)).not.toContain('expiring-cursor')
 })
 
 it('refreshes the header of the focused card', async () => {

@@ -1,12 +1,12 @@
 import type { LivePage } from '@/api/schema.gen'
-import { savedLivePageSchema, selectUsablePage } from '@/lib/savedLivePage'
+import { removeCursors, savedLivePageSchema, selectUsablePage } from '@/lib/savedLivePage'
 import { createPersistedStore } from './persistedStore'
 
 /** The last reply for Home's Live tab, which the next launch draws until a new one arrives. */
 export const savedLivePageStore = createPersistedStore('livePage', savedLivePageSchema)
 
 export function saveLivePage(page: LivePage, languages: string[]): void {
-  savedLivePageStore.setState({ page, languages, fetchedAt: Date.now() })
+  savedLivePageStore.setState({ page: removeCursors(page), languages, fetchedAt: Date.now() })
 }
 
 export function getSavedLivePage(languages: string[]): LivePage | undefined {
