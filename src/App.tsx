@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query'
 import { useEffect, useLayoutEffect, useState } from 'react'
 import { queryClient } from '@/api/queryClient'
-import { FollowNotice } from '@/components/features/follows/FollowNotice'
+import { AccountSession } from '@/components/features/accounts/AccountSession'
 import { ErrorBoundary } from '@/components/features/status/ErrorBoundary'
 import { Frame } from '@/components/primitives/Frame'
 import { LayerHost } from '@/components/primitives/LayerHost'
@@ -35,7 +35,7 @@ export function App({ services }: Props) {
           {isReady && (
             <ErrorBoundary>
               <RootNavigator />
-              <FollowNotice />
+              <AccountSession />
               <LayerHost />
               <ToastHost />
             </ErrorBoundary>

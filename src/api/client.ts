@@ -29,6 +29,11 @@ export function getRetryAt(error: unknown): number | undefined {
   return error instanceof ApiError ? error.retryAt : undefined
 }
 
+/** Returns the time until a rate limit resets, or `minDelayMs` if that is longer. */
+export function getRetryDelay(error: unknown, minDelayMs = 0): number {
+  return Math.max(minDelayMs, (getRetryAt(error) ?? 0) - Date.now())
+}
+
 function convertError(error: unknown): unknown {
   if (isCancel(error) || !isAxiosError<Partial<components['schemas']['Error']> | null>(error))
     return error

@@ -1,15 +1,14 @@
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query'
 import { AppState } from 'react-native'
 import type { ConnectivityService } from '@/services/connectivity/types'
-import { getRetryAt } from './client'
+import { getRetryAt, getRetryDelay } from './client'
 
 const STALE_TIME_MS = 60_000
 
 /** Only a rate limit retries by itself. Any other failure waits for the viewer's Retry. */
 export const RATE_LIMIT_RETRY = {
   retry: (_failureCount: number, error: Error) => getRetryAt(error) !== undefined,
-  retryDelay: (_failureCount: number, error: Error) =>
-    Math.max(0, (getRetryAt(error) ?? 0) - Date.now()),
+  retryDelay: (_failureCount: number, error: Error) => getRetryDelay(error),
 }
 
 export const queryClient = new QueryClient({

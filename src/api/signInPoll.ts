@@ -1,5 +1,5 @@
 import { exchangeDeviceCode, type IssuedCode } from './auth'
-import { getRetryAt, hasErrorCode } from './client'
+import { getRetryDelay, hasErrorCode } from './client'
 import type { SignIn } from './schema.gen'
 
 const SLOW_DOWN_STEP_MS = 5000
@@ -15,8 +15,7 @@ export function startSignInPoll(code: IssuedCode, { onStatus, onSignIn }: Callba
   let timer: ReturnType<typeof setTimeout>
   let isStopped = false
 
-  function schedulePoll(notBefore = 0) {
-    const delayMs = Math.max(intervalMs, notBefore - Date.now())
+  function schedulePoll(delayMs: number) {
     const remainingMs = code.expiresAt - Date.now()
     timer =
       delayMs < remainingMs
@@ -40,10 +39,10 @@ export function startSignInPoll(code: IssuedCode, { onStatus, onSignIn }: Callba
     const isSlowDown = hasErrorCode(error, 'slow_down')
     if (isSlowDown) intervalMs += SLOW_DOWN_STEP_MS
     onStatus(isSlowDown || hasErrorCode(error, 'authorization_pending') ? 'pending' : 'retrying')
-    schedulePoll(getRetryAt(error))
+    schedulePoll(getRetryDelay(error, intervalMs))
   }
 
-  schedulePoll()
+  schedulePoll(intervalMs)
   return () => {
     isStopped = true
     clearTimeout(timer)

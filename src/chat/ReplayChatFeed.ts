@@ -1,5 +1,5 @@
 import { fetchReplayPage } from '@/api/chat'
-import { getRetryAt } from '@/api/client'
+import { getRetryDelay } from '@/api/client'
 import type { ReplayPage } from '@/api/schema.gen'
 import type { PlaybackController } from '@/playback/types'
 import { ChatFeed } from './ChatFeed'
@@ -83,7 +83,7 @@ export class ReplayChatFeed extends ChatFeed {
       if (seekCount === this.seekCount) this.addPage(page, fromSec)
     } catch (error) {
       this.store.setState({ status: 'reconnecting' })
-      this.scheduleRetry(Math.max(RETRY_DELAY_MS, (getRetryAt(error) ?? 0) - Date.now()))
+      this.scheduleRetry(getRetryDelay(error, RETRY_DELAY_MS))
     }
     this.isFetching = false
     this.followPosition()

@@ -1,6 +1,6 @@
 import { skipToken, useInfiniteQuery } from '@tanstack/react-query'
 import { useEffect, useMemo, useState } from 'react'
-import { getRetryAt } from '@/api/client'
+import { getRetryDelay } from '@/api/client'
 import type { CatalogItem, PagedList } from '@/lib/catalogItem'
 import { removeDuplicates } from '@/lib/itemOrder'
 import { useIsScreenVisible } from './useIsScreenVisible'
@@ -38,8 +38,7 @@ export function usePagedItems<Item extends CatalogItem>({
     refetchInterval: REFRESH_INTERVAL_MS,
     // The end of a list has no Retry button.
     retry: true,
-    retryDelay: (_failureCount, error) =>
-      Math.max(RETRY_DELAY_MS, (getRetryAt(error) ?? 0) - Date.now()),
+    retryDelay: (_failureCount, error) => getRetryDelay(error, RETRY_DELAY_MS),
   })
 
   const hasLaterPages = firstPage.nextCursor !== null

@@ -8,16 +8,23 @@ import * as SecureStore from 'expo-secure-store'
 import * as Video from 'expo-video'
 import { createExpoConnectivity } from './connectivity/expoConnectivity'
 import { createExpoImageCache } from './imageCache/expoImageCache'
+import { createDeviceDisplay } from './notifier/deviceDisplay'
+import { createServerNotifier } from './notifier/serverNotifier'
 import { tvRemote } from './remote/tvRemote'
 import type { Services } from './services'
 import { createExpoVideoService } from './video/expoVideo'
 
 export function createDeviceServices(apiUrl: string): Services {
+  const network = { apiUrl, httpAdapter: 'xhr', WebSocket }
   return {
-    network: { apiUrl, httpAdapter: 'xhr', WebSocket },
+    network,
     connectivity: createExpoConnectivity(Network),
     remote: tvRemote,
     video: createExpoVideoService(Video, requireOptionalNativeModule('DroppedFrames')),
+    notifier: createServerNotifier(
+      network,
+      createDeviceDisplay(() => import('expo-notifications')),
+    ),
     storage: AsyncStorage,
     secureStorage: {
       getItem: SecureStore.getItemAsync,

@@ -2,6 +2,7 @@ import { createContext, use } from 'react'
 import type { ConnectivityService } from './connectivity/types'
 import type { ImageCacheService } from './imageCache/types'
 import type { NetworkService } from './network/types'
+import type { Notifier } from './notifier/types'
 import type { RemoteService } from './remote/types'
 import type { KeyValueStorage, ListableStorage } from './storage/types'
 import type { VideoService } from './video/types'
@@ -12,6 +13,7 @@ export type Services = {
   connectivity: ConnectivityService
   remote: RemoteService
   video: VideoService
+  notifier: Notifier
   storage: ListableStorage
   secureStorage: KeyValueStorage
   imageCache: ImageCacheService

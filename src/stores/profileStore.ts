@@ -4,6 +4,7 @@ import type { KeyValueStorage } from '@/services/storage/types'
 import { useFollowNoticeRecord } from './followNoticeStore'
 import { useHiddenStore } from './hiddenStore'
 import { HISTORY_STORES } from './historyStore'
+import { useLastNotification } from './notificationStore'
 import { showStorageFailure, type Persistence } from './persistedStore'
 import { usePlayerPreferences } from './playerPreferencesStore'
 import { useSettings } from './settingsStore'
@@ -15,6 +16,7 @@ const PROFILE_STORES: Persistence[] = [
   useSettings,
   usePlayerPreferences,
   useFollowNoticeRecord,
+  useLastNotification,
   useHiddenStore,
   ...HISTORY_STORES,
 ]

@@ -1,4 +1,6 @@
 import type { ConnectivityService } from '@/services/connectivity/types'
+import { createServerNotifier } from '@/services/notifier/serverNotifier'
+import { toastDisplay } from '@/services/notifier/toastDisplay'
 import { tvRemote } from '@/services/remote/tvRemote'
 import type { Services } from '@/services/services'
 import type { ListableStorage } from '@/services/storage/types'
@@ -46,11 +48,17 @@ export function createTestServices() {
   api.setReply('GET /live', createLivePage())
   api.setReply('GET /app/version', { latestVersion: '', downloadUrl: '', releaseNotes: '' })
   setPlaybackReplies(api)
+  const network = {
+    apiUrl: 'https://api.test',
+    httpAdapter: api.adapter,
+    WebSocket: sockets.WebSocket,
+  }
   const services = {
-    network: { apiUrl: 'https://api.test', httpAdapter: api.adapter, WebSocket: sockets.WebSocket },
+    network,
     connectivity: createFakeConnectivity(),
     remote: { ...tvRemote, requestFocus: focusView, setBackCaptured: jest.fn() },
     video: createTestVideoService(),
+    notifier: createServerNotifier(network, toastDisplay),
     storage: createMemoryStorage(),
     secureStorage: createMemoryStorage(),
     imageCache: createTestImageCache(),

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { View, type AccessibilityProps } from 'react-native'
 import { useServices } from '@/services/services'
 import { createStyles, useScale } from '@/tokens/styles'
@@ -14,7 +14,7 @@ export type OptionRowProps = FocusProps & {
   label: string
   /** With a description the row is tall and ruled, as in Settings. Without, it fits a sheet. */
   description?: string
-  icon?: IconName
+  icon?: IconName | ReactElement
 }
 
 type Props = OptionRowProps &
@@ -37,7 +37,7 @@ export function OptionRow({ label, description, icon, children, ...focusableProp
         accessibilityHint={description}
         style={[styles.row, hasDescription && styles.tall]}
       >
-        {icon && <Icon name={icon} />}
+        {typeof icon === 'string' ? <Icon name={icon} /> : icon}
         <View style={styles.text}>
           <Text variant="bodyMedium" numberOfLines={1}>
             {label}

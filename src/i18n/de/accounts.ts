@@ -34,7 +34,7 @@ export const accounts: Messages['accounts'] = {
     addHint: 'Alle haben eigene Kanäle, Verläufe und Einstellungen.',
     active: 'Schaut gerade',
     signedIn: 'Angemeldet',
-    setDefault: 'Als Standard festlegen',
+    setDefault: 'Als Standard nutzen',
     setDefaultHint: 'Tallylight startet mit diesem Konto.',
     signInAgainHint: 'Verlauf und Einstellungen bleiben erhalten.',
   },

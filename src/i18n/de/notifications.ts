@@ -23,6 +23,7 @@ export const notifications: Messages['notifications'] = {
       label: 'Ändert den Titel',
       hint: 'Wenn ein Live-Kanal seinen Stream umbenennt.',
     },
+    note: 'Einzelne Kanäle schaltest du mit der Glocke auf ihrer Seite stumm.',
     interval: {
       label: 'Prüfen alle',
       hint: 'Wie oft Tallylight nachsieht, auch wenn es geschlossen ist.',
@@ -33,5 +34,6 @@ export const notifications: Messages['notifications'] = {
     title: 'Benachrichtigungen sind blockiert',
     body: 'Dieses Gerät erlaubt Tallylight keine Benachrichtigungen, deshalb werden deine Kanäle nicht mehr geprüft.',
     openSettings: 'Geräteeinstellungen öffnen',
+    openSettingsHint: 'Erlaube dort Benachrichtigungen und komm zurück.',
   },
 }

@@ -15,6 +15,7 @@ export const notifications = {
     notifyLive: { label: 'Goes live', hint: 'When a channel you follow starts streaming.' },
     notifyGame: { label: 'Changes game', hint: 'When a live channel moves to another game.' },
     notifyTitle: { label: 'Changes title', hint: 'When a live channel renames its stream.' },
+    note: 'To silence a single channel, use the bell on its page.',
     interval: {
       label: 'Check every',
       hint: 'How often Tallylight looks, even while it’s closed.',
@@ -25,5 +26,6 @@ export const notifications = {
     title: 'Notifications are blocked',
     body: 'This device doesn’t let Tallylight notify you, so it has stopped checking your channels.',
     openSettings: 'Open device settings',
+    openSettingsHint: 'Allow notifications there, then come back.',
   },
 }

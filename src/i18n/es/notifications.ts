@@ -23,6 +23,7 @@ export const notifications: Messages['notifications'] = {
       label: 'Cambia el título',
       hint: 'Cuando un canal en directo cambia el nombre de su emisión.',
     },
+    note: 'Para silenciar un solo canal, usa la campana de su página.',
     interval: {
       label: 'Comprobar cada',
       hint: 'Cada cuánto mira Tallylight, incluso estando cerrado.',
@@ -33,5 +34,6 @@ export const notifications: Messages['notifications'] = {
     title: 'Las notificaciones están bloqueadas',
     body: 'Este dispositivo no deja que Tallylight te avise, así que ha dejado de comprobar tus canales.',
     openSettings: 'Abrir ajustes del dispositivo',
+    openSettingsHint: 'Permite allí las notificaciones y vuelve.',
   },
 }

@@ -10,8 +10,11 @@ import { AboutSettings } from '@/components/sections/settings/AboutSettings'
 import { HelpSettings } from '@/components/sections/settings/HelpSettings'
 import { LanguageSettings } from '@/components/sections/settings/LanguageSettings'
 import { ChatSettings } from '@/components/sections/settings/ChatSettings'
+import { NotificationSettings } from '@/components/sections/settings/NotificationSettings'
 import { PlayerSettings } from '@/components/sections/settings/PlayerSettings'
 import { StorageSettings } from '@/components/sections/settings/StorageSettings'
+import { UserSettings } from '@/components/sections/settings/UserSettings'
+import { useActiveAccount } from '@/hooks/useActiveAccount'
 import { useBackKey } from '@/hooks/useRemote'
 import type { Messages } from '@/i18n/en'
 import { createStyles } from '@/tokens/styles'
@@ -24,9 +27,10 @@ type Section = {
 }
 
 const SECTIONS: [Section, ...Section[]] = [
-  // In the order of `settings.sections`.
+  { id: 'users', icon: 'users', Content: UserSettings },
   { id: 'player', icon: 'play', Content: PlayerSettings },
   { id: 'chat', icon: 'message-square', Content: ChatSettings },
+  { id: 'notifications', icon: 'bell', Content: NotificationSettings },
   { id: 'language', icon: 'globe', Content: LanguageSettings },
   { id: 'storage', icon: 'hard-drive', Content: StorageSettings },
   { id: 'help', icon: 'help-circle', Content: HelpSettings },
@@ -36,14 +40,17 @@ const SECTIONS: [Section, ...Section[]] = [
 export function SettingsTab() {
   const { t } = useTranslation()
   const styles = useStyles()
-  const [selected, setSelected] = useState(SECTIONS[0])
+  const isSignedIn = useActiveAccount() !== null
+  const sections = SECTIONS.filter(({ id }) => id !== 'notifications' || isSignedIn)
+  const [selectedId, setSelectedId] = useState(SECTIONS[0].id)
+  const selected = sections.find(({ id }) => id === selectedId) ?? SECTIONS[0]
   const [hasPaneFocus, setHasPaneFocus] = useState(false)
   const selectedTabRef = useRef<FocusHandle>(null)
   const paneRef = useRef<FocusHandle>(null)
   useBackKey(hasPaneFocus ? () => selectedTabRef.current?.requestFocus() : undefined)
 
   function selectSection(section: Section) {
-    setSelected(section)
+    setSelectedId(section.id)
     // A row that unmounts while it has focus sends no blur event.
     setHasPaneFocus(false)
   }
@@ -52,7 +59,7 @@ export function SettingsTab() {
     <TabLayout title={t('common.menu.settings')}>
       <View style={styles.columns}>
         <FocusGroup role="tablist" trap={['up', 'down']} style={styles.tabs}>
-          {SECTIONS.map((section) => (
+          {sections.map((section) => (
             <SectionTab
               key={section.id}
               ref={section === selected ? selectedTabRef : undefined}
