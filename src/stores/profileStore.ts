@@ -7,6 +7,7 @@ import { HISTORY_STORES } from './historyStore'
 import { useLastNotification } from './notificationStore'
 import { showStorageFailure, type Persistence } from './persistedStore'
 import { usePlayerPreferences } from './playerPreferencesStore'
+import { useRecentSearches } from './recentSearchStore'
 import { useSettings } from './settingsStore'
 
 export const GUEST_PROFILE_ID = 'guest'
@@ -18,6 +19,7 @@ const PROFILE_STORES: Persistence[] = [
   useFollowNoticeRecord,
   useLastNotification,
   useHiddenStore,
+  useRecentSearches,
   ...HISTORY_STORES,
 ]
 

@@ -15,6 +15,7 @@ import { HistoryTab } from './home/HistoryTab'
 import { FeaturedTab } from './home/FeaturedTab'
 import { GamesTab } from './home/GamesTab'
 import { LiveTab } from './home/LiveTab'
+import { SearchTab } from './home/SearchTab'
 import { SettingsTab } from './home/SettingsTab'
 
 const TABS: { id: HomeTab; icon: IconName; Content: ComponentType }[] = [
@@ -23,6 +24,7 @@ const TABS: { id: HomeTab; icon: IconName; Content: ComponentType }[] = [
   { id: 'games', icon: 'grid', Content: GamesTab },
   { id: 'following', icon: 'heart', Content: FollowingTab },
   { id: 'history', icon: 'clock', Content: HistoryTab },
+  { id: 'search', icon: 'search', Content: SearchTab },
   { id: 'settings', icon: 'settings', Content: SettingsTab },
 ]
 
