@@ -10,7 +10,7 @@ type Options = {
   network: NetworkService
   channelId: string
   onEvent: (event: ChatServerEvent) => void
-  onStatus: (status: ChatStatus) => void
+  onStatus?: (status: ChatStatus) => void
 }
 
 /** Opens a chat socket that joins the room of `channelId` on every connection. */
@@ -30,14 +30,14 @@ export function openChatRoom({
   function handleRefusal(code: ChatJoinRefusalCode) {
     const isPermanent = code === 'not_found' || code === 'suspended'
     if (!isPermanent) retryTimer = setTimeout(joinRoom, JOIN_RETRY_DELAY_MS)
-    onStatus(isPermanent ? 'closed' : 'reconnecting')
+    onStatus?.(isPermanent ? 'closed' : 'reconnecting')
   }
 
   function handleEvent(event: ChatServerEvent) {
     onEvent(event)
-    if (event.type === 'joined') onStatus('connected')
+    if (event.type === 'joined') onStatus?.('connected')
     if (event.type === 'joinRefused') handleRefusal(event.code)
-    if (event.type === 'connection') onStatus(event.isConnected ? 'connected' : 'reconnecting')
+    if (event.type === 'connection') onStatus?.(event.isConnected ? 'connected' : 'reconnecting')
   }
 
   const socket = openEventSocket<ChatClientEvent, ChatServerEvent>({
@@ -45,7 +45,7 @@ export function openChatRoom({
     path: '/chat',
     onOpen: joinRoom,
     onEvents: (events) => events.forEach(handleEvent),
-    onDisconnect: () => onStatus('reconnecting'),
+    onDisconnect: () => onStatus?.('reconnecting'),
   })
 
   return {

@@ -1,6 +1,7 @@
 import { create } from 'zustand'
 import { encodeRecord } from '@/lib/storedRecord'
 import type { KeyValueStorage } from '@/services/storage/types'
+import { useComposerStore } from './composerStore'
 import { useFollowNoticeRecord } from './followNoticeStore'
 import { useHiddenStore } from './hiddenStore'
 import { HISTORY_STORES } from './historyStore'
@@ -16,6 +17,7 @@ export const GUEST_PROFILE_ID = 'guest'
 const PROFILE_STORES: Persistence[] = [
   useSettings,
   usePlayerPreferences,
+  useComposerStore,
   useFollowNoticeRecord,
   useLastNotification,
   useHiddenStore,

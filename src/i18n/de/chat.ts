@@ -49,14 +49,13 @@ export const chat: Messages['chat'] = {
   },
   composer: {
     title: 'Nachricht senden',
-    placeholder: 'In den Chat von {{channel}} schreiben',
     send: 'Senden',
     sending: 'Sendet',
     sent: 'Nachricht gesendet',
     allEmotes: 'Alle Emotes',
     keyboard: 'Tastatur',
     tabs: { channel: 'Kanal', global: 'Global', emoji: 'Emoji', recent: 'Zuletzt' },
-    skinTone: 'Hautfarbe ändern',
+    skinTone: 'Hautton',
     noEmotes: {
       title: 'Hier gibt es keine Emotes',
       body: 'Prüfe die Emote-Quellen in den Chat-Optionen.',

@@ -41,14 +41,13 @@ export const chat = {
   },
   composer: {
     title: 'Send a message',
-    placeholder: 'Message {{channel}}’s chat',
     send: 'Send',
     sending: 'Sending',
     sent: 'Message sent',
     allEmotes: 'All emotes',
     keyboard: 'Keyboard',
     tabs: { channel: 'Channel', global: 'Global', emoji: 'Emoji', recent: 'Recent' },
-    skinTone: 'Change skin tone',
+    skinTone: 'Skin tone',
     noEmotes: { title: 'No emotes here', body: 'Check the emote sources in Chat options.' },
     noRecent: {
       title: 'Nothing sent yet',

@@ -55,14 +55,13 @@ export const chat: Messages['chat'] = {
   },
   composer: {
     title: 'Enviar un mensaje',
-    placeholder: 'Escribe en el chat de {{channel}}',
     send: 'Enviar',
     sending: 'Enviando',
     sent: 'Mensaje enviado',
     allEmotes: 'Más emotes',
     keyboard: 'Teclado',
     tabs: { channel: 'Canal', global: 'Globales', emoji: 'Emoji', recent: 'Recientes' },
-    skinTone: 'Cambiar el tono de piel',
+    skinTone: 'Tono',
     noEmotes: { title: 'Aquí no hay emotes', body: 'Revisa las fuentes en las opciones del chat.' },
     noRecent: {
       title: 'Aún no has enviado nada',

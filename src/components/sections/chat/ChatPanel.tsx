@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ChatHeader } from '@/components/features/chat/ChatHeader'
 import { ChatPlaceholder } from '@/components/features/chat/ChatPlaceholder'
+import { useProfileAccount } from '@/hooks/useActiveAccount'
 import { useChatFeed } from '@/hooks/useChatFeed'
 import type { MediaItem } from '@/lib/catalogItem'
 import type { PlaybackController } from '@/playback/types'
@@ -22,7 +23,8 @@ type Props = {
 export function ChatPanel({ item, controller, isReading, onReadingEnd }: Props) {
   const { t } = useTranslation()
   const styles = useStyles()
-  const feed = useChatFeed(item, controller, undefined)
+  const viewer = useProfileAccount()
+  const feed = useChatFeed(item, controller, viewer?.id)
   useEffect(() => {
     if (isReading && !feed) onReadingEnd()
   }, [isReading, feed, onReadingEnd])
@@ -33,7 +35,7 @@ export function ChatPanel({ item, controller, isReading, onReadingEnd }: Props) 
         <ChatFeedView
           item={item}
           feed={feed}
-          viewer={null}
+          viewer={viewer}
           isReading={isReading}
           onReadingEnd={onReadingEnd}
         />

@@ -31,11 +31,7 @@ export function TextField({ field, text, children }: Props) {
       {field === 'search' && <Icon name="search" />}
       <View aria-live="polite" style={styles.viewport}>
         <View style={styles.line}>
-          {children ?? (
-            <Text variant="heading" numberOfLines={1}>
-              {text.replaceAll(' ', NO_BREAK_SPACE)}
-            </Text>
-          )}
+          {children ?? <FieldText text={text} />}
           <View style={styles.caret} />
           {text === '' && (
             <Text tone="subtle" numberOfLines={1}>
@@ -50,6 +46,15 @@ export function TextField({ field, text, children }: Props) {
         </Text>
       )}
     </View>
+  )
+}
+
+/** A run of plain text in a `TextField`. */
+export function FieldText({ text }: { text: string }) {
+  return (
+    <Text variant="heading" numberOfLines={1}>
+      {text.replaceAll(' ', NO_BREAK_SPACE)}
+    </Text>
   )
 }
 

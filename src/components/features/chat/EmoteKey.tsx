@@ -1,0 +1,53 @@
+import { Image } from 'expo-image'
+import { Focusable } from '@/components/primitives/Focusable'
+import { Text } from '@/components/primitives/Text'
+import { useImageRetry } from '@/hooks/useImageRetry'
+import { getEmoteUrl, type EmoteImage } from '@/lib/chat/emotes'
+import { createStyles } from '@/tokens/styles'
+import { layout, spacing } from '@/tokens/theme'
+
+const KEY_WIDTH = 56
+
+/** The distances between neighbouring keys. */
+export const EMOTE_KEY_PITCH = { x: KEY_WIDTH + spacing.xs, y: layout.buttonHeight + spacing.xs }
+
+type Props = {
+  code: string
+  /** Undefined when `code` is an emoji. */
+  emote: EmoteImage | undefined
+  onPress: (code: string) => void
+}
+
+/** Shows the still image, since a grid of animations would download megabytes. */
+export function EmoteKey({ code, emote, onPress }: Props) {
+  const styles = useStyles()
+  const { hasFailed, onError } = useImageRetry()
+  return (
+    <Focusable label={code} onPress={() => onPress(code)} style={styles.key}>
+      {emote && !hasFailed ? (
+        <Image
+          source={getEmoteUrl(emote, false)}
+          autoplay={false}
+          cachePolicy="memory-disk"
+          contentFit="contain"
+          onError={onError}
+          style={styles.image}
+        />
+      ) : (
+        <Text variant={emote ? 'caption' : 'title'} numberOfLines={1}>
+          {code}
+        </Text>
+      )}
+    </Focusable>
+  )
+}
+
+const useStyles = createStyles({
+  key: {
+    width: KEY_WIDTH,
+    height: layout.buttonHeight,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  image: { width: KEY_WIDTH - spacing.sm, height: 26 },
+})
