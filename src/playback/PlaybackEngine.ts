@@ -110,7 +110,8 @@ export class PlaybackEngine {
     this.applyPausedState()
     if (this.isLive) this.clock.startPolling(playback.id)
     const phase = this.phase === 'reconnecting' ? 'reconnecting' : 'loading'
-    this.setPhase(phase, { qualities: playback.qualities })
+    const notice = state.notice === 'droppedFrames' ? null : state.notice
+    this.setPhase(phase, { qualities: playback.qualities, notice })
   }
 
   /** Leaves the last frame on screen. */

@@ -1,4 +1,4 @@
-import type { PlaybackFailure, PlaybackStatus } from './types'
+import type { PlaybackFailure, PlaybackState, PlaybackStatus } from './types'
 
 /** `idle`: the player failed during a pause, as it does once its position leaves the live window. */
 export type Phase = 'loading' | 'ready' | 'buffering' | 'reconnecting' | 'idle' | 'ended' | 'failed'
@@ -20,4 +20,14 @@ export function deriveStatus(
 export function isFinalPhase(phase: Phase, failure: PlaybackFailure | null): boolean {
   if (failure) return failure.cause !== 'unreachable' && failure.cause !== 'rateLimited'
   return phase === 'ended'
+}
+
+/** Whether the Play/Pause control should offer Play. */
+export function isStopped({ status }: PlaybackState): boolean {
+  return status === 'paused' || status === 'ended'
+}
+
+/** Whether a message with its own actions replaces the video. */
+export function isFinished({ status }: PlaybackState): boolean {
+  return status === 'ended' || status === 'failed'
 }

@@ -61,7 +61,7 @@ export type PlaybackState = PlaybackOptions &
     status: PlaybackStatus
     /** Set while `status` is `failed`. */
     failure: PlaybackFailure | null
-    /** Stays until `dismissNotice` or the next notice. */
+    /** Stays until `dismissNotice` or the next notice. A reload also clears `droppedFrames`. */
     notice: PlaybackNotice | null
     /** Zero for a live stream. */
     positionSec: number

@@ -70,12 +70,10 @@ export const player: Messages['player'] = {
     watch: 'Ansehen',
     add: 'Hinzufügen',
     addBeside: 'Neben diesem Stream öffnen',
-    searchPrompt: 'Gib mindestens zwei Zeichen ein, um einen Stream zu finden',
     empty: {
       following: 'Keiner deiner Kanäle ist live',
       sameGame: 'Sonst streamt niemand dieses Spiel',
       recent: 'Was du 30 Sekunden ansiehst, erscheint hier',
-      search: 'Keine Treffer',
     },
   },
   emptySlot: { title: 'Stream hinzufügen', body: 'Der Ton folgt dem markierten Stream.' },

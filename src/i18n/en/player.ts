@@ -68,12 +68,10 @@ export const player = {
     watch: 'Watch',
     add: 'Add',
     addBeside: 'Add beside this stream',
-    searchPrompt: 'Type at least two characters to find a live stream',
     empty: {
       following: 'You follow no live channels',
       sameGame: 'Nobody else is streaming this game',
       recent: 'What you watch for 30 seconds appears here',
-      search: 'No matches',
     },
   },
   emptySlot: { title: 'Add a stream', body: 'Sound follows the stream you highlight.' },

@@ -70,12 +70,10 @@ export const player: Messages['player'] = {
     watch: 'Ver',
     add: 'Añadir',
     addBeside: 'Añadir junto a este directo',
-    searchPrompt: 'Escribe al menos dos caracteres para buscar un directo',
     empty: {
       following: 'Ningún canal que sigues está en vivo',
       sameGame: 'Nadie más emite este juego',
       recent: 'Lo que veas durante 30 segundos aparece aquí',
-      search: 'Sin resultados',
     },
   },
   emptySlot: { title: 'Añadir un directo', body: 'Suena el directo que resaltes.' },

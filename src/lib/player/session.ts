@@ -39,10 +39,13 @@ export function createSession(items: MediaItem[], defaultMode: PlayerMode): Play
 /** The focused stream becomes the first. Streams for which `mode` has no slot are closed. */
 export function changeMode(session: PlayerSession, mode: PlayerMode): PlayerSession {
   if (mode === session.mode) return session
-  const slots = swapSlots(session.slots, MAIN_SLOT_INDEX, session.focusedSlotIndex)
+  const slots = moveToFront(session.slots, session.focusedSlotIndex)
   return {
     mode,
-    slots: fillSlots(listItems(slots), mode),
+    slots: fillSlots(
+      slots.filter((item) => item !== null),
+      mode,
+    ),
     focusedSlotIndex: MAIN_SLOT_INDEX,
     singleStreamMode: isSingleStreamMode(mode) ? mode : session.singleStreamMode,
   }
@@ -52,7 +55,7 @@ export function changeMode(session: PlayerSession, mode: PlayerMode): PlayerSess
 export function focusSlot(session: PlayerSession, slotIndex: number): PlayerSession {
   if (!session.slots[slotIndex] || slotIndex === session.focusedSlotIndex) return session
   if (session.mode === 'multi') return { ...session, focusedSlotIndex: slotIndex }
-  return { ...session, slots: swapSlots(session.slots, MAIN_SLOT_INDEX, slotIndex) }
+  return { ...session, slots: moveToFront(session.slots, slotIndex) }
 }
 
 /**
@@ -108,10 +111,6 @@ export function getMaxHeight(mode: PlayerMode, slotIndex: number): number | null
   return isSmallSlot(mode, slotIndex) ? SMALL_SLOT_MAX_HEIGHT : null
 }
 
-export function listItems(slots: PlayerSession['slots']): MediaItem[] {
-  return slots.filter((item) => item !== null)
-}
-
 function findSlotIndex({ slots }: PlayerSession, item: MediaItem): number {
   return slots.findIndex((slot) => slot !== null && getItemKey(slot) === getItemKey(item))
 }
@@ -124,7 +123,6 @@ function setSlot(slots: PlayerSession['slots'], slotIndex: number, item: MediaIt
   return slots.map((slot, index) => (index === slotIndex ? item : slot))
 }
 
-function swapSlots(slots: PlayerSession['slots'], firstIndex: number, secondIndex: number) {
-  const halfSwapped = setSlot(slots, firstIndex, slots[secondIndex] ?? null)
-  return setSlot(halfSwapped, secondIndex, slots[firstIndex] ?? null)
+function moveToFront(slots: PlayerSession['slots'], slotIndex: number) {
+  return [slots[slotIndex] ?? null, ...slots.filter((_, index) => index !== slotIndex)]
 }

@@ -1,0 +1,345 @@
+import { focusManager } from '@tanstack/react-query'
+import { render, screen } from '@testing-library/react-native'
+import { Profiler } from 'react'
+import { App } from '@/App'
+import { navigationRef, openPlayer } from '@/navigation/actions'
+import { setSleepTimer } from '@/stores/sleepTimerStore'
+import { createPage, createStream, createVideo } from '@/testing/fixtures'
+import { createPlaybackReply, setPlaybackReplies } from '@/testing/playbackReplies'
+import {
+  createLiveItems,
+  listAudibleIds,
+  pressButton,
+  pressControl,
+  renderPlayer,
+  VIDEO_ITEM,
+} from '@/testing/player'
+import {
+  advanceTime,
+  getFocusedLabel,
+  holdOk,
+  moveFocusTo,
+  pressBack,
+  pressKey,
+  pressOk,
+  runAction,
+} from '@/testing/remote'
+import { renderApp } from '@/testing/renderApp'
+import { createTestServices, type TestServices } from '@/testing/testServices'
+
+const listRouteNames = () => navigationRef.getRootState()?.routes.map(({ name }) => name)
+const openStream = (number: number) =>
+  runAction(() => openPlayer({ items: createLiveItems(number) }))
+
+describe('opening and leaving', () => {
+  it('plays the chosen card beside its chat, for at most four requests', async () => {
+    const services = await renderApp()
+    const initialRequestCount = services.api.requests.length
+
+    await pressButton(/^Stream 2 /)
+    await advanceTime(2000)
+
+    const socketCount = services.sockets.listSockets('/chat').length
+    expect(listAudibleIds(services)).toEqual(['2'])
+    expect(socketCount).toBe(1)
+    expect(services.api.requests.length - initialRequestCount + socketCount).toBeLessThanOrEqual(4)
+  })
+
+  it('returns to the same card with Back', async () => {
+    await renderApp()
+    await pressButton(/^Stream 2 /)
+
+    await pressBack()
+
+    expect(getFocusedLabel()).toMatch(/^Stream 2 /)
+  })
+
+  it('plays only the second stream when the first answers after Back', async () => {
+    const services = await renderApp()
+    const lateReply = new Promise((resolve) => setTimeout(resolve, 3000, createPlaybackReply('1')))
+    services.api.setReply('POST /playback', () => lateReply)
+    await pressButton(/^Stream 1 /)
+    await pressBack()
+    setPlaybackReplies(services.api)
+
+    await pressButton(/^Stream 2 /)
+    await advanceTime(5000)
+
+    expect(listAudibleIds(services)).toEqual(['2'])
+    expect(services.video.getNativePlayer(0).isReleased).toBe(true)
+  })
+
+  it('drops an earlier Player from the stack', async () => {
+    const { video } = await renderPlayer()
+    await pressControl('Channel')
+
+    await openStream(2)
+
+    expect(listRouteNames()).toEqual(['Home', 'Channel', 'Player'])
+    expect(video.getNativePlayer(0).isReleased).toBe(true)
+  })
+
+  it('renders nothing while a stream plays with the overlay hidden', async () => {
+    const onRender = jest.fn()
+    render(
+      <Profiler id="app" onRender={onRender}>
+        <App services={createTestServices()} />
+      </Profiler>,
+    )
+    await advanceTime(0)
+    await advanceTime(0)
+    await pressOk()
+    await advanceTime(10_000)
+    onRender.mockClear()
+
+    await advanceTime(20_000)
+
+    expect(onRender).not.toHaveBeenCalled()
+  })
+
+  it('stops the sound in the background', async () => {
+    const services = await renderPlayer()
+
+    await runAction(() => focusManager.setFocused(false))
+
+    expect(listAudibleIds(services)).toEqual([])
+  })
+
+  it('names the keys the first time', async () => {
+    await renderPlayer()
+
+    expect(screen.getByText('Controls')).toBeOnTheScreen()
+  })
+
+  it('does not name the keys a second time', async () => {
+    await renderPlayer()
+    await advanceTime(8000)
+    await pressBack()
+
+    await openStream(2)
+
+    expect(screen.queryByText('Controls')).toBeNull()
+  })
+
+  it('remembers that chat was turned off', async () => {
+    await renderPlayer()
+    await pressControl('Chat: On')
+
+    await openStream(2)
+
+    expect(screen.queryByTestId('chat-area')).toBeNull()
+  })
+})
+
+describe('keys', () => {
+  it.each([
+    ['right', 110],
+    ['left', 90],
+    ['fastForward', 110],
+    ['rewind', 90],
+  ])('%s seeks a video by 10 s', async (key, expectedSec) => {
+    const { video } = await renderApp()
+    await runAction(() => openPlayer({ items: [VIDEO_ITEM], startPositionSec: 100 }))
+
+    await pressKey(key)
+
+    expect(video.getNativePlayer().currentTime).toBeCloseTo(expectedSec)
+  })
+
+  it('a held arrow moves the indicator ever faster, and seeks on release', async () => {
+    const { video } = await renderPlayer([VIDEO_ITEM])
+    await pressKey('longRight', 'down')
+    await advanceTime(2800)
+
+    await pressKey('longRight', 'up')
+
+    expect(screen.getByTestId('seek-indicator')).toHaveTextContent(/^5:50/)
+    expect(video.getNativePlayer().currentTime).toBeCloseTo(5 * 10 + 5 * 20 + 5 * 40)
+  })
+
+  it.each([
+    [['pause'], []],
+    [['playPause'], []],
+    [['pause', 'play'], ['1']],
+    [['playPause', 'playPause'], ['1']],
+  ])('%j leaves %j audible', async (keys, expectedIds) => {
+    const services = await renderPlayer()
+
+    for (const key of keys) await pressKey(key)
+
+    expect(listAudibleIds(services)).toEqual(expectedIds)
+  })
+
+  it('arrows belong to chat while it is being read', async () => {
+    await renderPlayer()
+    await holdOk()
+    await pressButton('Read chat')
+
+    await pressKey('up')
+
+    expect(getFocusedLabel()).toBe('Resume chat')
+  })
+})
+
+describe('failures', () => {
+  function renderRefusal(...error: Parameters<TestServices['api']['setError']>) {
+    const services = createTestServices()
+    services.api.setError(...error)
+    return renderPlayer(createLiveItems(1), { services })
+  }
+
+  it('shows the channel in place of a stream that is offline', async () => {
+    await renderRefusal('POST /playback', 409, 'channel_offline')
+
+    expect(listRouteNames()).toEqual(['Home', 'Channel'])
+  })
+
+  it.each([
+    ['subscriber_only', /subscribers/],
+    ['region_blocked', /your region/],
+    ['playback_refused', /doesn’t allow/],
+  ] as const)('gives the cause of %s', async (code, expectedCause) => {
+    await renderRefusal('POST /playback', 403, code)
+
+    expect(screen.getByText('This video cannot be played')).toBeOnTheScreen()
+    expect(screen.getByText(expectedCause)).toBeOnTheScreen()
+  })
+
+  it('plays after Retry', async () => {
+    const services = await renderRefusal('POST /playback', 502, 'upstream_unavailable')
+    setPlaybackReplies(services.api)
+
+    await pressOk()
+
+    expect(listAudibleIds(services)).toEqual(['1'])
+    expect(getFocusedLabel()).toBe('Video: Channel1')
+  })
+
+  it('counts down while rate limited', async () => {
+    await renderRefusal('POST /playback', 429, 'rate_limited', { 'retry-after': '20' })
+
+    expect(screen.getByText('Trying again in 20 seconds.')).toBeOnTheScreen()
+  })
+
+  it('says Reconnecting while a playlist fails', async () => {
+    const { video } = await renderPlayer()
+
+    await runAction(() => video.getNativePlayer().failWith('Response code: 503'))
+
+    expect(screen.getByRole('status', { name: 'Reconnecting' })).toBeOnTheScreen()
+  })
+
+  it('says that the stream is paused while offline', async () => {
+    const { connectivity } = await renderPlayer()
+
+    await runAction(() => connectivity.setOnline(false))
+
+    expect(screen.getByText(/^The stream is paused/)).toBeOnTheScreen()
+    expect(getFocusedLabel()).toBe('Retry')
+  })
+})
+
+describe('endings', () => {
+  async function renderEndedStream(): Promise<TestServices> {
+    const services = await renderPlayer()
+    services.api.setError('POST /playback', 409, 'channel_offline')
+    services.api.setReply('GET /channels/1/live', createPage([]))
+    services.api.setReply('GET /channels/1/videos', createPage([createVideo(1)]))
+    await runAction(() => services.video.getNativePlayer().playToEnd())
+    await advanceTime(1000)
+    await advanceTime(0)
+    setPlaybackReplies(services.api)
+    return services
+  }
+
+  it('offers to wait when a stream has ended', async () => {
+    await renderEndedStream()
+
+    expect(screen.getByText('The stream has ended')).toBeOnTheScreen()
+    expect(getFocusedLabel()).toBe('Wait')
+  })
+
+  it('plays the channel again when it returns during Wait', async () => {
+    const services = await renderEndedStream()
+    await pressButton('Wait')
+    services.api.setReply('GET /channels/1/live', createPage([createStream(1)]))
+
+    await advanceTime(20_000)
+    await advanceTime(0)
+
+    expect(listAudibleIds(services)).toEqual(['1'])
+  })
+
+  it('plays the broadcast of a stream that has ended', async () => {
+    const services = await renderEndedStream()
+
+    await pressButton('Watch the broadcast')
+
+    expect(listAudibleIds(services)).toEqual(['video-1'])
+  })
+
+  it('plays a finished video again from the start', async () => {
+    const { video } = await renderPlayer([VIDEO_ITEM])
+    await advanceTime(5000)
+    await runAction(() => video.getNativePlayer().playToEnd())
+
+    await pressButton('Watch again')
+
+    expect(video.getNativePlayer().playing).toBe(true)
+    expect(video.getNativePlayer().currentTime).toBeLessThan(1)
+  })
+})
+
+describe('sleep timer', () => {
+  const MINUTE_MS = 60_000
+
+  beforeEach(() => setSleepTimer(0))
+
+  async function renderWithSleepTimer(): Promise<TestServices> {
+    const services = await renderPlayer()
+    await holdOk()
+    await moveFocusTo(screen.getByRole('slider', { name: 'Sleep timer' }))
+    await pressKey('right')
+    await pressBack()
+    return services
+  }
+
+  it('warns a minute before the end', async () => {
+    await renderWithSleepTimer()
+
+    await advanceTime(14 * MINUTE_MS)
+
+    expect(screen.getByText('Playback stops in a minute')).toBeOnTheScreen()
+  })
+
+  it('unloads the video, also of a stream that was opened later', async () => {
+    const { video } = await renderWithSleepTimer()
+    await pressBack()
+    await openStream(2)
+
+    await advanceTime(15 * MINUTE_MS)
+
+    expect(video.getNativePlayer().url).toBeNull()
+    expect(getFocusedLabel()).toBe('Keep watching')
+  })
+
+  it('plays again with Keep watching', async () => {
+    const services = await renderWithSleepTimer()
+    await advanceTime(15 * MINUTE_MS)
+
+    await pressButton('Keep watching')
+
+    expect(listAudibleIds(services)).toEqual(['1'])
+  })
+
+  it('does not stop a stream that opens after its end', async () => {
+    const services = await renderWithSleepTimer()
+    await pressBack()
+    await advanceTime(16 * MINUTE_MS)
+
+    await openStream(2)
+    await advanceTime(1000)
+
+    expect(listAudibleIds(services)).toEqual(['2'])
+  })
+})

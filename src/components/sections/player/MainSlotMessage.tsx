@@ -1,0 +1,67 @@
+import { useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useStore } from 'zustand'
+import { getStopText } from '@/components/features/player/stopText'
+import { RateLimitMessage } from '@/components/features/status/RateLimitMessage'
+import type { Action } from '@/components/primitives/Button'
+import { Scrim } from '@/components/primitives/Scrim'
+import { StatusMessage } from '@/components/primitives/StatusMessage'
+import { goBack, replaceWithChannel } from '@/navigation/actions'
+import type { PlayerSectionProps } from './props'
+import { StreamEndMessage } from './StreamEndMessage'
+
+/** Replaces the main video once it has ended or failed. */
+export function MainSlotMessage({ player, focused }: PlayerSectionProps) {
+  const { t } = useTranslation()
+  const { item, slotIndex, controller } = focused
+  const failure = useStore(controller.store, (state) => state.failure)
+
+  const opensChannel = failure?.cause === 'channelOffline' && player.playbacks.length === 1
+  useEffect(() => {
+    if (opensChannel) replaceWithChannel(item.channelId)
+  }, [opensChannel, item.channelId])
+
+  const pickerAction: Action = {
+    label: t('player.otherStreams'),
+    icon: 'plus-square',
+    onPress: () => player.openPicker(slotIndex),
+  }
+  const closeAction: Action =
+    player.playbacks.length === 1
+      ? { label: t('common.goBack'), icon: 'arrow-left', onPress: goBack }
+      : {
+          label: t('player.actions.remove'),
+          icon: 'x',
+          onPress: () => player.removeSlot(slotIndex),
+        }
+
+  function renderMessage() {
+    if (failure?.cause === 'rateLimited') return <RateLimitMessage retryAt={failure.retryAt} />
+    if (!failure && item.kind === 'live') {
+      return (
+        <StreamEndMessage
+          stream={item}
+          otherActions={
+            player.playbacks.length === 1 ? [pickerAction] : [pickerAction, closeAction]
+          }
+          onStreamReturn={(stream) => {
+            player.updateItem(stream)
+            controller.retry()
+          }}
+          onOpenBroadcast={(video) => player.openItem(video, slotIndex)}
+        />
+      )
+    }
+    const restartAction: Action = failure
+      ? { label: t('common.retry'), icon: 'refresh-cw', onPress: controller.retry }
+      : { label: t('player.ended.watchAgain'), icon: 'rotate-ccw', onPress: controller.play }
+    return (
+      <StatusMessage
+        {...getStopText(item, failure)}
+        actions={[restartAction, pickerAction, closeAction]}
+      />
+    )
+  }
+
+  return opensChannel ? null : <Scrim>{renderMessage()}</Scrim>
+}

@@ -1,0 +1,123 @@
+import { useTranslation } from 'react-i18next'
+import { ModeTile } from '@/components/features/player/ModeTile'
+import { FocusGroup } from '@/components/primitives/FocusGroup'
+import { Sheet } from '@/components/primitives/Sheet'
+import { StepperRow } from '@/components/primitives/StepperRow'
+import { SwitchRow } from '@/components/primitives/SwitchRow'
+import { Text } from '@/components/primitives/Text'
+import { useSettingControl } from '@/hooks/useSettingControl'
+import {
+  CHAT_FONT_SIZES,
+  CHAT_OPACITIES,
+  CHAT_SIDES,
+  CHAT_WIDTHS_PCT,
+  PIP_CORNERS,
+  PIP_SIZES_PCT,
+  PLAYER_MODES,
+} from '@/lib/settings'
+import type { Player } from '@/stores/playerStore'
+import { useSettings } from '@/stores/settingsStore'
+import { createStyles } from '@/tokens/styles'
+import { spacing } from '@/tokens/theme'
+
+type Props = { player: Player }
+
+/** Opens opposite the chat, so that each change shows at once. */
+export function ModeSheet({ player }: Props) {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const chatSide = useSettings((settings) => settings.chatSide)
+  return (
+    <Sheet
+      title={t('player.controls.mode')}
+      side={chatSide === 'left' ? 'right' : 'left'}
+      hints={[
+        { keys: ['left', 'right'], label: t('chat.options.change') },
+        { keys: 'back', label: t('chat.options.done') },
+      ]}
+      onClose={player.closePanel}
+    >
+      <FocusGroup role="radiogroup" trap={['left', 'right']} style={styles.tiles}>
+        {PLAYER_MODES.map((mode) => (
+          <ModeTile
+            key={mode}
+            mode={mode}
+            isSelected={mode === player.session.mode}
+            onPress={() => player.changeMode(mode)}
+          />
+        ))}
+      </FocusGroup>
+      {player.session.mode === 'pip' && <SmallStreamRows />}
+      <Text variant="label" tone="subtle" style={styles.heading}>
+        {t('player.controls.chat')}
+      </Text>
+      <SwitchRow
+        label={t('player.mode.showChat')}
+        value={player.isChatVisible}
+        onChange={player.setChatVisible}
+      />
+      {player.isChatVisible && <ChatRows />}
+    </Sheet>
+  )
+}
+
+function SmallStreamRows() {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  return (
+    <>
+      <Text variant="label" tone="subtle" style={styles.heading}>
+        {t('player.mode.smallStream')}
+      </Text>
+      <StepperRow
+        {...useSettingControl('pipCorner')}
+        label={t('settings.pipCorner.label')}
+        options={PIP_CORNERS}
+        formatValue={(corner) => t(`settings.corners.${corner}`)}
+      />
+      <StepperRow
+        {...useSettingControl('pipSizePct')}
+        label={t('settings.pipSize.label')}
+        options={PIP_SIZES_PCT}
+        formatValue={(value) => t('settings.percent', { value })}
+      />
+    </>
+  )
+}
+
+function ChatRows() {
+  const { t } = useTranslation()
+  const formatPercent = (value: number) => t('settings.percent', { value })
+  return (
+    <>
+      <StepperRow
+        {...useSettingControl('chatSide')}
+        label={t('player.mode.side')}
+        options={CHAT_SIDES}
+        formatValue={(side) => t(`player.mode.${side}`)}
+      />
+      <StepperRow
+        {...useSettingControl('chatWidthPct')}
+        label={t('player.mode.width')}
+        options={CHAT_WIDTHS_PCT}
+        formatValue={formatPercent}
+      />
+      <StepperRow
+        {...useSettingControl('chatOpacity')}
+        label={t('player.mode.opacity')}
+        options={CHAT_OPACITIES}
+        formatValue={formatPercent}
+      />
+      <StepperRow
+        {...useSettingControl('chatFontSize')}
+        label={t('chat.options.fontSize.label')}
+        options={CHAT_FONT_SIZES}
+      />
+    </>
+  )
+}
+
+const useStyles = createStyles({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  heading: { marginTop: spacing.lg, marginBottom: spacing.xs, paddingHorizontal: spacing.md },
+})

@@ -1,0 +1,105 @@
+import { fireEvent, screen } from '@testing-library/react-native'
+import {
+  createLiveItems,
+  findNativePlayer,
+  listAudibleIds,
+  listPlayingIds,
+  pressButton,
+  renderPlayer,
+} from '@/testing/player'
+import { getFocusedLabel, holdOk, pressBack, pressKey, runAction } from '@/testing/remote'
+import type { TestServices } from '@/testing/testServices'
+
+async function renderPictureInPicture(): Promise<TestServices> {
+  const services = await renderPlayer()
+  await pressKey('up')
+  await holdOk(screen.getByRole('button', { name: /^Stream 2 / }))
+  return services
+}
+
+async function pressInMoreSheet(name: string): Promise<void> {
+  await holdOk()
+  await pressButton(name)
+}
+
+it('caps the small stream at 480p, and does not reload the main one', async () => {
+  const { video } = await renderPictureInPicture()
+
+  expect(video.nativePlayers.map(({ loadedUrls }) => loadedUrls)).toEqual([
+    [expect.not.stringContaining('maxHeight')],
+    [expect.stringContaining('maxHeight=480')],
+  ])
+})
+
+it('draws only the small stream on a texture', async () => {
+  await renderPictureInPicture()
+
+  const surfaceTypes = screen.getAllByTestId('video-view').map(({ props }) => props.surfaceType)
+  expect(surfaceTypes).toEqual(['surfaceView', 'textureView'])
+})
+
+it.each([
+  ['Left', () => pressKey('left')],
+  ['Right', () => pressKey('right')],
+  ['a tap', () => runAction(() => fireEvent.press(screen.getByTestId('small-slot')))],
+  ['the More sheet', () => pressInMoreSheet('Swap')],
+])('swaps the sound and the cap with %s', async (_name, swap) => {
+  const services = await renderPictureInPicture()
+
+  await swap()
+
+  expect(listAudibleIds(services)).toEqual(['2'])
+  expect(findNativePlayer(services, '1').url).toContain('maxHeight=480')
+  expect(findNativePlayer(services, '2').url).not.toContain('maxHeight')
+})
+
+it.each([
+  ['Back', pressBack],
+  ['the More sheet', () => pressInMoreSheet('Close small')],
+])('closes the small stream with %s', async (_name, close) => {
+  const services = await renderPictureInPicture()
+
+  await close()
+
+  expect(findNativePlayer(services, '2').isReleased).toBe(true)
+  expect(findNativePlayer(services, '1').loadedUrls).toHaveLength(1)
+  expect(getFocusedLabel()).toBe('Video: Channel1')
+})
+
+it('replaces the small stream', async () => {
+  const services = await renderPictureInPicture()
+  await pressInMoreSheet('Replace small')
+
+  await pressButton(/^Stream 3 /)
+
+  expect(listPlayingIds(services)).toEqual(['1', '3'])
+  expect(listAudibleIds(services)).toEqual(['1'])
+})
+
+it('fills an empty small slot from the picker', async () => {
+  const services = await renderPlayer(createLiveItems(1), { settings: { defaultMode: 'pip' } })
+  await pressKey('up')
+
+  await pressButton(/^Stream 2 /)
+
+  expect(listPlayingIds(services)).toEqual(['1', '2'])
+})
+
+it('retries a small stream that has failed', async () => {
+  const services = await renderPictureInPicture()
+  await runAction(() => findNativePlayer(services, '2').failWith('Decoder init failed'))
+
+  await pressInMoreSheet('Retry small')
+
+  expect(listPlayingIds(services)).toEqual(['1', '2'])
+})
+
+it('enlarges the small stream when a failed main one is removed', async () => {
+  const services = await renderPictureInPicture()
+  await runAction(() => findNativePlayer(services, '1').failWith('Decoder init failed'))
+
+  await pressButton('Remove')
+
+  expect(listAudibleIds(services)).toEqual(['2'])
+  expect(getFocusedLabel()).toBe('Video: Channel2')
+})

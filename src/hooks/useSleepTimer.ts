@@ -1,0 +1,39 @@
+import { useEffect, useState } from 'react'
+import { i18n } from '@/i18n'
+import { setSleepTimer, useSleepTimerStore } from '@/stores/sleepTimerStore'
+import { showToast } from '@/stores/toastStore'
+
+const WARNING_LEAD_MS = 60_000
+
+type SleepTimerState = { hasExpired: boolean; clearExpiry: () => void }
+
+function showWarning(): void {
+  showToast({
+    icon: 'moon',
+    title: i18n.t('player.sleep.warningTitle'),
+    body: i18n.t('player.sleep.warningBody'),
+  })
+}
+
+export function useSleepTimer(): SleepTimerState {
+  const endsAtMs = useSleepTimerStore((state) => state.endsAtMs)
+  const [hasExpired, setHasExpired] = useState(false)
+
+  useEffect(() => {
+    if (endsAtMs === null) return
+    const remainingMs = endsAtMs - Date.now()
+    // The timer ran out while no Player was open.
+    if (remainingMs <= 0) return setSleepTimer(0)
+    const warningTimer = setTimeout(showWarning, remainingMs - WARNING_LEAD_MS)
+    const expiryTimer = setTimeout(() => {
+      setSleepTimer(0)
+      setHasExpired(true)
+    }, remainingMs)
+    return () => {
+      clearTimeout(warningTimer)
+      clearTimeout(expiryTimer)
+    }
+  }, [endsAtMs])
+
+  return { hasExpired, clearExpiry: () => setHasExpired(false) }
+}

@@ -1,0 +1,63 @@
+import { screen } from '@testing-library/react-native'
+import type { LiveItem, MediaItem, VideoItem } from '@/lib/catalogItem'
+import type { ProfileSettings } from '@/lib/settings'
+import { openPlayer } from '@/navigation/actions'
+import { updateSettings } from '@/stores/settingsStore'
+import type { FakeNativePlayer } from './FakeNativePlayer'
+import { createStream, createVideo } from './fixtures'
+import { advanceTime, pressKey, pressOk, runAction } from './remote'
+import { renderApp } from './renderApp'
+import { createTestServices, type TestServices } from './testServices'
+
+export const VIDEO_ITEM: VideoItem = { ...createVideo(1), kind: 'vod' }
+
+export function createLiveItems(...numbers: number[]): LiveItem[] {
+  return numbers.map((number) => ({ ...createStream(number), kind: 'live' }))
+}
+
+type Options = { settings?: Partial<ProfileSettings>; services?: TestServices }
+
+/** Launches the app and opens `items` in the Player. */
+export async function renderPlayer(
+  items: MediaItem[] = createLiveItems(1),
+  { settings, services = createTestServices() }: Options = {},
+): Promise<TestServices> {
+  await renderApp(services)
+  await runAction(() => updateSettings({ showPreviews: false, ...settings }))
+  await runAction(() => openPlayer({ items }))
+  await advanceTime(0)
+  return services
+}
+
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressOk(screen.getByRole('button', { name }))
+}
+
+/** Opens the overlay with Down, which does nothing if it is open, and presses one of its controls. */
+export async function pressControl(name: string | RegExp): Promise<void> {
+  await pressKey('down')
+  await pressButton(name)
+}
+
+export function chooseOption(name: string): Promise<void> {
+  return pressOk(screen.getByRole('radio', { name }))
+}
+
+/** Returns the newest player that has loaded `contentId`, or throws. */
+export function findNativePlayer({ video }: TestServices, contentId: string): FakeNativePlayer {
+  const player = video.nativePlayers.findLast((candidate) => getContentId(candidate) === contentId)
+  if (!player) throw new Error(`no player has loaded content ${contentId}`)
+  return player
+}
+
+export function listPlayingIds({ video }: TestServices): string[] {
+  return video.nativePlayers.filter(({ playing }) => playing).map(getContentId)
+}
+
+export function listAudibleIds({ video }: TestServices): string[] {
+  return video.nativePlayers.filter(({ playing, muted }) => playing && !muted).map(getContentId)
+}
+
+function getContentId({ loadedUrls }: FakeNativePlayer): string {
+  return loadedUrls[0]?.split('/').at(-2) ?? ''
+}
