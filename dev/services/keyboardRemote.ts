@@ -12,12 +12,33 @@ const ARROW_KEYS: Record<string, Direction> = {
 }
 const MEDIA_KEYS: Record<string, RemoteKey> = { p: 'playPause', ',': 'rewind', '.': 'fastForward' }
 
+/**
+ * Holds `element` down as a mouse would, because react-native-web detects no long press of a key.
+ * Returns the function that releases it, which clicks it if it still has focus.
+ */
+function startPress(element: HTMLElement): () => void {
+  let isDown = false
+  function sendMouseDown() {
+    isDown = true
+    element.dispatchEvent(new MouseEvent('mousedown', { bubbles: true }))
+  }
+  // The scroll event of the last arrow key, which precedes the frame, would cancel the press.
+  const frameId = requestAnimationFrame(sendMouseDown)
+
+  return () => {
+    cancelAnimationFrame(frameId)
+    if (!isDown) sendMouseDown()
+    document.body.dispatchEvent(new MouseEvent('mouseup', { bubbles: true }))
+    if (element === document.activeElement) element.click()
+  }
+}
+
 /** Stands in for the remote: arrows, Enter for OK, Escape for Back, and the `MEDIA_KEYS`. */
 export function createKeyboardRemote(): RemoteService {
   const keyListeners = new Set<(event: RemoteKeyEvent) => void>()
   const backListeners = new Set<() => boolean>()
   const heldKeys = new Set<RemoteKey>()
-  let pressedElement: EventTarget | null = null
+  let endPress: (() => void) | undefined
 
   function emitKey(event: RemoteKeyEvent) {
     for (const listener of [...keyListeners]) listener(event)
@@ -35,9 +56,9 @@ export function createKeyboardRemote(): RemoteService {
         emitKey({ key: direction, phase: 'holdStart' })
       }
     } else if (event.key === 'Enter') {
+      event.stopPropagation()
       // A held OK must not also press the control that takes focus in the meantime.
-      if (event.repeat) event.stopPropagation()
-      else pressedElement = event.target
+      if (!event.repeat && event.target instanceof HTMLElement) endPress = startPress(event.target)
     }
   }
 
@@ -47,10 +68,8 @@ export function createKeyboardRemote(): RemoteService {
       const isHandled = [...backListeners].reverse().some((listener) => listener())
       if (!isHandled) goBack()
     } else if (event.key === 'Enter') {
-      // A browser clicks a button when the key goes down, and a TV when it is released.
-      if (event.target === pressedElement && event.target instanceof HTMLButtonElement)
-        event.target.click()
-      pressedElement = null
+      endPress?.()
+      endPress = undefined
     } else if (key && !(event.target instanceof HTMLInputElement)) {
       emitKey({ key, phase: heldKeys.delete(key) ? 'holdEnd' : 'press' })
     }
