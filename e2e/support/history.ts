@@ -23,7 +23,11 @@ async function fetchItem(page: Page, kind: HistoryKind, channelId: number): Prom
 }
 
 /** Before the launch, gives the guest one entry of `kind` for each channel, newest first. */
-export async function seedHistory(page: Page, kind: HistoryKind, channelIds: number[]): Promise<void> {
+export async function seedHistory(
+  page: Page,
+  kind: HistoryKind,
+  channelIds: number[],
+): Promise<void> {
   const items = await Promise.all(channelIds.map((channelId) => fetchItem(page, kind, channelId)))
   const entries = items.map((item, index): HistoryEntry => {
     const durationSec = item.kind === 'live' ? null : item.durationSec

@@ -6,11 +6,14 @@ const VIDEO_NAME = /^The valley, part 4/
 /** How far a video can run on between two steps of a test on a loaded machine. */
 const TOLERANCE_SEC = 10
 
-test('acceptance 9: a video watched for 45 s has one entry, which resumes there', async ({ page, remote }) => {
+test('acceptance 9: a video watched for 45 s has one entry, which resumes there', async ({
+  page,
+  remote,
+}) => {
   test.slow()
   await launchApp(page)
   await remote.holdOk()
-  await remote.select(getButton(page, /CHANNELBUTTON/))
+  await remote.select(getButton(page, 'Go to NorthboundNico'))
   await remote.select(getButton(page, VIDEO_NAME))
   const video = await waitForPlayback(page)
   const getPositionSec = async () => (await getVideoState(video)).positionSec
@@ -30,7 +33,11 @@ test('acceptance 9: a video watched for 45 s has one entry, which resumes there'
   expect(resumedPositionSec).toBeLessThan(50 + TOLERANCE_SEC)
 })
 
-test('a stream that has ended opens as its past broadcast, at the position', async ({ page, remote, platform }) => {
+test('a stream that has ended opens as its past broadcast, at the position', async ({
+  page,
+  remote,
+  platform,
+}) => {
   await seedHistory(page, 'live', [1001])
   await platform.sendControl('PATCH', '/channels/1001', { isLive: false })
   await launchApp(page)
@@ -42,7 +49,10 @@ test('a stream that has ended opens as its past broadcast, at the position', asy
   expect(Math.abs(positionSec - LIVE_POSITION_SEC)).toBeLessThan(TOLERANCE_SEC)
 })
 
-test('an entry from far down the list returns to the top, in view and with focus', async ({ page, remote }) => {
+test('an entry from far down the list returns to the top, in view and with focus', async ({
+  page,
+  remote,
+}) => {
   await seedHistory(page, 'vod', [1002, 1003, 1004, 1005, 1006, 1007, 1008, 1009, 1001])
   await launchApp(page)
   await remote.selectMenuItem('History')

@@ -5,7 +5,10 @@ import { expectVideoToAdvance, getVideoState, waitForPlayback } from '../support
 test.describe('with previews', () => {
   test.use({ showPreviews: true })
 
-  test('OK continues the muted preview with sound, without a request or a reload', async ({ page, remote }) => {
+  test('OK continues the muted preview with sound, without a request or a reload', async ({
+    page,
+    remote,
+  }) => {
     await launchApp(page)
     const video = page.locator('video')
     await expectVideoToAdvance(video)
@@ -17,7 +20,9 @@ test.describe('with previews', () => {
     await remote.press('ok')
     await waitForPlayback(page)
 
-    expect(await video.evaluate((actual, expected) => actual === expected, previewElement)).toBe(true)
+    expect(await video.evaluate((actual, expected) => actual === expected, previewElement)).toBe(
+      true,
+    )
     expect(previewState.isMuted).toBe(true)
     expect((await getVideoState(video)).isMuted).toBe(false)
     expect(requestUrls.filter((url) => /\/playback$|multivariant/.test(url))).toEqual([])
