@@ -20,6 +20,20 @@ export async function signIn(drivers: Drivers, login: TestLogin = 'couch_pilot')
   const { page, platform } = drivers
   const userCode = await openAddAccount(drivers)
   await platform.sendControl('POST', '/activations', { userCode, login })
+  await waitForAccountHome(page, login)
+}
+
+export async function waitForAccountHome(page: Page, login: TestLogin): Promise<void> {
   await expect(page.getByLabel(`Signed in as ${login}`)).toBeVisible()
   await expect(page.getByTestId('focus-ring')).toBeVisible()
+}
+
+/** From Home, opens the Following tab and waits for the card of `channelName`. */
+export async function expectFollowedStream(
+  { page, remote }: Omit<Drivers, 'platform'>,
+  channelName: string,
+): Promise<void> {
+  await remote.selectMenuItem('Following')
+  await expect(page.getByRole('heading', { name: 'Live channels' })).toBeVisible()
+  await expect(getButton(page, new RegExp(`${channelName}.*watching`))).toBeVisible()
 }

@@ -1,7 +1,7 @@
 import { queryOptions, useMutation, useMutationState, useQuery } from '@tanstack/react-query'
 import { hasErrorCode } from '@/api/client'
 import { fetchFollowIds, saveMembership, type FollowSetName } from '@/api/follows'
-import { queryClient } from '@/api/queryClient'
+import { queryClient, RATE_LIMIT_RETRY } from '@/api/queryClient'
 import { i18n } from '@/i18n'
 import { useProfileStore } from '@/stores/profileStore'
 import { showToast } from '@/stores/toastStore'
@@ -65,6 +65,7 @@ export function useFollowMembership({
 
   const mutationKey = [setName, accountId, id]
   const { mutate } = useMutation({
+    ...RATE_LIMIT_RETRY,
     mutationKey,
     // Changes to one id reach the server in order, and fail rather than wait while offline.
     scope: { id: mutationKey.join('/') },

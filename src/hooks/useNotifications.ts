@@ -2,11 +2,13 @@ import { useMutation, useQuery } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { useShallow } from 'zustand/react/shallow'
 import { getRetryDelay, hasErrorCode } from '@/api/client'
+import { queryClient } from '@/api/queryClient'
 import type { Registration } from '@/api/schema.gen'
 import { formatNotifierEvent } from '@/i18n/notificationText'
 import type { ProfileSettings } from '@/lib/settings'
 import { useServices } from '@/services/services'
 import { useSettings } from '@/stores/settingsStore'
+import { getFollowsKey } from './useFollows'
 
 const RETRY_DELAY_MS = 15_000
 
@@ -68,6 +70,11 @@ export function useNotifications(accountId: string): void {
     return notifier.onEvent((event) => {
       const { title, body } = formatNotifierEvent(event)
       notifier.show(title, body, event.notifications[0].avatarUrl)
+      if (!event.wasMissed)
+        void queryClient.invalidateQueries(
+          { queryKey: getFollowsKey(accountId), exact: true },
+          { cancelRefetch: false },
+        )
     })
   }, [notifier, accountId, status])
 }

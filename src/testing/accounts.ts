@@ -1,8 +1,10 @@
-import type { FollowIds, FollowsPage, SignIn, User } from '@/api/schema.gen'
+import { screen } from '@testing-library/react-native'
+import type { FollowIds, FollowsPage, Notification, SignIn, User } from '@/api/schema.gen'
 import type { Account } from '@/lib/account'
 import { openAccountRecords } from '@/stores/accountRecords'
 import type { FakeApi, RecordedRequest } from './FakeApi'
 import { createChannel, createPage, createStream } from './fixtures'
+import { pressOk } from './remote'
 import { renderApp } from './renderApp'
 import { createTestServices, type TestServices } from './testServices'
 
@@ -57,6 +59,19 @@ export function createFollowsPage(
   }
 }
 
+export function createNotification(
+  number: number,
+  overrides?: Partial<Notification>,
+): Notification {
+  return {
+    ...createStream(number),
+    id: number,
+    kind: 'live',
+    createdAt: new Date('2027-01-09T20:40:00').toISOString(),
+    ...overrides,
+  }
+}
+
 /** Returns the number of the account whose token is in the body or the header of `request`. */
 export function getAccountNumber({ body, authorization }: RecordedRequest): number {
   return Number(/(?:access|refresh)-(\d+)/.exec(JSON.stringify([body, authorization]))?.[1])
@@ -86,4 +101,10 @@ export async function createSignedInServices(accounts = [createAccount(1)]): Pro
 
 export async function renderSignedInApp(): Promise<TestServices> {
   return renderApp(await createSignedInServices())
+}
+
+/** From Home, opens User Select and presses the tile or button labelled `name`. */
+export async function selectUser(name: string | RegExp): Promise<void> {
+  await pressOk(screen.getByRole('menuitem', { name: 'Users' }))
+  await pressOk(screen.getByRole('button', { name }))
 }

@@ -3,41 +3,34 @@ import { useTranslation } from 'react-i18next'
 import { NoLiveFollows } from '@/components/features/follows/NoLiveFollows'
 import { QueryBoundary } from '@/components/features/status/QueryBoundary'
 import { CardRow } from '@/components/sections/catalog/CardRow'
-import { FailedRow } from '@/components/sections/catalog/FailedRow'
+import { PartRow } from '@/components/sections/catalog/PartRow'
 import { RowList } from '@/components/sections/catalog/RowList'
 import { FollowedVideoRow } from '@/components/sections/follows/FollowedVideoRow'
 import { HeroLayout } from '@/components/sections/home/HeroLayout'
 import { HeroSkeleton } from '@/components/sections/home/HeroSkeleton'
 import { TabLayout } from '@/components/sections/home/TabLayout'
 import { useFollows, type Follows } from '@/hooks/useFollows'
-import type { PagedList } from '@/lib/catalogItem'
+import { useVisibleItems } from '@/hooks/useVisibleItems'
 
 export function FollowingTab() {
   const { t } = useTranslation()
   const query = useFollows()
-
-  function renderPart(title: string, list: PagedList | null) {
-    return list ? (
-      <CardRow title={title} list={list} />
-    ) : (
-      <FailedRow title={title} onRetry={() => void query.refetch()} />
-    )
-  }
+  const [firstStream] = useVisibleItems(query.data?.streams.firstPage.items)
+  const onRetry = () => void query.refetch()
 
   function renderRows({ games, channels }: Follows, firstRow: ReactElement) {
     return (
       <RowList>
         {firstRow}
-        {renderPart(t('follows.rows.games'), games)}
+        <PartRow title={t('follows.rows.games')} list={games} onRetry={onRetry} />
         <FollowedVideoRow type="archive" />
         <FollowedVideoRow type="highlight" />
-        {renderPart(t('follows.rows.channels'), channels)}
+        <PartRow title={t('follows.rows.channels')} list={channels} onRetry={onRetry} />
       </RowList>
     )
   }
 
   function renderFollows(follows: Follows) {
-    const [firstStream] = follows.streams.firstPage.items
     if (!firstStream) {
       const hasFollows = follows.channels?.firstPage.items.length !== 0
       return (

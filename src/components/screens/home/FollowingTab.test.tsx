@@ -1,0 +1,196 @@
+import { screen } from '@testing-library/react-native'
+import { FlatList } from 'react-native'
+import { setSubjectHidden } from '@/stores/hiddenStore'
+import { createFollowsPage, createSignedInServices } from '@/testing/accounts'
+import { createChannel, createGame, createPage, createVideo } from '@/testing/fixtures'
+import {
+  advanceTime,
+  getFocusedLabel,
+  moveFocusTo,
+  pressBack,
+  pressOk,
+  runAction,
+} from '@/testing/remote'
+import { renderApp } from '@/testing/renderApp'
+import type { TestServices } from '@/testing/testServices'
+
+const VIDEOS = 'GET /follows/videos'
+
+let services: TestServices
+beforeEach(async () => {
+  services = await createSignedInServices()
+  services.api.setReply('GET /follows', createFollowsPage([7, 8]))
+})
+
+async function openTab() {
+  await renderApp(services)
+  await pressOk(screen.getByRole('menuitem', { name: 'Following' }))
+}
+
+const getCard = (title: string) => screen.getByRole('button', { name: new RegExp(`^${title}\\b`) })
+
+describe('rows', () => {
+  it('focuses the first live channel', async () => {
+    await openTab()
+
+    expect(getFocusedLabel()).toMatch(/^Stream 7/)
+  })
+
+  it('counts the live channels in the side menu', async () => {
+    await openTab()
+
+    await pressBack()
+
+    expect(screen.getByText('2 live')).toBeOnTheScreen()
+  })
+
+  it('has exactly 230 cards for 230 live channels, one of which is listed twice', async () => {
+    const numbers = Array.from({ length: 230 }, (_, index) => index + 1)
+    services.api.setReply('GET /follows', createFollowsPage([...numbers, 100]))
+
+    await openTab()
+
+    const liveRow = screen.UNSAFE_getAllByType(FlatList).find(({ props }) => props.horizontal)
+    expect(liveRow?.props.data).toHaveLength(230)
+  })
+
+  it('lists the followed games', async () => {
+    services.api.setReply(
+      'GET /follows',
+      createFollowsPage([7], { games: createPage([createGame(5)]) }),
+    )
+
+    await openTab()
+
+    expect(getCard('Game 5')).toBeOnTheScreen()
+  })
+
+  it('keeps the live row when another row fails', async () => {
+    services.api.setReply('GET /follows', createFollowsPage([7], { games: null }))
+
+    await openTab()
+
+    expect(screen.getByText('This row didn’t load.')).toBeOnTheScreen()
+    expect(getFocusedLabel()).toMatch(/^Stream 7/)
+  })
+})
+
+describe('videos', () => {
+  function setVideoPages(firstPage: ReturnType<typeof createVideo>[]) {
+    services.api.setReply(VIDEOS, ({ params }) =>
+      params.cursor ? createPage([createVideo(9)]) : createPage(firstPage, 'page-2'),
+    )
+  }
+
+  it('requests none before the tab opens', async () => {
+    await renderApp(services)
+
+    expect(services.api.getRequests(VIDEOS)).toEqual([])
+  })
+
+  it('requests one page while focus is elsewhere', async () => {
+    setVideoPages([createVideo(1)])
+
+    await openTab()
+
+    expect(services.api.getRequests(VIDEOS)).toHaveLength(1)
+  })
+
+  it('loads the next page when focus nears the end of a row', async () => {
+    setVideoPages([createVideo(1)])
+    await openTab()
+
+    await moveFocusTo(getCard('Video 1'))
+    await advanceTime(100)
+
+    expect(getCard('Video 9')).toBeOnTheScreen()
+  })
+
+  it('skips a page without videos', async () => {
+    setVideoPages([])
+
+    await openTab()
+
+    expect(getCard('Video 9')).toBeOnTheScreen()
+  })
+
+  it('keeps highlights out of the past broadcasts', async () => {
+    setVideoPages([createVideo(1), createVideo(2, { type: 'highlight' })])
+
+    await openTab()
+
+    const rows = screen.UNSAFE_getAllByType(FlatList).filter(({ props }) => props.horizontal)
+    expect(rows[1]?.props.data).toMatchObject([{ id: 'video-1' }])
+  })
+
+  it('loads on Retry after an error', async () => {
+    services.api.setError(VIDEOS, 502, 'upstream_unavailable')
+    await openTab()
+    setVideoPages([createVideo(1)])
+
+    await pressOk(screen.getAllByRole('button', { name: 'Retry' })[0])
+
+    expect(getCard('Video 1')).toBeOnTheScreen()
+  })
+})
+
+describe('states', () => {
+  it('says that no followed channel is live', async () => {
+    services.api.setReply(
+      'GET /follows',
+      createFollowsPage([], { channels: createPage([createChannel(7)]) }),
+    )
+
+    await openTab()
+
+    expect(screen.getByText('You follow no live channels')).toBeOnTheScreen()
+    expect(screen.getByText('We’ll tell you when one of them starts.')).toBeOnTheScreen()
+  })
+
+  it('leads an account without follows to the live streams', async () => {
+    services.api.setReply('GET /follows', createFollowsPage())
+    await openTab()
+
+    await pressOk()
+
+    expect(getFocusedLabel()).toMatch(/^Stream 1/)
+  })
+
+  it('shows the empty state when the only live channel is hidden', async () => {
+    services.api.setReply('GET /follows', createFollowsPage([7]))
+    await openTab()
+
+    await runAction(() => setSubjectHidden({ kind: 'channel', id: '7', name: 'Channel7' }, true))
+
+    expect(getFocusedLabel()).toBe('Browse live streams')
+  })
+
+  it('keeps focus on the menu while loading', async () => {
+    services.api.setNoReply('GET /follows')
+
+    await openTab()
+
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen()
+    expect(getFocusedLabel()).toBe('Following')
+  })
+
+  it('loads the cards on Retry after an error', async () => {
+    services.api.setError('GET /follows', 502, 'upstream_unavailable')
+    await openTab()
+    services.api.setReply('GET /follows', createFollowsPage([7]))
+
+    await pressOk()
+
+    expect(getFocusedLabel()).toMatch(/^Stream 7/)
+  })
+
+  it('falls back to the Live tab when the sign-in expires', async () => {
+    await openTab()
+    services.api.setError('GET /follows', 401, 'sign_in_expired')
+
+    await advanceTime(120_000)
+    await pressOk(screen.getByRole('button', { name: 'Not now' }))
+
+    expect(getFocusedLabel()).toMatch(/^Stream 1/)
+  })
+})
