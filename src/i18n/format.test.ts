@@ -1,4 +1,4 @@
-import { formatAge, formatCount, formatTimeOfDay, formatUptime } from './format'
+import { formatAge, formatBytes, formatCount, formatTimeOfDay, formatUptime } from './format'
 import { applyLanguage } from './index'
 
 beforeEach(() => applyLanguage('en', []))
@@ -12,6 +12,16 @@ it.each([
   [1_240_000, '1.2M'],
 ])('formats the count %d as %s', (count, expected) => {
   expect(formatCount(count)).toBe(expected)
+})
+
+it.each([
+  [0, '0 KB'],
+  [48_200, '49 KB'],
+  [999_001, '1 MB'],
+  [20_000_000, '20 MB'],
+  [20_000_001, '20.1 MB'],
+])('formats %d bytes as %s', (byteCount, expected) => {
+  expect(formatBytes(byteCount)).toBe(expected)
 })
 
 it('uses the decimal separator of the language', () => {

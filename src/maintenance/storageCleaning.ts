@@ -1,5 +1,6 @@
 import * as v from 'valibot'
 import { queryClient } from '@/api/queryClient'
+import { removeStaleEmoteCaches } from '@/chat/emoteCache'
 import {
   DATA_BUDGET_BYTES,
   IMAGE_BUDGET_BYTES,
@@ -37,6 +38,8 @@ export async function cleanStorage({ imageCache, storage }: StorageServices): Pr
     const [imageBytes, dataBytes] = await Promise.all([cleanImages(imageCache), cleanData(storage)])
     return imageBytes + dataBytes
   } finally {
+    // Invalidation alone would keep a first measurement that started before the deletions.
+    await queryClient.cancelQueries({ queryKey: STORAGE_USAGE_KEY })
     await queryClient.invalidateQueries({ queryKey: STORAGE_USAGE_KEY })
   }
 }
@@ -50,6 +53,7 @@ async function cleanImages(imageCache: ImageCacheService): Promise<number> {
 
 async function cleanData(storage: ListableStorage): Promise<number> {
   const initialRecords = await measureRecords(storage)
+  await removeStaleEmoteCaches(storage)
   const keys = new Set(await storage.getAllKeys())
   const records = initialRecords.filter(({ id }) => keys.has(id))
   const usedBytes = sumSizes(records)

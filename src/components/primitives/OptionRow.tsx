@@ -5,6 +5,7 @@ import { createStyles, useScale } from '@/tokens/styles'
 import { colors, spacing } from '@/tokens/theme'
 import { Focusable, type FocusProps } from './Focusable'
 import { Icon, type IconName } from './Icon'
+import { KeyHints, type KeyHint } from './KeyHints'
 import { Text } from './Text'
 
 // A list scrolls the focused row to this height, so that the rows around it stay in view.
@@ -20,12 +21,21 @@ export type OptionRowProps = FocusProps & {
 type Props = OptionRowProps &
   AccessibilityProps & {
     isSelected?: boolean
+    /** Shown after the label. */
+    keyHint?: KeyHint
     onPress?: () => void
     /** The value or control at the end of the row. */
     children?: ReactNode
   }
 
-export function OptionRow({ label, description, icon, children, ...focusableProps }: Props) {
+export function OptionRow({
+  label,
+  description,
+  icon,
+  keyHint,
+  children,
+  ...focusableProps
+}: Props) {
   const { ScrollSnapItem } = useServices().remote
   const styles = useStyles()
   const hasDescription = description !== undefined
@@ -39,9 +49,12 @@ export function OptionRow({ label, description, icon, children, ...focusableProp
       >
         {typeof icon === 'string' ? <Icon name={icon} /> : icon}
         <View style={styles.text}>
-          <Text variant="bodyMedium" numberOfLines={1}>
-            {label}
-          </Text>
+          <View style={styles.labelLine}>
+            <Text variant="bodyMedium" numberOfLines={1} style={styles.label}>
+              {label}
+            </Text>
+            {keyHint && <KeyHints hints={[keyHint]} />}
+          </View>
           {hasDescription && (
             <Text variant="caption" tone="muted" numberOfLines={2}>
               {description}
@@ -65,6 +78,8 @@ const useStyles = createStyles({
   },
   tall: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   text: { flex: 1 },
+  labelLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  label: { flexShrink: 1 },
   divider: {
     position: 'absolute',
     left: 0,

@@ -9,6 +9,8 @@ export const common: Messages['common'] = {
   goBack: 'Zurück',
   cancel: 'Abbrechen',
   close: 'Schließen',
+  change: 'Ändern',
+  done: 'Fertig',
   on: 'An',
   off: 'Aus',
   keys: { ok: 'OK', holdOk: 'OK halten', back: 'Zurück' },
@@ -36,6 +38,7 @@ export const common: Messages['common'] = {
   noLiveStreams: {
     title: 'Gerade ist niemand live',
     body: 'Streams erscheinen hier, sobald sie beginnen.',
+    filteredBody: 'Wähle in den Einstellungen unter Sprache mehr Sprachen aus.',
   },
   noConnection: {
     title: 'Keine Verbindung',

@@ -25,7 +25,7 @@ export const help: Messages['help'] = {
     single: {
       title: 'Ein Stream',
       ok: 'Steuerung ein- oder ausblenden',
-      holdOk: 'Mehr: Chat lesen, Chat-Optionen, Sleep-Timer',
+      holdOk: 'Mehr: Chat lesen, Chat-Optionen, Sleeptimer',
       leftRight: 'Im Video 10 Sekunden springen. Halten spult schneller',
       up: 'Anderen Stream wählen, während dieser läuft',
       down: 'Steuerung öffnen, direkt bei Pause',
@@ -54,33 +54,15 @@ export const help: Messages['help'] = {
     },
   },
   readouts: {
-    latency: {
-      label: 'Latenz',
-      description: 'So weit liegst du hinter dem neuesten Bild bei Twitch.',
-    },
-    broadcasterLatency: {
-      label: 'Zum Streamer',
-      description: 'Die gesamte Verzögerung vom Streamer bis zu deinem Bildschirm.',
-    },
-    resolution: { label: 'Auflösung', description: 'Die Größe des laufenden Bildes in Pixeln.' },
-    bitrate: {
-      label: 'Bitrate',
-      description: 'So viele Daten braucht diese Qualität pro Sekunde.',
-    },
-    droppedFrames: {
-      label: 'Ausgelassen',
-      description:
-        'Bilder, die dieses Gerät ausgelassen hat. Steigt die Zahl ständig, senke die Qualität.',
-    },
-    buffer: {
-      label: 'Puffer',
-      description: 'Sekunden, die schon geladen sind: live etwa 6, mit geringer Latenz 2.',
-    },
-    network: {
-      label: 'Netzwerk',
-      description:
-        'Gut: über 4 s Puffer. Mittel: 1 bis 4 s. Schlecht: unter 1 s oder ein Stocken in den letzten 30 s. Geringe Latenz hält den Puffer bewusst klein und zeigt daher Mittel.',
-    },
+    latency: 'So weit liegst du hinter dem neuesten Bild bei Twitch.',
+    broadcasterLatency: 'Die gesamte Verzögerung vom Streamer bis zu deinem Bildschirm.',
+    resolution: 'Die Größe des laufenden Bildes in Pixeln.',
+    bitrate: 'So viele Daten braucht diese Qualität pro Sekunde.',
+    droppedFrames:
+      'Bilder, die dieses Gerät ausgelassen hat. Steigt die Zahl ständig, senke die Qualität.',
+    buffer: 'Sekunden, die schon geladen sind: live etwa 6, mit geringer Latenz 2.',
+    network:
+      'Gut: über 4 s Puffer. Mittel: 1 bis 4 s. Schlecht: unter 1 s oder ein Stocken in den letzten 30 s. Geringe Latenz hält den Puffer bewusst klein und zeigt daher Mittel.',
   },
   missingReadout:
     'Ein Strich heißt, dass es den Wert für dieses Video oder auf diesem Gerät nicht gibt.',

@@ -7,6 +7,8 @@ export const common = {
   goBack: 'Go back',
   cancel: 'Cancel',
   close: 'Close',
+  change: 'Change',
+  done: 'Done',
   on: 'On',
   off: 'Off',
   keys: { ok: 'OK', holdOk: 'Hold OK', back: 'Back' },
@@ -34,6 +36,7 @@ export const common = {
   noLiveStreams: {
     title: 'Nobody is live right now',
     body: 'Streams appear here as soon as they start.',
+    filteredBody: 'Try more stream languages, under Language in Settings.',
   },
   noConnection: {
     title: 'No connection',

@@ -52,33 +52,15 @@ export const help = {
     },
   },
   readouts: {
-    latency: {
-      label: 'Latency',
-      description: 'How far you are behind the newest video on Twitch.',
-    },
-    broadcasterLatency: {
-      label: 'To streamer',
-      description: 'The whole delay from the streamer to your screen.',
-    },
-    resolution: {
-      label: 'Resolution',
-      description: 'The size of the picture that is playing, in pixels.',
-    },
-    bitrate: { label: 'Bitrate', description: 'How much data this quality needs each second.' },
-    droppedFrames: {
-      label: 'Dropped',
-      description:
-        'Frames that this device skipped. If the number keeps rising, lower the quality.',
-    },
-    buffer: {
-      label: 'Buffer',
-      description: 'Seconds of video ready to play: about 6 when live, or 2 with low latency.',
-    },
-    network: {
-      label: 'Network',
-      description:
-        'Good: over 4 s of buffer. Fair: 1 to 4 s. Poor: under 1 s, or the video stalled in the last 30 s. Low latency keeps a small buffer on purpose, so it reads Fair.',
-    },
+    latency: 'How far you are behind the newest video on Twitch.',
+    broadcasterLatency: 'The whole delay from the streamer to your screen.',
+    resolution: 'The size of the picture that is playing, in pixels.',
+    bitrate: 'How much data this quality needs each second.',
+    droppedFrames:
+      'Frames that this device skipped. If the number keeps rising, lower the quality.',
+    buffer: 'Seconds of video ready to play: about 6 when live, or 2 with low latency.',
+    network:
+      'Good: over 4 s of buffer. Fair: 1 to 4 s. Poor: under 1 s, or the video stalled in the last 30 s. Low latency keeps a small buffer on purpose, so it reads Fair.',
   },
   missingReadout: 'A dash means that the value isn’t available for this video or on this device.',
   setup: {

@@ -9,6 +9,8 @@ export const common: Messages['common'] = {
   goBack: 'Volver',
   cancel: 'Cancelar',
   close: 'Cerrar',
+  change: 'Cambiar',
+  done: 'Listo',
   on: 'Sí',
   off: 'No',
   keys: { ok: 'OK', holdOk: 'Mantén OK', back: 'Atrás' },
@@ -36,6 +38,7 @@ export const common: Messages['common'] = {
   noLiveStreams: {
     title: 'Nadie está en vivo ahora',
     body: 'Las transmisiones aparecen aquí en cuanto empiezan.',
+    filteredBody: 'Prueba con más idiomas en Ajustes, en Idioma.',
   },
   noConnection: {
     title: 'Sin conexión',

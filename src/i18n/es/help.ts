@@ -25,7 +25,7 @@ export const help: Messages['help'] = {
     single: {
       title: 'Un directo',
       ok: 'Muestra u oculta los controles',
-      holdOk: 'Más: leer el chat, opciones del chat, temporizador',
+      holdOk: 'Más: leer el chat, opciones del chat, apagado',
       leftRight: 'En un vídeo, salta 10 segundos. Mantén para ir más rápido',
       up: 'Elige otro directo sin parar este',
       down: 'Muestra los controles, empezando en Pausa',
@@ -54,36 +54,15 @@ export const help: Messages['help'] = {
     },
   },
   readouts: {
-    latency: {
-      label: 'Latencia',
-      description: 'Cuánto vas por detrás de lo más reciente en Twitch.',
-    },
-    broadcasterLatency: {
-      label: 'Al streamer',
-      description: 'El retraso total desde el streamer hasta tu pantalla.',
-    },
-    resolution: {
-      label: 'Resolución',
-      description: 'El tamaño de la imagen que se reproduce, en píxeles.',
-    },
-    bitrate: {
-      label: 'Tasa de bits',
-      description: 'Cuántos datos necesita esta calidad cada segundo.',
-    },
-    droppedFrames: {
-      label: 'Perdidos',
-      description:
-        'Fotogramas que este dispositivo se saltó. Si no paran de subir, baja la calidad.',
-    },
-    buffer: {
-      label: 'Búfer',
-      description: 'Segundos de vídeo ya cargados: unos 6 en directo, o 2 con baja latencia.',
-    },
-    network: {
-      label: 'Red',
-      description:
-        'Buena: más de 4 s de búfer. Regular: de 1 a 4 s. Mala: menos de 1 s, o un corte en los últimos 30 s. La baja latencia usa poco búfer a propósito, así que marca Regular.',
-    },
+    latency: 'Cuánto vas por detrás de lo más reciente en Twitch.',
+    broadcasterLatency: 'El retraso total desde el streamer hasta tu pantalla.',
+    resolution: 'El tamaño de la imagen que se reproduce, en píxeles.',
+    bitrate: 'Cuántos datos necesita esta calidad cada segundo.',
+    droppedFrames:
+      'Fotogramas que este dispositivo se saltó. Si no paran de subir, baja la calidad.',
+    buffer: 'Segundos de vídeo ya cargados: unos 6 en directo, o 2 con baja latencia.',
+    network:
+      'Buena: más de 4 s de búfer. Regular: de 1 a 4 s. Mala: menos de 1 s, o un corte en los últimos 30 s. La baja latencia usa poco búfer a propósito, así que marca Regular.',
   },
   missingReadout:
     'Un guion indica que el valor no está disponible para este vídeo o en este dispositivo.',

@@ -13,7 +13,7 @@ export function UpdateInstructions({ onClose }: Props) {
       label={t('settings.about.version', { version: latestVersion })}
       title={t('settings.update.howTo')}
       body={t(downloadUrl ? 'settings.update.scanCode' : 'settings.update.openStore')}
-      qrCodeUrl={downloadUrl}
+      qrCodeUrl={downloadUrl || undefined}
       actions={[{ label: t('common.close'), onPress: onClose }]}
       onClose={onClose}
     >

@@ -3,7 +3,7 @@ import { View } from 'react-native'
 import { Text } from '@/components/primitives/Text'
 import { useAvailableVersion } from '@/hooks/useAvailableVersion'
 import { createStyles } from '@/tokens/styles'
-import { colors, layout, radius } from '@/tokens/theme'
+import { colors, layout, radius, spacing } from '@/tokens/theme'
 
 /** The line below Home's clock, which stays until the app is updated. */
 export function UpdateNotice() {
@@ -22,11 +22,16 @@ export function UpdateNotice() {
 const useStyles = createStyles({
   notice: {
     position: 'absolute',
-    top: 50,
-    right: layout.overscanX,
+    top: 49,
+    right: layout.overscanX - spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 1,
+    borderRadius: radius.sm,
+    // Keeps the text readable over a bright preview.
+    backgroundColor: colors.scrim,
   },
   dot: { width: 6, height: 6, borderRadius: radius.full, backgroundColor: colors.accent },
 })

@@ -8,6 +8,7 @@ import { ContinueWatchingRow } from '@/components/sections/home/ContinueWatching
 import { HeroLayout } from '@/components/sections/home/HeroLayout'
 import { HeroSkeleton } from '@/components/sections/home/HeroSkeleton'
 import { useLiveOverview, type LiveOverview } from '@/hooks/useLiveOverview'
+import { useSettings } from '@/stores/settingsStore'
 import { createStyles } from '@/tokens/styles'
 import { layout } from '@/tokens/theme'
 
@@ -15,6 +16,7 @@ export function LiveTab() {
   const { t } = useTranslation()
   const styles = useStyles()
   const query = useLiveOverview()
+  const hasLanguageFilter = useSettings((settings) => settings.streamLanguages.length > 0)
 
   function renderOverview({ topStreams, gameRows }: LiveOverview) {
     const [firstStream] = topStreams.firstPage.items
@@ -23,7 +25,7 @@ export function LiveTab() {
         <StatusMessage
           icon="radio"
           title={t('common.noLiveStreams.title')}
-          body={t('common.noLiveStreams.body')}
+          body={t(`common.noLiveStreams.${hasLanguageFilter ? 'filteredBody' : 'body'}`)}
           actions={[
             { label: t('common.retry'), icon: 'refresh-cw', onPress: () => void query.refetch() },
           ]}

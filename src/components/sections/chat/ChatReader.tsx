@@ -1,4 +1,3 @@
-import { useEffect, useEffectEvent, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from '@/components/primitives/Button'
@@ -6,7 +5,8 @@ import { FocusGroup } from '@/components/primitives/FocusGroup'
 import { Icon } from '@/components/primitives/Icon'
 import { Text } from '@/components/primitives/Text'
 import { TouchTarget } from '@/components/primitives/TouchTarget'
-import { useBackKey, useRemoteKeys } from '@/hooks/useRemote'
+import { useBackKey } from '@/hooks/useRemote'
+import { useRepeatingArrows } from '@/hooks/useRepeatingArrows'
 import { LINE_PADDING_X } from '@/lib/chat/lineLayout'
 import { createStyles } from '@/tokens/styles'
 import { colors, radius, spacing } from '@/tokens/theme'
@@ -22,21 +22,9 @@ type Props = { onScroll: (direction: ScrollDirection) => void; onClose: () => vo
 export function ChatReader({ onScroll, onClose }: Props) {
   const { t } = useTranslation()
   const styles = useStyles()
-  const [heldDirection, setHeldDirection] = useState<ScrollDirection | null>(null)
 
   useBackKey(onClose)
-  useRemoteKeys(({ key, phase }) => {
-    if (key !== 'up' && key !== 'down') return
-    if (phase !== 'holdEnd') onScroll(key)
-    setHeldDirection(phase === 'holdStart' ? key : null)
-  })
-
-  const repeatScroll = useEffectEvent(onScroll)
-  useEffect(() => {
-    if (!heldDirection) return
-    const timer = setInterval(() => repeatScroll(heldDirection), REPEAT_INTERVAL_MS)
-    return () => clearInterval(timer)
-  }, [heldDirection])
+  useRepeatingArrows(SCROLL_DIRECTIONS, REPEAT_INTERVAL_MS, onScroll)
 
   return (
     <FocusGroup trap={['up', 'down', 'left', 'right']} style={styles.footer}>

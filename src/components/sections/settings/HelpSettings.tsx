@@ -49,8 +49,8 @@ export function HelpSettings() {
               <OptionRow
                 key={id}
                 role="listitem"
-                label={t(`help.readouts.${id}.label`)}
-                description={t(`help.readouts.${id}.description`)}
+                label={t(`player.readouts.${id}`)}
+                description={t(`help.readouts.${id}`)}
               />
             ))}
             <SettingsNote text={t('help.missingReadout')} />
