@@ -47,6 +47,10 @@ export function SystemKeyboardInput({
     onClose()
   }
 
+  function handleBlur() {
+    if (!isTooLong) onClose()
+  }
+
   return (
     <Scrim>
       <View role="dialog" aria-label={t('keyboard.system.open')} style={styles.panel}>
@@ -67,7 +71,7 @@ export function SystemKeyboardInput({
           submitBehavior="submit"
           onChangeText={changeText}
           onSubmitEditing={({ nativeEvent }) => submitText(nativeEvent.text)}
-          onBlur={isTooLong ? undefined : onClose}
+          onBlur={handleBlur}
           style={styles.input}
         />
         <View style={styles.footer}>

@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ErrorMessage } from '@/components/features/status/ErrorMessage'
+import { LoadingRegion } from '@/components/features/status/LoadingRegion'
 import { QueryBoundary } from '@/components/features/status/QueryBoundary'
 import { FocusGroup } from '@/components/primitives/FocusGroup'
 import { TabBar } from '@/components/primitives/TabBar'
@@ -84,9 +85,9 @@ export function SearchResults({
       <QueryBoundary
         query={query}
         skeleton={
-          <View role="progressbar" aria-label={t('common.loading')}>
+          <LoadingRegion>
             <CardSkeletons kind={kind} lineCount={3} {...grid} />
-          </View>
+          </LoadingRegion>
         }
       >
         {renderLists}
