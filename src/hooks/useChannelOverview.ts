@@ -47,5 +47,7 @@ export function useChannelOverview(channelId: string): UseQueryResult<ChannelOve
     queryKey: ['channel', channelId],
     fetchReply: () => fetchChannelDetail(channelId),
     select: createOverview,
+    // A stream that has just ended leads here, so every visit checks the live state again.
+    staleTime: 0,
   })
 }

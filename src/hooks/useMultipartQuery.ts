@@ -4,6 +4,7 @@ import { useScreenQuery } from './useScreenQuery'
 
 type Options<Reply, Data> = {
   queryKey: QueryKey
+  staleTime?: number
   fetchReply: () => Promise<Reply>
   /** Must keep its identity between renders. */
   select: (reply: Reply) => Data
@@ -13,12 +14,12 @@ type Options<Reply, Data> = {
 export function useMultipartQuery<Reply extends object, Data>({
   queryKey,
   fetchReply,
-  select,
+  ...options
 }: Options<Reply, Data>): UseQueryResult<Data> {
   return useScreenQuery<Reply, Data>({
+    ...options,
     queryKey,
     queryFn: async ({ client }) =>
       fillFailedParts<Reply>(await fetchReply(), client.getQueryData<Reply>(queryKey)),
-    select,
   })
 }

@@ -1,12 +1,11 @@
 import * as v from 'valibot'
-import type { CatalogItem } from './catalogItem'
+import type { CatalogItem, ChannelItem, MediaItem } from './catalogItem'
 import { createListSchema } from './storedRecord'
 
-const subjectSchema = v.object({
-  kind: v.picklist(['channel', 'game']),
-  id: v.pipe(v.string(), v.nonEmpty()),
-  name: v.string(),
-})
+const subjectSchema = v.variant('kind', [
+  v.object({ kind: v.literal('channel'), id: v.string(), name: v.string(), login: v.string() }),
+  v.object({ kind: v.literal('game'), id: v.string(), name: v.string() }),
+])
 
 /** The channel or the game that an item belongs to. */
 export type Subject = v.InferOutput<typeof subjectSchema>
@@ -18,12 +17,16 @@ export function getSubjectKey({ kind, id }: Pick<Subject, 'kind' | 'id'>): strin
   return `${kind}:${id}`
 }
 
+export function getChannelSubject(item: ChannelItem | MediaItem): Subject & { kind: 'channel' } {
+  const id = item.kind === 'channel' ? item.id : item.channelId
+  return { kind: 'channel', id, name: item.displayName, login: item.login }
+}
+
 /** Returns the item's channel, then its game. A video has no game, and a stream may have none. */
 export function listSubjects(item: CatalogItem): [Subject, ...Subject[]] {
   if (item.kind === 'game') return [{ kind: 'game', id: item.id, name: item.name }]
-  if (item.kind === 'channel') return [{ kind: 'channel', id: item.id, name: item.displayName }]
-  const channel: Subject = { kind: 'channel', id: item.channelId, name: item.displayName }
-  if (item.kind === 'vod' || item.gameId === '') return [channel]
+  const channel = getChannelSubject(item)
+  if (item.kind === 'channel' || item.kind === 'vod' || item.gameId === '') return [channel]
   return [channel, { kind: 'game', id: item.gameId, name: item.gameName }]
 }
 

@@ -4,6 +4,8 @@ export const catalog: Messages['catalog'] = {
   kinds: { live: 'Live', vod: 'Video', clip: 'Clip', game: 'Spiel', channel: 'Kanal' },
   periods: { day: 'Heute', week: 'Diese Woche', month: 'Dieser Monat', all: 'Gesamt' },
   goTo: 'Zu {{name}}',
+  follow: '{{name}} folgen',
+  unfollow: '{{name}} nicht mehr folgen',
   featured: {
     streams: 'Empfohlene Streams',
     clips: 'Clips der Woche',
@@ -56,6 +58,11 @@ export const catalog: Messages['catalog'] = {
     show: 'Wieder anzeigen',
     title: '{{name}} ist ausgeblendet',
     body: 'Seine Streams und Clips fehlen in deinen Listen und Suchen, bis du das rückgängig machst.',
+    note: 'Jeder Nutzer hat eine eigene Liste. Der Verlauf zeigt weiterhin, was du angesehen hast.',
+    empty: {
+      title: 'Nichts ist ausgeblendet',
+      body: 'Halte OK auf einer Karte gedrückt oder wähle „Ausblenden“ auf der Seite eines Kanals oder Spiels.',
+    },
     undoHint: 'In den Einstellungen kannst du das rückgängig machen.',
   },
 }

@@ -2,6 +2,8 @@ export const catalog = {
   kinds: { live: 'Live', vod: 'Video', clip: 'Clip', game: 'Game', channel: 'Channel' },
   periods: { day: 'Today', week: 'This week', month: 'This month', all: 'All time' },
   goTo: 'Go to {{name}}',
+  follow: 'Follow {{name}}',
+  unfollow: 'Unfollow {{name}}',
   featured: {
     streams: 'Featured streams',
     clips: 'Clips of the week',
@@ -48,6 +50,11 @@ export const catalog = {
     show: 'Show again',
     title: '{{name}} is hidden',
     body: 'Its streams and clips stay out of your lists and searches until you show it again.',
+    note: 'Each user has their own list. History still shows what you have watched.',
+    empty: {
+      title: 'Nothing is hidden',
+      body: 'To keep a channel or a game out of your lists, hold OK on its card or choose Hide on its page.',
+    },
     undoHint: 'You can show it again in Settings.',
   },
 }

@@ -4,6 +4,8 @@ export const catalog: Messages['catalog'] = {
   kinds: { live: 'En vivo', vod: 'Video', clip: 'Clip', game: 'Juego', channel: 'Canal' },
   periods: { day: 'Hoy', week: 'Esta semana', month: 'Este mes', all: 'Siempre' },
   goTo: 'Ir a {{name}}',
+  follow: 'Seguir a {{name}}',
+  unfollow: 'Dejar de seguir a {{name}}',
   featured: {
     streams: 'Transmisiones destacadas',
     clips: 'Clips de la semana',
@@ -53,6 +55,11 @@ export const catalog: Messages['catalog'] = {
     show: 'Volver a mostrar',
     title: 'Se ocultó {{name}}',
     body: 'Sus transmisiones y clips no saldrán en tus listas ni búsquedas hasta que vuelvas a mostrarlo.',
+    note: 'Cada usuario tiene su propia lista. El historial sigue mostrando lo que has visto.',
+    empty: {
+      title: 'No hay nada oculto',
+      body: 'Para quitar un canal o un juego de tus listas, mantén OK en su tarjeta o elige Ocultar en su página.',
+    },
     undoHint: 'Puedes volver a mostrarlo en Ajustes.',
   },
 }

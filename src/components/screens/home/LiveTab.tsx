@@ -8,6 +8,7 @@ import { ContinueWatchingRow } from '@/components/sections/home/ContinueWatching
 import { HeroLayout } from '@/components/sections/home/HeroLayout'
 import { HeroSkeleton } from '@/components/sections/home/HeroSkeleton'
 import { useLiveOverview, type LiveOverview } from '@/hooks/useLiveOverview'
+import { useVisibleItems } from '@/hooks/useVisibleItems'
 import { useSettings } from '@/stores/settingsStore'
 import { createStyles } from '@/tokens/styles'
 import { layout } from '@/tokens/theme'
@@ -16,10 +17,10 @@ export function LiveTab() {
   const { t } = useTranslation()
   const styles = useStyles()
   const query = useLiveOverview()
+  const [firstStream] = useVisibleItems(query.data?.topStreams.firstPage.items)
   const hasLanguageFilter = useSettings((settings) => settings.streamLanguages.length > 0)
 
   function renderOverview({ topStreams, gameRows }: LiveOverview) {
-    const [firstStream] = topStreams.firstPage.items
     if (!firstStream) {
       return (
         <StatusMessage

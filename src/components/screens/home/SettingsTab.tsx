@@ -8,6 +8,7 @@ import type { IconName } from '@/components/primitives/Icon'
 import { TabLayout } from '@/components/sections/home/TabLayout'
 import { AboutSettings } from '@/components/sections/settings/AboutSettings'
 import { HelpSettings } from '@/components/sections/settings/HelpSettings'
+import { HiddenSettings } from '@/components/sections/settings/HiddenSettings'
 import { LanguageSettings } from '@/components/sections/settings/LanguageSettings'
 import { ChatSettings } from '@/components/sections/settings/ChatSettings'
 import { NotificationSettings } from '@/components/sections/settings/NotificationSettings'
@@ -32,6 +33,7 @@ const SECTIONS: [Section, ...Section[]] = [
   { id: 'chat', icon: 'message-square', Content: ChatSettings },
   { id: 'notifications', icon: 'bell', Content: NotificationSettings },
   { id: 'language', icon: 'globe', Content: LanguageSettings },
+  { id: 'hidden', icon: 'eye-off', Content: HiddenSettings },
   { id: 'storage', icon: 'hard-drive', Content: StorageSettings },
   { id: 'help', icon: 'help-circle', Content: HelpSettings },
   { id: 'about', icon: 'info', Content: AboutSettings },

@@ -3,6 +3,7 @@ import { getCardText } from '@/components/features/catalog/cardText'
 import { Dialog } from '@/components/primitives/Dialog'
 import { FocusGroup } from '@/components/primitives/FocusGroup'
 import { OptionRow } from '@/components/primitives/OptionRow'
+import { useFollow } from '@/hooks/useFollow'
 import type { CatalogItem } from '@/lib/catalogItem'
 import { listSubjects, type Subject } from '@/lib/hiddenSubjects'
 import { openChannel, openGame } from '@/navigation/actions'
@@ -18,6 +19,8 @@ export function CardMenu({ item, onClose }: Props) {
   const { t } = useTranslation()
   const styles = useStyles()
   const { title, details } = getCardText(item)
+  const [mainSubject] = listSubjects(item)
+  const follow = useFollow(mainSubject)
   // The server leaves a clip's game name empty when its lookup fails.
   const subjects = listSubjects(item).filter(({ name }) => name !== '')
 
@@ -49,6 +52,15 @@ export function CardMenu({ item, onClose }: Props) {
             onPress={() => openSubject(subject)}
           />
         ))}
+        {follow && (
+          <OptionRow
+            label={t(follow.isFollowing ? 'catalog.unfollow' : 'catalog.follow', {
+              name: mainSubject.name,
+            })}
+            icon="heart"
+            onPress={follow.toggleFollow}
+          />
+        )}
         {subjects.map((subject) => (
           <OptionRow
             key={subject.kind}

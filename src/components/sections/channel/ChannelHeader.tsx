@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { HideButton } from '@/components/features/catalog/HideButton'
 import { LiveTag } from '@/components/features/catalog/LiveTag'
+import { FollowButton } from '@/components/features/follows/FollowButton'
+import { NotificationButton } from '@/components/features/follows/NotificationButton'
 import { Button, type Action } from '@/components/primitives/Button'
 import { FocusGroup } from '@/components/primitives/FocusGroup'
 import { Text } from '@/components/primitives/Text'
@@ -9,7 +11,7 @@ import { SubjectArt } from '@/components/sections/subject/SubjectArt'
 import type { ChannelOverview } from '@/hooks/useChannelOverview'
 import { formatAge, formatCount } from '@/i18n/format'
 import { joinDetails } from '@/lib/format'
-import { listSubjects } from '@/lib/hiddenSubjects'
+import { getChannelSubject } from '@/lib/hiddenSubjects'
 import { goBack, openItem } from '@/navigation/actions'
 import { createStyles } from '@/tokens/styles'
 import { spacing, typography } from '@/tokens/theme'
@@ -20,7 +22,7 @@ export function ChannelHeader({ overview }: Props) {
   const { t } = useTranslation()
   const styles = useStyles()
   const { channel, description, followerCount, live, broadcasts } = overview
-  const [subject] = listSubjects(channel)
+  const subject = getChannelSubject(channel)
   const stream = live?.[0]
   const latestBroadcast = broadcasts?.firstPage.items[0]
 
@@ -57,6 +59,8 @@ export function ChannelHeader({ overview }: Props) {
         </Text>
         <FocusGroup trap={['left', 'right']} style={styles.buttons}>
           <Button {...getMainAction()} focusPriority="default" />
+          <FollowButton target={subject} />
+          <NotificationButton target={subject} />
           <HideButton subject={subject} />
         </FocusGroup>
       </View>

@@ -7,7 +7,7 @@ import { HiddenMessage } from '@/components/sections/subject/HiddenMessage'
 import { ROWS_END_PADDING } from '@/components/sections/subject/SubjectLayout'
 import type { ChannelOverview } from '@/hooks/useChannelOverview'
 import { useIsHidden } from '@/hooks/useIsHidden'
-import { listSubjects } from '@/lib/hiddenSubjects'
+import { getChannelSubject } from '@/lib/hiddenSubjects'
 import { ChannelLiveRow } from './ChannelLiveRow'
 
 const CARD_ROWS = ['broadcasts', 'highlights', 'clips'] as const
@@ -17,7 +17,7 @@ type Props = { overview: ChannelOverview; onRetry: () => void }
 export function ChannelRows({ overview, onRetry }: Props) {
   const { t } = useTranslation()
   const { channel, live } = overview
-  const [subject] = listSubjects(channel)
+  const subject = getChannelSubject(channel)
   if (useIsHidden(subject)) return <HiddenMessage kind="channel" />
 
   const hasNoVideos = CARD_ROWS.map((row) => overview[row]?.firstPage).every(

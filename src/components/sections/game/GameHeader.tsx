@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { HideButton } from '@/components/features/catalog/HideButton'
+import { FollowButton } from '@/components/features/follows/FollowButton'
 import { Button } from '@/components/primitives/Button'
 import { FocusGroup } from '@/components/primitives/FocusGroup'
 import { Text } from '@/components/primitives/Text'
@@ -35,6 +36,7 @@ export function GameHeader({ game, streams }: Props) {
           {game.name}
         </Text>
         <FocusGroup trap={['left', 'right']} style={styles.buttons}>
+          <FollowButton target={subject} />
           {topStreams.length > 1 && (
             <Button
               label={t('catalog.game.watchTop', { streamCount: topStreams.length })}
