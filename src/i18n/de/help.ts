@@ -30,7 +30,7 @@ export const help: Messages['help'] = {
       up: 'Anderen Stream wählen, während dieser läuft',
       down: 'Steuerung öffnen, direkt bei Pause',
       back: 'Player verlassen',
-      media: 'Abspielen oder pausieren, im Video auch spulen',
+      media: 'Pausieren, im Video spulen oder zu Live springen',
     },
     pip: {
       title: 'Bild-in-Bild',
@@ -40,7 +40,7 @@ export const help: Messages['help'] = {
       up: 'Anderen Stream wählen, während dieser läuft',
       down: 'Steuerung öffnen, direkt bei Pause',
       back: 'Kleinen Stream schließen',
-      media: 'Abspielen oder pausieren, im Video auch spulen',
+      media: 'Pausieren, im Video spulen oder zu Live springen',
     },
     multi: {
       title: 'Multistream',
@@ -50,7 +50,7 @@ export const help: Messages['help'] = {
       up: 'Zum Stream darüber',
       down: 'Zum Stream darunter',
       back: 'Player nach Rückfrage verlassen',
-      media: 'Abspielen oder pausieren, im Video auch spulen',
+      media: 'Pausieren, im Video spulen oder zu Live springen',
     },
   },
   readouts: {

@@ -28,7 +28,7 @@ export const help = {
       up: 'Choose another stream while this one plays',
       down: 'Show the controls, starting on Pause',
       back: 'Leave the player',
-      media: 'Play or pause. In a video, rewind and fast-forward',
+      media: 'Pause, skip through a video, or catch up to live',
     },
     pip: {
       title: 'Picture-in-picture',
@@ -38,7 +38,7 @@ export const help = {
       up: 'Choose another stream while this one plays',
       down: 'Show the controls, starting on Pause',
       back: 'Close the small stream',
-      media: 'Play or pause. In a video, rewind and fast-forward',
+      media: 'Pause, skip through a video, or catch up to live',
     },
     multi: {
       title: 'Multistream',
@@ -48,7 +48,7 @@ export const help = {
       up: 'Move to the stream above',
       down: 'Move to the stream below',
       back: 'Leave the player, after asking',
-      media: 'Play or pause. In a video, rewind and fast-forward',
+      media: 'Pause, skip through a video, or catch up to live',
     },
   },
   readouts: {

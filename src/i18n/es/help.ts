@@ -30,7 +30,7 @@ export const help: Messages['help'] = {
       up: 'Elige otro directo sin parar este',
       down: 'Muestra los controles, empezando en Pausa',
       back: 'Sale del reproductor',
-      media: 'Reproduce o pausa. En un vídeo, retrocede y avanza',
+      media: 'Pausa, salta por un vídeo o vuelve al directo',
     },
     pip: {
       title: 'Imagen en imagen',
@@ -40,7 +40,7 @@ export const help: Messages['help'] = {
       up: 'Elige otro directo sin parar este',
       down: 'Muestra los controles, empezando en Pausa',
       back: 'Cierra el directo pequeño',
-      media: 'Reproduce o pausa. En un vídeo, retrocede y avanza',
+      media: 'Pausa, salta por un vídeo o vuelve al directo',
     },
     multi: {
       title: 'Multistream',
@@ -50,7 +50,7 @@ export const help: Messages['help'] = {
       up: 'Pasa al directo de arriba',
       down: 'Pasa al directo de abajo',
       back: 'Sale del reproductor, tras preguntar',
-      media: 'Reproduce o pausa. En un vídeo, retrocede y avanza',
+      media: 'Pausa, salta por un vídeo o vuelve al directo',
     },
   },
   readouts: {
