@@ -39,11 +39,14 @@ export function ControlButton({ icon, label, value, ...focusableProps }: Control
 const useStyles = createStyles({
   button: {
     height: 48,
+    maxWidth: 140,
+    flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
   },
   text: { flexShrink: 1 },
 })

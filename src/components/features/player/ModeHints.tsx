@@ -46,9 +46,10 @@ export function ModeHints({ mode, isSeekable, area }: Props) {
   }
 
   if (isHinted) return null
+  // The seek indicator and the labels of several streams take the bottom edge.
+  const isAtTop = isSeekable || !isSingleStreamMode(mode)
   return (
-    // With several streams, their labels take the bottom edge.
-    <View style={[styles.area, !isSingleStreamMode(mode) && styles.top, scaleRect(area, scale)]}>
+    <View style={[styles.area, isAtTop && styles.top, scaleRect(area, scale)]}>
       <View style={styles.line}>
         <KeyHints hints={listHints()} />
       </View>

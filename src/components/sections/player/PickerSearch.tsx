@@ -45,6 +45,11 @@ export function PickerSearch(handlers: PickerHandlers) {
 }
 
 const useStyles = createStyles({
-  input: { width: 620, gap: spacing.sm, marginLeft: layout.focusInset },
+  input: {
+    gap: spacing.sm,
+    marginVertical: spacing.xs,
+    marginRight: spacing.xxxl,
+    marginLeft: layout.focusInset,
+  },
   results: { height: 192 },
 })

@@ -49,7 +49,8 @@ function OverlayContent({ player, focused }: PlayerSectionProps) {
       <Animated.View style={[styles.content, useMotion(fadeIn)]}>
         <Gradient from="top" color={colors.videoBackground} style={styles.topShade} />
         <Gradient from="bottom" color={colors.videoBackground} style={styles.bottomShade} />
-        <View style={styles.bottomFill} />
+        <View style={[styles.band, styles.topFill]} />
+        <View style={[styles.band, styles.bottomFill]} />
         <OverlayHeader item={item} />
         <View style={styles.spacer}>
           <LowerQualityOffer player={player} />
@@ -66,7 +67,8 @@ function OverlayContent({ player, focused }: PlayerSectionProps) {
   )
 }
 
-const BOTTOM_FILL_HEIGHT = 96
+const TOP_FILL_HEIGHT = 56
+const BOTTOM_FILL_HEIGHT = 104
 
 const useStyles = createStyles({
   overlay: { ...fill, pointerEvents: 'box-none' },
@@ -77,15 +79,10 @@ const useStyles = createStyles({
     paddingVertical: layout.overscanY,
     pointerEvents: 'box-none',
   },
-  topShade: { top: 0, right: 0, left: 0, height: 200 },
+  band: { position: 'absolute', right: 0, left: 0 },
+  topFill: { top: 0, height: TOP_FILL_HEIGHT, backgroundColor: colors.videoBackground },
+  topShade: { top: TOP_FILL_HEIGHT, right: 0, left: 0, height: 130 },
   bottomShade: { right: 0, bottom: BOTTOM_FILL_HEIGHT, left: 0, height: 150 },
-  bottomFill: {
-    position: 'absolute',
-    right: 0,
-    bottom: 0,
-    left: 0,
-    height: BOTTOM_FILL_HEIGHT,
-    backgroundColor: colors.videoBackground,
-  },
+  bottomFill: { bottom: 0, height: BOTTOM_FILL_HEIGHT, backgroundColor: colors.videoBackground },
   spacer: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
 })
