@@ -5,7 +5,13 @@ import { Text } from '@/components/primitives/Text'
 import { createStyles } from '@/tokens/styles'
 import { colors, fill, spacing } from '@/tokens/theme'
 
-type Props = { icon?: IconName; label?: string; title: string; body?: string; children?: ReactNode }
+type Props = {
+  icon?: IconName
+  label?: string
+  title?: string
+  body?: string
+  children?: ReactNode
+}
 
 /** Fills a slot that has no video with a message that fits a quarter of the screen. */
 export function SlotNotice({ icon, label, title, body, children }: Props) {
@@ -18,9 +24,11 @@ export function SlotNotice({ icon, label, title, body, children }: Props) {
           {label}
         </Text>
       )}
-      <Text variant="heading" align="center" numberOfLines={2}>
-        {title}
-      </Text>
+      {title !== undefined && (
+        <Text variant="heading" align="center" numberOfLines={2}>
+          {title}
+        </Text>
+      )}
       {body !== undefined && (
         <Text variant="caption" tone="muted" align="center" numberOfLines={2}>
           {body}

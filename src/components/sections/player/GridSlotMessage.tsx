@@ -22,7 +22,7 @@ export function GridSlotMessage({ player, playback, isCompact }: Props) {
   return (
     // The group fills the slot, so that the arrows find it from every neighbour.
     <FocusGroup onFocus={() => player.focusSlot(slotIndex)} style={fill}>
-      <SlotNotice label={item.displayName} title={title} body={isCompact ? undefined : body}>
+      <SlotNotice title={title} {...(!isCompact && { label: item.displayName, body })}>
         <View style={[styles.actions, !isCompact && styles.spaced]}>
           <Button
             label={t('common.retry')}

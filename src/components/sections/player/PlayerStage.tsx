@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
 import { ModeHints } from '@/components/features/player/ModeHints'
 import { SeekIndicator } from '@/components/features/player/SeekIndicator'
 import { SlotVideo } from '@/components/features/player/SlotVideo'
@@ -7,6 +8,7 @@ import { usePlayerKeys } from '@/hooks/usePlayerKeys'
 import { getItemKey } from '@/lib/catalogItem'
 import { scaleRect, type PlayerLayout } from '@/lib/player/layout'
 import { isSingleStreamMode, isSmallSlot } from '@/lib/player/session'
+import { isFinished } from '@/playback/status'
 import { useSettings } from '@/stores/settingsStore'
 import { useScale } from '@/tokens/styles'
 import { applyOpacity, colors, fill } from '@/tokens/theme'
@@ -19,6 +21,7 @@ type Props = PlayerSectionProps & { layout: PlayerLayout }
 export function PlayerStage({ player, focused: { item, controller }, layout }: Props) {
   const scale = useScale()
   const chatOpacity = useSettings((settings) => settings.chatOpacity)
+  const hasMessage = useStore(controller.store, isFinished)
   usePlayerKeys(player, controller)
 
   const { mode } = player.session
@@ -55,7 +58,7 @@ export function PlayerStage({ player, focused: { item, controller }, layout }: P
           />
         </View>
       )}
-      {isUncovered && (
+      {isUncovered && !hasMessage && (
         <ModeHints mode={mode} isSeekable={item.kind !== 'live'} area={layout.clearArea} />
       )}
       {isUncovered && item.kind !== 'live' && (

@@ -38,7 +38,7 @@ export function SlotControls({ player, layout }: Props) {
     return (
       <View key={slotIndex} style={[styles.slot, scaleRect(rect, scale)]}>
         {isSmallSlot(mode, slotIndex) ? (
-          <SmallSlot player={player} playback={playback} isDimmed={!isActive} />
+          <SmallSlot player={player} playback={playback} width={rect.width} isDimmed={!isActive} />
         ) : playback ? (
           <FilledSlot
             player={player}

@@ -14,21 +14,33 @@ import type { Player } from '@/stores/playerStore'
 import { createStyles } from '@/tokens/styles'
 import { colors, fill } from '@/tokens/theme'
 
-type Props = { player: Player; playback: SlotPlayback | undefined; isDimmed: boolean }
+/** A narrower slot shows a message as an icon alone. */
+const MIN_TEXT_WIDTH = 180
+
+type Props = {
+  player: Player
+  playback: SlotPlayback | undefined
+  width: number
+  isDimmed: boolean
+}
 
 /** The small slot of picture-in-picture. It takes no focus: its actions are in the More sheet. */
-export function SmallSlot({ player, playback, isDimmed }: Props) {
+export function SmallSlot({ player, playback, width, isDimmed }: Props) {
   const { t } = useTranslation()
   const styles = useStyles()
   return (
     <>
       {playback ? (
-        <SmallStream player={player} playback={playback} isDimmed={isDimmed} />
+        <SmallStream player={player} playback={playback} width={width} isDimmed={isDimmed} />
       ) : (
         <TouchTarget testID="small-slot" onPress={() => player.openPicker()} style={fill}>
-          <SlotNotice icon="plus" title={t('player.emptySlot.title')}>
-            <KeyHints hints={[{ keys: ['up'], label: t('player.otherStreams') }]} />
-          </SlotNotice>
+          {width < MIN_TEXT_WIDTH ? (
+            <SlotNotice icon="plus" />
+          ) : (
+            <SlotNotice icon="plus" title={t('player.emptySlot.title')}>
+              <KeyHints hints={[{ keys: ['up'], label: t('player.otherStreams') }]} />
+            </SlotNotice>
+          )}
         </TouchTarget>
       )}
       <View style={styles.outline} />
@@ -36,15 +48,20 @@ export function SmallSlot({ player, playback, isDimmed }: Props) {
   )
 }
 
-function SmallStream({ player, playback, isDimmed }: Props & { playback: SlotPlayback }) {
+function SmallStream({ player, playback, width, isDimmed }: Props & { playback: SlotPlayback }) {
   const { t } = useTranslation()
   const failure = useStore(playback.controller.store, (state) => state.failure)
   if (useStore(playback.controller.store, isFinished)) {
+    const { icon, title } = getStopText(playback.item, failure)
     return (
       <TouchTarget testID="small-slot" onPress={() => player.openPanel('more')} style={fill}>
-        <SlotNotice title={getStopText(playback.item, failure).title}>
-          <KeyHints hints={[{ keys: 'holdOk', label: t('player.controls.more') }]} />
-        </SlotNotice>
+        {width < MIN_TEXT_WIDTH ? (
+          <SlotNotice icon={icon} />
+        ) : (
+          <SlotNotice title={title}>
+            <KeyHints hints={[{ keys: 'holdOk', label: t('player.controls.more') }]} />
+          </SlotNotice>
+        )}
       </TouchTarget>
     )
   }

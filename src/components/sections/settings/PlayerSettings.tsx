@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next'
+import { formatQuality } from '@/components/features/player/optionText'
 import { SettingsHeading } from '@/components/features/settings/SettingsHeading'
 import { SettingsList } from '@/components/features/settings/SettingsList'
 import { StepperRow } from '@/components/primitives/StepperRow'
@@ -15,7 +16,7 @@ export function PlayerSettings() {
         label={t('settings.quality.label')}
         description={t('settings.quality.description')}
         options={QUALITIES}
-        formatValue={(quality) => (quality === 'auto' ? t('settings.quality.auto') : quality)}
+        formatValue={formatQuality}
         requiresEditMode
       />
       <SwitchRow
