@@ -9,3 +9,10 @@ import _ "embed"
 //
 //go:embed openapi.yaml
 var Spec []byte
+
+// The limits of the contract on typed text, in code points.
+const (
+	MinSearchLength   = 2
+	MaxSearchLength   = 100
+	MaxChatTextLength = 500
+)

@@ -2,12 +2,17 @@
 package apierror
 
 import (
+	"context"
 	"errors"
 	"fmt"
 	"time"
 
 	"tallylight/server/api"
+	"tallylight/server/internal/upstream"
 )
+
+// ErrInvalidCursor refuses a cursor that the server did not issue.
+var ErrInvalidCursor = New(api.ErrorCodeInvalidRequest, "cursor is not a nextCursor of this list")
 
 // Error is a failure whose code and message are safe to send to the app.
 type Error struct {
@@ -33,4 +38,15 @@ func NewRateLimited(resetAt time.Time) *Error {
 func HasCode(err error, code api.ErrorCode) bool {
 	apiErr, ok := errors.AsType[*Error](err)
 	return ok && apiErr.Code == code
+}
+
+// Classify returns what the app may know about err.
+func Classify(err error) *Error {
+	if apiErr, ok := errors.AsType[*Error](err); ok {
+		return apiErr
+	}
+	if errors.Is(err, upstream.ErrUnavailable) || errors.Is(err, context.DeadlineExceeded) {
+		return New(api.ErrorCodeUpstreamUnavailable, "an upstream service is unavailable")
+	}
+	return New(api.ErrorCodeInternal, "internal server error")
 }

@@ -62,10 +62,15 @@ func New(ctx context.Context, cfg config.Config, logger *slog.Logger) (*App, err
 	a.addAuth(cfg)
 	a.addFollows(cfg)
 	a.addNotifications()
-	a.workers = append(a.workers, a.listener.Run)
 	a.addCatalog(cfg)
-	a.addPlayback()
+	a.addPlayback(cfg)
 	a.addChat(cfg)
 	a.addPhoneInput(cfg)
+	a.workers = append(a.workers, a.listener.Run)
 	return a, nil
+}
+
+// PollFollows polls every registered account now, and returns when the results are committed.
+func (a *App) PollFollows(ctx context.Context) error {
+	return a.poller.PollAllAccounts(ctx)
 }

@@ -8,9 +8,9 @@ import (
 	"runtime/debug"
 	"time"
 
-	"github.com/maypok86/otter/v2"
 	"golang.org/x/sync/singleflight"
 
+	"tallylight/server/internal/apierror"
 	"tallylight/server/internal/upstream"
 )
 
@@ -25,17 +25,17 @@ const (
 
 // Options configures a Cache.
 type Options struct {
-	MaxEntries int
+	MaxEntries uint64
 	// TTL is how long a value is returned without loading it again.
 	TTL time.Duration
-	// StaleTTL is how long after TTL a value is still returned while its upstream is unavailable.
+	// StaleTTL is how long after TTL a value is still returned while its source is unavailable.
 	StaleTTL time.Duration
 }
 
 // Cache holds values by key. Callers share the values and must not modify them.
 type Cache[V any] struct {
 	options Options
-	entries *otter.Cache[string, entry[V]]
+	entries Map[entry[V]]
 	loads   singleflight.Group
 }
 
@@ -47,19 +47,13 @@ type entry[V any] struct {
 
 // New returns an empty Cache.
 func New[V any](options Options) *Cache[V] {
-	return &Cache[V]{
-		options: options,
-		entries: otter.Must(&otter.Options[string, entry[V]]{
-			MaximumSize:      options.MaxEntries,
-			ExpiryCalculator: otter.ExpiryWriting[string, entry[V]](options.TTL + options.StaleTTL),
-		}),
-	}
+	return &Cache[V]{options: options, entries: NewMap[entry[V]](options.MaxEntries, options.TTL+options.StaleTTL)}
 }
 
 // Get returns the value of key, and calls load when it is missing or older than the TTL.
 // An error is never cached.
 func (c *Cache[V]) Get(ctx context.Context, key string, load func(context.Context) (V, error)) (V, error) {
-	cached, _ := c.entries.GetIfPresent(key)
+	cached, _ := c.entries.Get(key)
 	switch now := time.Now(); {
 	case !now.Before(cached.expiresAt):
 		return c.awaitLoad(ctx, key, load)
@@ -69,15 +63,10 @@ func (c *Cache[V]) Get(ctx context.Context, key string, load func(context.Contex
 	ctx, cancel := context.WithTimeout(ctx, refreshTimeout)
 	defer cancel()
 	value, err := c.awaitLoad(ctx, key, load)
-	if errors.Is(err, upstream.ErrUnavailable) || errors.Is(err, context.DeadlineExceeded) {
+	if isOutage(err) {
 		return cached.value, nil
 	}
 	return value, err
-}
-
-// Delete removes the value of key.
-func (c *Cache[V]) Delete(key string) {
-	c.entries.Invalidate(key)
 }
 
 // awaitLoad starts or joins the load of key. The load continues when ctx ends, for the other callers.
@@ -94,7 +83,7 @@ func (c *Cache[V]) awaitLoad(ctx context.Context, key string, load func(context.
 
 func (c *Cache[V]) loadEntry(ctx context.Context, key string, load func(context.Context) (V, error)) (V, error) {
 	// Another load can finish between the lookup in Get and the start of this one.
-	cached, found := c.entries.GetIfPresent(key)
+	cached, found := c.entries.Get(key)
 	if time.Now().Before(cached.refreshAt) {
 		return cached.value, nil
 	}
@@ -102,9 +91,9 @@ func (c *Cache[V]) loadEntry(ctx context.Context, key string, load func(context.
 	if err == nil {
 		refreshAt := time.Now().Add(c.options.TTL)
 		c.entries.Set(key, entry[V]{value: value, refreshAt: refreshAt, expiresAt: refreshAt.Add(c.options.StaleTTL)})
-	} else if found && errors.Is(err, upstream.ErrUnavailable) {
+	} else if found && isOutage(err) {
 		cached.refreshAt = time.Now().Add(min(c.options.TTL, maxRetryDelay, time.Until(cached.expiresAt)))
-		c.entries.ComputeIfPresent(key, func(entry[V]) (entry[V], otter.ComputeOp) { return cached, otter.WriteOp })
+		c.entries.Set(key, cached)
 	}
 	return value, err
 }
@@ -119,4 +108,10 @@ func runLoad[V any](ctx context.Context, load func(context.Context) (V, error)) 
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), loadTimeout)
 	defer cancel()
 	return load(ctx)
+}
+
+// isOutage reports whether a load failed without an answer, such as that its subject no longer exists.
+func isOutage(err error) bool {
+	_, isAnswer := errors.AsType[*apierror.Error](err)
+	return errors.Is(err, upstream.ErrUnavailable) || (err != nil && !isAnswer)
 }

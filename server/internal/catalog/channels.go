@@ -15,10 +15,7 @@ func (s *Service) GetChannel(ctx context.Context, channelID string) (api.Channel
 	if err != nil {
 		return api.ChannelDetail{}, err
 	}
-	detail := api.ChannelDetail{
-		Channel:     api.Channel{ID: user.ID, Login: user.Login, DisplayName: user.DisplayName, AvatarURL: user.AvatarURL},
-		Description: user.Description,
-	}
+	detail := api.ChannelDetail{Channel: user.ToChannel(), Description: user.Description}
 	profile, lastGameName := new(twitch.ChannelProfile), new(string)
 	parts := &partGroup{logger: s.logger}
 	loadPart(parts, &profile, func() (twitch.ChannelProfile, error) { return s.getChannelProfile(ctx, channelID) })

@@ -9,13 +9,8 @@ import (
 	"tallylight/server/internal/apierror"
 )
 
-const (
-	minSearchLength = 2
-	maxSearchLength = 100
-
-	// twitchHostPattern also matches after other words, as in the text that Twitch's app shares.
-	twitchHostPattern = `(?:^|\s)(?:https?://)?(?:(?:www|m|go)\.)?twitch\.tv/`
-)
+// twitchHostPattern also matches after other words, as in the text that Twitch's app shares.
+const twitchHostPattern = `(?:^|\s)(?:https?://)?(?:(?:www|m|go)\.)?twitch\.tv/`
 
 var (
 	gameAddressPattern    = regexp.MustCompile(twitchHostPattern + `directory/category/([a-z0-9-]+)`)
@@ -25,9 +20,9 @@ var (
 // normalizeSearchText reduces text to the name that the viewer means. The limits count code points.
 func normalizeSearchText(text string) (string, error) {
 	text = strings.Join(strings.Fields(text), " ")
-	if length := utf8.RuneCountInString(text); length < minSearchLength || length > maxSearchLength {
+	if length := utf8.RuneCountInString(text); length < api.MinSearchLength || length > api.MaxSearchLength {
 		return "", apierror.New(api.ErrorCodeInvalidRequest,
-			"q must have %d to %d characters, but has %d", minSearchLength, maxSearchLength, length)
+			"q must have %d to %d characters, but has %d", api.MinSearchLength, api.MaxSearchLength, length)
 	}
 	text = strings.ToLower(text)
 	if match := gameAddressPattern.FindStringSubmatch(text); match != nil {

@@ -44,7 +44,7 @@ func NewRelay(hub *Hub, authService *auth.Service, twitchClient *twitch.Client, 
 	}
 }
 
-// client is the state of one socket. Only the goroutine of Serve uses its session and room.
+// client is the state of one socket. Only the goroutine of ServeSocket uses its session and room.
 type client struct {
 	*Relay
 
@@ -58,8 +58,8 @@ type client struct {
 	leave     func()
 }
 
-// Serve handles the events of conn until it ends or sends a malformed one.
-func (r *Relay) Serve(conn *socket.Conn) {
+// ServeSocket handles the events of conn until it ends or sends a malformed one.
+func (r *Relay) ServeSocket(conn *socket.Conn) {
 	c := &client{Relay: r, conn: conn, authErr: errNotAuthenticated}
 	defer c.sends.Wait()
 	defer c.leaveRoom()

@@ -16,8 +16,6 @@ import (
 	"tallylight/server/internal/twitch"
 )
 
-const maxTextCodePoints = 500
-
 var refusalCodeByErrorCode = map[api.ErrorCode]api.ChatSendRefusalCode{
 	api.ErrorCodeUnauthorized:  api.ChatSendRefusalCodeUnauthorized,
 	api.ErrorCodeSignInExpired: api.ChatSendRefusalCodeSignInExpired,
@@ -39,7 +37,7 @@ func (s *sender) sendMessage(ctx context.Context, session auth.Session, channelI
 		return "", &twitch.SendRefusedError{Code: api.ChatSendRefusalCodeNotJoined}
 	case text == "":
 		return "", &twitch.SendRefusedError{Code: api.ChatSendRefusalCodeEmpty}
-	case utf8.RuneCountInString(text) > maxTextCodePoints:
+	case utf8.RuneCountInString(text) > api.MaxChatTextLength:
 		return "", &twitch.SendRefusedError{Code: api.ChatSendRefusalCodeTooLong}
 	}
 	if err := s.auth.CheckSession(ctx, session); err != nil {

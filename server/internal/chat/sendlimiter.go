@@ -2,9 +2,10 @@ package chat
 
 import (
 	"slices"
+	"sync"
 	"time"
 
-	"github.com/maypok86/otter/v2"
+	"tallylight/server/internal/cache"
 )
 
 // Twitch ignores an account's messages for an hour after it exceeds these limits.
@@ -18,7 +19,8 @@ const (
 // sendLimiter keeps a sliding window for each account. A token bucket would either exceed the
 // window's limit or refuse messages that Twitch allows.
 type sendLimiter struct {
-	sendsByAccountID *otter.Cache[string, []sendRecord]
+	mutex            sync.Mutex
+	sendsByAccountID cache.Map[[]sendRecord]
 }
 
 type sendRecord struct {
@@ -27,26 +29,27 @@ type sendRecord struct {
 }
 
 func newSendLimiter() *sendLimiter {
-	return &sendLimiter{sendsByAccountID: otter.Must(&otter.Options[string, []sendRecord]{MaximumSize: 100_000})}
+	return &sendLimiter{sendsByAccountID: cache.NewMap[[]sendRecord](100_000, sendWindow)}
 }
 
 // reserveSend records a send and returns 0, or else returns the delay after which one is allowed.
 func (l *sendLimiter) reserveSend(accountID, channelID string, now time.Time) time.Duration {
+	l.mutex.Lock()
+	defer l.mutex.Unlock()
+	sends, _ := l.sendsByAccountID.Get(accountID)
+	sends = slices.DeleteFunc(sends, func(send sendRecord) bool { return now.Sub(send.sentAt) >= sendWindow })
 	var delay time.Duration
-	l.sendsByAccountID.Compute(accountID, func(sends []sendRecord, _ bool) ([]sendRecord, otter.ComputeOp) {
-		sends = slices.DeleteFunc(sends, func(send sendRecord) bool { return now.Sub(send.sentAt) >= sendWindow })
-		if len(sends) >= maxSendsPerWindow {
-			delay = sendWindow - now.Sub(sends[0].sentAt)
+	if len(sends) >= maxSendsPerWindow {
+		delay = sendWindow - now.Sub(sends[0].sentAt)
+	}
+	for _, send := range sends {
+		if send.channelID == channelID {
+			delay = max(delay, minSendInterval-now.Sub(send.sentAt))
 		}
-		for _, send := range sends {
-			if send.channelID == channelID {
-				delay = max(delay, minSendInterval-now.Sub(send.sentAt))
-			}
-		}
-		if delay == 0 {
-			sends = append(sends, sendRecord{channelID: channelID, sentAt: now})
-		}
-		return sends, otter.WriteOp
-	})
+	}
+	if delay == 0 {
+		sends = append(sends, sendRecord{channelID: channelID, sentAt: now})
+	}
+	l.sendsByAccountID.Set(accountID, sends)
 	return delay
 }

@@ -4,8 +4,10 @@ package config
 import (
 	"errors"
 	"fmt"
+	"net"
 	"net/mail"
 	"net/url"
+	"regexp"
 	"strings"
 	"time"
 
@@ -13,6 +15,8 @@ import (
 )
 
 const minSecretLength = 32
+
+var versionPattern = regexp.MustCompile(`^\d+\.\d+\.\d+(-[\w.-]+)?$`)
 
 // Config holds every setting. docs/deploying.md describes the variables.
 type Config struct {
@@ -97,6 +101,10 @@ func Load(variables map[string]string) (Config, error) {
 		validateHTTPURL("APP_DOWNLOAD_URL", cfg.Release.DownloadURL),
 		validateSecret("JWT_SECRET", cfg.JWTSecret),
 		validateSecret("TOKEN_ENCRYPTION_KEY", cfg.TokenEncryptionKey),
+		validatePositive("REQUESTS_PER_SECOND", cfg.RequestsPerSecond),
+		validatePositive("CATALOG_CACHE_TTL", cfg.CatalogCacheTTL),
+		validateProxies(cfg.TrustedProxies),
+		validateVersion(cfg.Release.LatestVersion),
 		validateSMTP(cfg.SMTP),
 	)
 }
@@ -115,6 +123,29 @@ func validateHTTPURL(name, value string) error {
 func validateSecret(name, value string) error {
 	if value != "" && len(value) < minSecretLength {
 		return fmt.Errorf("%s must have at least %d characters, but has %d", name, minSecretLength, len(value))
+	}
+	return nil
+}
+
+func validatePositive[T int | time.Duration](name string, value T) error {
+	if value <= 0 {
+		return fmt.Errorf("%s must be above 0, but is %v", name, value)
+	}
+	return nil
+}
+
+func validateProxies(proxies []string) error {
+	for _, proxy := range proxies {
+		if _, _, err := net.ParseCIDR(proxy); err != nil && net.ParseIP(proxy) == nil {
+			return fmt.Errorf("TRUSTED_PROXIES must list IP addresses or CIDR ranges, but has %q", proxy)
+		}
+	}
+	return nil
+}
+
+func validateVersion(version string) error {
+	if version != "" && !versionPattern.MatchString(version) {
+		return fmt.Errorf("APP_LATEST_VERSION must be a semantic version such as 1.2.0, but is %q", version)
 	}
 	return nil
 }

@@ -6,7 +6,6 @@ import (
 	"strings"
 	"time"
 
-	"tallylight/server/api"
 	"tallylight/server/internal/apierror"
 	"tallylight/server/internal/twitch"
 )
@@ -36,7 +35,7 @@ func parseCursor(cursor string) (twitch.Follow, error) {
 	timeText, channelID, found := strings.Cut(cursor, "_")
 	unixNanoseconds, err := strconv.ParseInt(timeText, 10, 64)
 	if err != nil || !found {
-		return twitch.Follow{}, apierror.New(api.ErrorCodeInvalidRequest, "cursor is not a nextCursor of this list")
+		return twitch.Follow{}, apierror.ErrInvalidCursor
 	}
 	return twitch.Follow{ChannelID: channelID, FollowedAt: time.Unix(0, unixNanoseconds)}, nil
 }

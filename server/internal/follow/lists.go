@@ -87,14 +87,9 @@ func (s *Service) buildChannelPage(
 	}
 	channels := lo.Map(pickValues(users, page.Items), func(user twitch.User, _ int) api.Channel {
 		stream, isLive := streamByChannelID[user.ID]
-		return api.Channel{
-			ID:          user.ID,
-			Login:       user.Login,
-			DisplayName: user.DisplayName,
-			AvatarURL:   user.AvatarURL,
-			IsLive:      isLive,
-			GameName:    stream.GameName,
-		}
+		channel := user.ToChannel()
+		channel.IsLive, channel.GameName = isLive, stream.GameName
+		return channel
 	})
 	return &api.ChannelPage{Items: channels, NextCursor: page.NextCursor}, nil
 }

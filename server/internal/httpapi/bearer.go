@@ -43,7 +43,7 @@ func requireBearerToken(service *auth.Service) gin.HandlerFunc {
 			return
 		}
 		// One device's HTTP cache serves all of its accounts.
-		c.Header("Cache-Control", "no-store")
+		forbidCaching(c)
 		accessToken, err := request.BearerExtractor{}.ExtractToken(c.Request)
 		if err != nil {
 			writeError(c, apierror.New(api.ErrorCodeUnauthorized, "the Authorization header has no bearer token"))

@@ -7,12 +7,7 @@ import (
 )
 
 func (s *Server) OpenChatSocket(c *gin.Context) {
-	conn, err := s.Sockets.Upgrade(c.Writer, c.Request)
-	if err != nil {
-		return
-	}
-	defer conn.Close()
-	s.Chat.Serve(conn)
+	s.Sockets.Serve(c.Writer, c.Request, s.Chat.ServeSocket)
 }
 
 func (s *Server) ListReplayMessages(c *gin.Context, videoID api.VideoID, params api.ListReplayMessagesParams) {

@@ -12,11 +12,11 @@ import (
 
 	"github.com/gin-contrib/cors"
 	"github.com/gin-gonic/gin"
-	"github.com/maypok86/otter/v2"
 	"golang.org/x/time/rate"
 
 	"tallylight/server/api"
 	"tallylight/server/internal/apierror"
+	"tallylight/server/internal/cache"
 )
 
 const (
@@ -71,15 +71,15 @@ func limitRequest(c *gin.Context) {
 // limitRequestRate gives each client address a token bucket. Playlists are exempt, because a
 // player does not wait for a reset time.
 func limitRequestRate(requestsPerSecond int) gin.HandlerFunc {
-	limiters := otter.Must(&otter.Options[string, *rate.Limiter]{MaximumSize: 100_000})
+	limiters := cache.NewMap[*rate.Limiter](100_000, burstSeconds*time.Second)
+	newLimiter := func() *rate.Limiter {
+		return rate.NewLimiter(rate.Limit(requestsPerSecond), requestsPerSecond*burstSeconds)
+	}
 	return func(c *gin.Context) {
 		if strings.HasSuffix(c.FullPath(), ".m3u8") {
 			return
 		}
-		limiter, _ := limiters.ComputeIfAbsent(c.ClientIP(), func() (limiter *rate.Limiter, cancel bool) {
-			return rate.NewLimiter(rate.Limit(requestsPerSecond), requestsPerSecond*burstSeconds), false
-		})
-		if !limiter.Allow() {
+		if !limiters.GetOrCreate(c.ClientIP(), newLimiter).Allow() {
 			writeError(c, apierror.NewRateLimited(time.Now().Add(time.Second)))
 		}
 	}

@@ -7,11 +7,7 @@ import (
 )
 
 func (s *Server) OpenNotificationSocket(c *gin.Context) {
-	conn, err := s.Sockets.Upgrade(c.Writer, c.Request)
-	if err != nil {
-		return
-	}
-	s.Notifications.ServeSocket(conn)
+	s.Sockets.Serve(c.Writer, c.Request, s.Notifications.ServeSocket)
 }
 
 func (s *Server) PutRegistration(c *gin.Context) {

@@ -13,6 +13,7 @@ import (
 	"tallylight/server/api"
 	"tallylight/server/internal/apierror"
 	"tallylight/server/internal/phoneinput"
+	"tallylight/server/internal/socket"
 )
 
 const (
@@ -28,12 +29,9 @@ func (s *Server) OpenPhoneInputSocket(c *gin.Context, params api.OpenPhoneInputS
 		writeError(c, apierror.New(api.ErrorCodeInvalidRequest, "field must be search or chat, but is %q", params.Field))
 		return
 	}
-	conn, err := s.Sockets.Upgrade(c.Writer, c.Request)
-	if err != nil {
-		return
-	}
-	defer conn.Close()
-	s.PhoneInput.ServeTV(conn, params.Field, lo.FromPtr(params.Language))
+	s.Sockets.Serve(c.Writer, c.Request, func(conn *socket.Conn) {
+		s.PhoneInput.ServeTV(conn, params.Field, lo.FromPtr(params.Language))
+	})
 }
 
 func (s *Server) GetPhonePage(c *gin.Context, linkID string, params api.GetPhonePageParams) {
@@ -70,12 +68,9 @@ func (s *Server) OpenPhonePageSocket(c *gin.Context, linkID string) {
 		writeError(c, apierror.New(api.ErrorCodeInvalidRequest, "cookie %s is missing", phoneKeyCookie))
 		return
 	}
-	conn, err := s.Sockets.Upgrade(c.Writer, c.Request)
-	if err != nil {
-		return
-	}
-	defer conn.Close()
-	s.PhoneInput.ServePhone(conn, linkID, phoneKey)
+	s.Sockets.Serve(c.Writer, c.Request, func(conn *socket.Conn) {
+		s.PhoneInput.ServePhone(conn, linkID, phoneKey)
+	})
 }
 
 // writePhoneContent keeps the page's URL, which is a secret, away from caches and other sites.
@@ -83,6 +78,6 @@ func writePhoneContent(c *gin.Context, status int, extension string, content []b
 	c.Header("Content-Security-Policy", phonePagePolicy)
 	c.Header("Referrer-Policy", "no-referrer")
 	c.Header("X-Content-Type-Options", "nosniff")
-	c.Header("Cache-Control", "no-store")
+	forbidCaching(c)
 	c.Data(status, mime.TypeByExtension(extension), content)
 }

@@ -61,8 +61,3 @@ func writePlaylist(c *gin.Context, playlist []byte, err error) {
 	}
 	c.Data(http.StatusOK, "application/vnd.apple.mpegurl", playlist)
 }
-
-// forbidCaching keeps a proxy from repeating a live window or a clock reading.
-func forbidCaching(c *gin.Context) {
-	c.Header("Cache-Control", "no-store")
-}

@@ -1,7 +1,6 @@
 package httpapi
 
 import (
-	"context"
 	"errors"
 	"math"
 	"net/http"
@@ -12,7 +11,6 @@ import (
 
 	"tallylight/server/api"
 	"tallylight/server/internal/apierror"
-	"tallylight/server/internal/upstream"
 )
 
 var statusByErrorCode = map[api.ErrorCode]int{
@@ -55,7 +53,7 @@ func writeNoContent(c *gin.Context, err error) {
 // writeError replies with the code of err and records err for logFailures.
 func writeError(c *gin.Context, err error) {
 	c.Errors = append(c.Errors, &gin.Error{Err: err})
-	apiErr := classifyError(err)
+	apiErr := apierror.Classify(err)
 	body := api.Error{Code: apiErr.Code, Message: apiErr.Message}
 	if apiErr.Code == api.ErrorCodeRateLimited {
 		body.ResetAt = &apiErr.ResetAt
@@ -63,17 +61,6 @@ func writeError(c *gin.Context, err error) {
 		c.Header("Retry-After", strconv.Itoa(int(delaySec)))
 	}
 	c.AbortWithStatusJSON(statusByErrorCode[apiErr.Code], body)
-}
-
-// classifyError returns what the client may know about err.
-func classifyError(err error) *apierror.Error {
-	if apiErr, ok := errors.AsType[*apierror.Error](err); ok {
-		return apiErr
-	}
-	if errors.Is(err, upstream.ErrUnavailable) || errors.Is(err, context.DeadlineExceeded) {
-		return apierror.New(api.ErrorCodeUpstreamUnavailable, "an upstream service is unavailable")
-	}
-	return apierror.New(api.ErrorCodeInternal, "internal server error")
 }
 
 // bindJSON decodes the request body. When it returns false, it has replied with the error.
@@ -85,4 +72,8 @@ func bindJSON(c *gin.Context, body any) bool {
 		writeError(c, apierror.New(api.ErrorCodeInvalidRequest, "decode request body: %v", err))
 	}
 	return err == nil
+}
+
+func forbidCaching(c *gin.Context) {
+	c.Header("Cache-Control", "no-store")
 }

@@ -29,7 +29,7 @@ type connection struct {
 	lastReadID int64
 }
 
-// ServeSocket delivers a device's notifications until the connection or the session ends, and closes conn.
+// ServeSocket delivers a device's notifications until the connection or the session ends.
 func (s *Service) ServeSocket(conn *socket.Conn) {
 	session, err := s.authenticateSocket(conn)
 	if err != nil {
@@ -38,7 +38,7 @@ func (s *Service) ServeSocket(conn *socket.Conn) {
 	}
 	device := &connection{service: s, conn: conn, session: session}
 	var reader sync.WaitGroup
-	reader.Go(func() { s.closeSocket(conn, device.readAcknowledgements(conn.Context())) })
+	reader.Go(func() { s.closeSocket(conn, device.readAcknowledgments(conn.Context())) })
 	s.closeSocket(conn, device.sendNotifications(conn.Context()))
 	reader.Wait()
 }
@@ -64,17 +64,16 @@ func (s *Service) closeSocket(conn *socket.Conn, cause error) {
 	if errors.Is(cause, errDisconnected) || conn.Context().Err() != nil {
 		return
 	}
-	apiErr, ok := errors.AsType[*apierror.Error](cause)
-	if !ok {
+	apiErr := apierror.Classify(cause)
+	if apiErr.Code == api.ErrorCodeInternal {
 		s.Logger.Error("notification socket failed", "error", cause)
-		apiErr = apierror.New(api.ErrorCodeInternal, "internal server error")
 	}
 	conn.Send(api.NotificationErrorEvent{
 		Type: api.NotificationErrorEventTypeError, Code: apiErr.Code, Message: apiErr.Message,
 	})
 }
 
-func (c *connection) readAcknowledgements(ctx context.Context) error {
+func (c *connection) readAcknowledgments(ctx context.Context) error {
 	for {
 		received, err := c.conn.Receive()
 		if err != nil {

@@ -26,8 +26,8 @@ const (
 
 // maxLengthByField counts code points.
 var maxLengthByField = map[api.PhoneInputField]int{
-	api.PhoneInputFieldSearch: 100,
-	api.PhoneInputFieldChat:   500,
+	api.PhoneInputFieldSearch: api.MaxSearchLength,
+	api.PhoneInputFieldChat:   api.MaxChatTextLength,
 }
 
 // ServePhone claims the link for the phone that holds phoneKey, and relays its input until the

@@ -9,7 +9,6 @@ import (
 	"regexp"
 	"time"
 
-	"github.com/maypok86/otter/v2"
 	"github.com/samber/lo"
 
 	"tallylight/server/api"
@@ -35,6 +34,9 @@ var (
 	ErrExpired = apierror.New(api.ErrorCodeNotFound, "playback does not exist or has expired")
 
 	idPattern = regexp.MustCompile(`^[\w-]{1,200}$`)
+
+	// StaleTTL keeps a stream playing while the database is unreachable.
+	sourceCacheOptions = cache.Options{MaxEntries: maxCachedPlaybacks, TTL: renewalInterval, StaleTTL: idleTTL}
 )
 
 // Source is what Twitch returned for one playback.
@@ -57,12 +59,7 @@ type Service struct {
 	store     Store
 	publicURL string
 	sources   *cache.Cache[Source]
-	rewriters *otter.Cache[variantKey, *lowLatencyRewriter]
-}
-
-type variantKey struct {
-	playbackID   string
-	variantIndex int
+	rewriters cache.Map[*lowLatencyRewriter]
 }
 
 // NewService returns a Service whose playback URLs start with publicURL.
@@ -71,11 +68,8 @@ func NewService(twitchClient *twitch.Client, store Store, publicURL string) *Ser
 		twitch:    twitchClient,
 		store:     store,
 		publicURL: publicURL,
-		sources:   cache.New[Source](cache.Options{MaxEntries: maxCachedPlaybacks, TTL: renewalInterval}),
-		rewriters: otter.Must(&otter.Options[variantKey, *lowLatencyRewriter]{
-			MaximumSize:      maxCachedPlaybacks,
-			ExpiryCalculator: otter.ExpiryAccessing[variantKey, *lowLatencyRewriter](time.Minute),
-		}),
+		sources:   cache.New[Source](sourceCacheOptions),
+		rewriters: cache.NewMap[*lowLatencyRewriter](maxCachedPlaybacks, time.Minute),
 	}
 }
 
@@ -134,10 +128,7 @@ func (s *Service) GetMediaPlaylist(
 	if !lowLatency {
 		return rewriteMediaPlaylist(playlist), nil
 	}
-	key := variantKey{playbackID, variantIndex}
-	rewriter, _ := s.rewriters.ComputeIfAbsent(key, func() (rewriter *lowLatencyRewriter, cancel bool) {
-		return newLowLatencyRewriter(), false
-	})
+	rewriter := s.rewriters.GetOrCreate(fmt.Sprintf("%s/%d", playbackID, variantIndex), newLowLatencyRewriter)
 	return rewriter.rewritePlaylist(playlist), nil
 }
 

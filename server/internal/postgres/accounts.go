@@ -2,7 +2,6 @@ package postgres
 
 import (
 	"context"
-	"errors"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -83,12 +82,4 @@ func (s *AccountStore) DeleteSession(ctx context.Context, session Session) error
 func (s *AccountStore) DeleteAccount(ctx context.Context, accountID string) error {
 	_, err := s.pool.Exec(ctx, `DELETE FROM accounts WHERE id = $1`, accountID)
 	return err
-}
-
-func scanOptionalRow(row pgx.Row, destinations ...any) (found bool, err error) {
-	err = row.Scan(destinations...)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return false, nil
-	}
-	return err == nil, err
 }

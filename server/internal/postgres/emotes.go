@@ -2,10 +2,8 @@ package postgres
 
 import (
 	"context"
-	"errors"
 	"time"
 
-	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"tallylight/server/api"
@@ -37,14 +35,11 @@ func NewEmoteStore(pool *pgxpool.Pool) *EmoteStore {
 // FindSet returns false if the set of key is missing or has expired.
 func (s *EmoteStore) FindSet(ctx context.Context, key EmoteSetKey) (EmoteSet, bool, error) {
 	var set EmoteSet
-	err := s.pool.QueryRow(ctx,
+	row := s.pool.QueryRow(ctx,
 		`SELECT emotes, badges FROM emote_sets WHERE source = $1 AND scope = $2 AND expires_at > now()`,
-		key.Source, key.Scope,
-	).Scan(&set.Emotes, &set.Badges)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return EmoteSet{}, false, nil
-	}
-	return set, err == nil, err
+		key.Source, key.Scope)
+	found, err := scanOptionalRow(row, &set.Emotes, &set.Badges)
+	return set, found, err
 }
 
 // SaveSet inserts or replaces the set of key.

@@ -43,11 +43,8 @@ func (s *PhoneLinkStore) CreateLink(
 
 // FindLinks returns links by id. An unknown or expired link has no entry.
 func (s *PhoneLinkStore) FindLinks(ctx context.Context, linkIDs []string) (map[string]PhoneLink, error) {
-	rows, err := s.pool.Query(ctx,
+	rows, _ := s.pool.Query(ctx,
 		`SELECT id, field, phone_key_hash FROM phone_links WHERE id = ANY($1) AND expires_at > now()`, linkIDs)
-	if err != nil {
-		return nil, err
-	}
 	links, err := pgx.CollectRows(rows, pgx.RowToStructByPos[PhoneLink])
 	return lo.KeyBy(links, func(link PhoneLink) string { return link.ID }), err
 }

@@ -1,4 +1,5 @@
 // Package postgres holds all of the server's SQL, with one store for each group of tables.
+// The error of Query is left to pgx.CollectRows, which returns it.
 package postgres
 
 import (
@@ -9,6 +10,7 @@ import (
 	"github.com/golang-migrate/migrate/v4"
 	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
 	"github.com/golang-migrate/migrate/v4/source/iofs"
+	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/jackc/pgx/v5/stdlib"
 
@@ -48,4 +50,12 @@ func runMigrations(pool *pgxpool.Pool, apply func(*migrate.Migrate) error) error
 		return err
 	}
 	return nil
+}
+
+func scanOptionalRow(row pgx.Row, destinations ...any) (found bool, err error) {
+	err = row.Scan(destinations...)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return false, nil
+	}
+	return err == nil, err
 }

@@ -7,14 +7,11 @@ import (
 	"context"
 	"encoding/json"
 	"fmt"
-	"net/http"
 	"slices"
 	"sync"
 	"time"
 
 	"github.com/gorilla/websocket"
-
-	"tallylight/server/api"
 )
 
 const (
@@ -39,80 +36,25 @@ type Event struct {
 	JSON []byte `json:"-"`
 }
 
-// Upgrader turns requests into connections.
-type Upgrader struct {
-	upgrader  websocket.Upgrader
-	shutdown  chan struct{}
-	openConns sync.WaitGroup
-}
-
-// NewUpgrader returns an Upgrader that accepts allowedOrigins and requests without an origin.
-func NewUpgrader(allowedOrigins []string) *Upgrader {
-	return &Upgrader{
-		shutdown: make(chan struct{}),
-		upgrader: websocket.Upgrader{
-			WriteBufferPool: &sync.Pool{},
-			Error:           writeHandshakeError,
-			CheckOrigin: func(request *http.Request) bool {
-				origin := request.Header.Get("Origin")
-				// React Native sends the server's own address as the origin.
-				isSameOrigin := origin == "https://"+request.Host || origin == "http://"+request.Host
-				return origin == "" || isSameOrigin || slices.Contains(allowedOrigins, origin)
-			},
-		},
-	}
-}
-
-// Upgrade opens a connection, which the caller must close. On failure it has already replied.
-func (u *Upgrader) Upgrade(writer http.ResponseWriter, request *http.Request) (*Conn, error) {
-	// Counted before the hijack, after which http.Server.Shutdown no longer waits for the request.
-	u.openConns.Add(1)
-	release := sync.OnceFunc(u.openConns.Done)
-	ws, err := u.upgrader.Upgrade(writer, request, nil)
-	if err != nil {
-		release()
-		return nil, err
-	}
-	ws.SetReadLimit(maxMessageBytes)
-	ctx, cancel := context.WithCancel(context.WithoutCancel(request.Context()))
-	conn := &Conn{
-		ws:           ws,
-		ctx:          ctx,
-		cancel:       cancel,
-		release:      release,
-		hasEvents:    make(chan struct{}, 1),
-		hasFullFrame: make(chan struct{}, 1),
-	}
-	conn.writer.Go(func() { conn.writeFrames(u.shutdown) })
-	return conn, nil
-}
-
-// Shutdown ends every connection and waits until its handler has closed it. http.Server.Shutdown
-// does neither, and must come first.
-func (u *Upgrader) Shutdown() {
-	close(u.shutdown)
-	u.openConns.Wait()
-}
-
-func writeHandshakeError(writer http.ResponseWriter, _ *http.Request, status int, reason error) {
-	writer.Header().Set("Content-Type", "application/json")
-	writer.WriteHeader(status)
-	// A failed write means that the client has disconnected.
-	_, _ = writer.Write(Encode(api.Error{Code: api.ErrorCodeInvalidRequest, Message: reason.Error()}))
-}
-
 // Conn is one client's connection. Sending is safe from any goroutine and never blocks.
 type Conn struct {
 	ws           *websocket.Conn
 	ctx          context.Context
 	cancel       context.CancelFunc
-	release      func()
 	writer       sync.WaitGroup
 	hasEvents    chan struct{}
 	hasFullFrame chan struct{}
 
 	mutex sync.Mutex
 	queue [][]byte
+}
+
+func openConn(ctx context.Context, ws *websocket.Conn, shutdown <-chan struct{}) *Conn {
+	ws.SetReadLimit(maxMessageBytes)
+	conn := &Conn{ws: ws, hasEvents: make(chan struct{}, 1), hasFullFrame: make(chan struct{}, 1)}
+	conn.ctx, conn.cancel = context.WithCancel(ctx)
+	conn.writer.Go(func() { conn.writeFrames(shutdown) })
+	return conn
 }
 
 // Context is cancelled when the connection ends.
@@ -170,10 +112,9 @@ func raiseSignal(signal chan<- struct{}) {
 func (c *Conn) Close() {
 	c.cancel()
 	c.writer.Wait()
-	c.release()
 }
 
-// Abort ends the connection at once, without the queued events. Its handler must still call Close.
+// Abort ends the connection at once, without the queued events.
 func (c *Conn) Abort() {
 	c.ws.Close()
 	c.cancel()

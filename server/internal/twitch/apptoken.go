@@ -12,7 +12,6 @@ import (
 	"golang.org/x/sync/singleflight"
 
 	"tallylight/server/internal/config"
-	"tallylight/server/internal/upstream"
 )
 
 // appTokenSource is the TokenSource of calls made for no particular user. Unlike
@@ -54,18 +53,25 @@ func (s *appTokenSource) GetAccessToken(ctx context.Context, rejectedToken strin
 	if limit := s.rateLimit.Load(); limit != nil && time.Now().Before(limit.resetAt) {
 		return "", limit.err
 	}
-	if token := s.token.Load(); token.Valid() && token.AccessToken != rejectedToken {
-		return token.AccessToken, nil
+	current := s.token.Load()
+	if current.Valid() && current.AccessToken != rejectedToken {
+		return current.AccessToken, nil
 	}
-	_, err, _ := s.requests.Do("", func() (any, error) {
-		token, err := s.config.Token(context.WithValue(context.WithoutCancel(ctx), oauth2.HTTPClient, s.httpClient))
-		if err == nil {
-			s.token.Store(token)
-		}
-		return token, err
-	})
-	if err != nil {
-		return "", fmt.Errorf("%w: request app token: %w", upstream.ErrUnavailable, err)
+	if _, err, _ := s.requests.Do("", func() (any, error) { return nil, s.replaceToken(ctx, current) }); err != nil {
+		return "", err
 	}
 	return s.token.Load().AccessToken, nil
+}
+
+// replaceToken does nothing if another caller has already replaced previous.
+func (s *appTokenSource) replaceToken(ctx context.Context, previous *oauth2.Token) error {
+	if s.token.Load() != previous {
+		return nil
+	}
+	token, err := s.config.Token(context.WithValue(context.WithoutCancel(ctx), oauth2.HTTPClient, s.httpClient))
+	if err != nil {
+		return fmt.Errorf("request app token: %w", wrapOAuthError(err))
+	}
+	s.token.Store(token)
+	return nil
 }

@@ -34,17 +34,12 @@ func (c *Client) ListRecentFollows(ctx context.Context, tokens TokenSource, user
 func (c *Client) ListFollowedStreams(
 	ctx context.Context, tokens TokenSource, userID string, extraChannelIDs []string,
 ) ([]api.Stream, error) {
-	listStreams := func(ctx context.Context, path string, userIDs []string) ([]helixStream, error) {
-		request := helixRequest{tokens: tokens, path: path, query: url.Values{"user_id": userIDs}}
-		return listAllPages[helixStream](ctx, c, request)
-	}
-	followed, err := listStreams(ctx, "/streams/followed", []string{userID})
+	request := helixRequest{tokens: tokens, path: "/streams/followed", query: url.Values{"user_id": {userID}}}
+	followed, err := listAllPages[helixStream](ctx, c, request)
 	if err != nil {
 		return nil, err
 	}
-	extra, err := fetchInBatches(ctx, extraChannelIDs, func(ctx context.Context, batch []string) ([]helixStream, error) {
-		return listStreams(ctx, "/streams", batch)
-	})
+	extra, err := c.fetchStreams(ctx, tokens, extraChannelIDs)
 	if err != nil {
 		return nil, err
 	}

@@ -2,16 +2,12 @@ package twitch
 
 import (
 	"context"
-	"net/http"
 	"net/url"
 	"strings"
 
-	"github.com/maypok86/otter/v2"
 	"github.com/samber/lo"
 
 	"tallylight/server/api"
-	"tallylight/server/internal/apierror"
-	"tallylight/server/internal/upstream"
 )
 
 const boxArtSize = "285x380"
@@ -27,22 +23,12 @@ type helixGame struct {
 
 // GetGames returns games by id, from the cache where possible. An unknown id has no entry.
 func (c *Client) GetGames(ctx context.Context, gameIDs []string) (map[string]api.Game, error) {
-	// Concurrent callers share a load, so one caller's cancellation must not end it.
-	return c.games.BulkGet(context.WithoutCancel(ctx), gameIDs, otter.BulkLoaderFunc[string, api.Game](c.fetchGames))
+	return c.games.getRecords(ctx, gameIDs)
 }
 
 // GetGame returns one game, or an error with api.ErrorCodeNotFound.
 func (c *Client) GetGame(ctx context.Context, gameID string) (api.Game, error) {
-	games, err := c.GetGames(ctx, []string{gameID})
-	// Helix replies 400 to a malformed id.
-	if err != nil && !upstream.HasStatus(err, http.StatusBadRequest) {
-		return api.Game{}, err
-	}
-	game, found := games[gameID]
-	if !found {
-		return api.Game{}, apierror.New(api.ErrorCodeNotFound, "game %q does not exist", gameID)
-	}
-	return game, nil
+	return c.games.getRecord(ctx, gameID)
 }
 
 // ListTopGames returns a page of games by viewers.
@@ -57,7 +43,7 @@ func (c *Client) listGames(
 	page, err := listPage[helixGame](ctx, c, path, query, request)
 	games := convertGames(page.Items)
 	for _, game := range games {
-		c.games.Set(game.ID, game)
+		c.games.records.Set(game.ID, game)
 	}
 	return Page[api.Game]{Items: games, NextCursor: page.NextCursor}, err
 }

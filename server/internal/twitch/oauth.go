@@ -168,11 +168,16 @@ func getRefusalMessage(err error) string {
 	return strings.ToLower(reply.Message)
 }
 
-// wrapOAuthError converts an error of x/oauth2 to the one that upstream.Fetch would return.
+// wrapOAuthError marks an error of x/oauth2 as an upstream failure. Only a 429 keeps its
+// upstream.StatusError, since callers would take any other status for the reply of Helix.
 func wrapOAuthError(err error) error {
-	if retrieveErr, ok := errors.AsType[*oauth2.RetrieveError](err); ok {
-		response := retrieveErr.Response
+	retrieveErr, ok := errors.AsType[*oauth2.RetrieveError](err)
+	if !ok {
+		return fmt.Errorf("%w: %w", upstream.ErrUnavailable, err)
+	}
+	response := retrieveErr.Response
+	if response.StatusCode == http.StatusTooManyRequests {
 		return wrapRateLimit(&upstream.StatusError{StatusCode: response.StatusCode, Header: response.Header})
 	}
-	return fmt.Errorf("%w: %w", upstream.ErrUnavailable, err)
+	return fmt.Errorf("%w: status %d, body %.100q", upstream.ErrUnavailable, response.StatusCode, retrieveErr.Body)
 }

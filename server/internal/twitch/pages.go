@@ -11,7 +11,6 @@ import (
 	"github.com/samber/lo"
 	"golang.org/x/sync/errgroup"
 
-	"tallylight/server/api"
 	"tallylight/server/internal/apierror"
 	"tallylight/server/internal/upstream"
 )
@@ -43,7 +42,7 @@ func listPage[T any](
 	for {
 		reply, err := callHelix[T](ctx, c, helixRequest{tokens: c.appTokens, path: path, query: addPaging(query, request)})
 		if request.Cursor != "" && upstream.HasStatus(err, http.StatusBadRequest) {
-			return Page[T]{}, apierror.New(api.ErrorCodeInvalidRequest, "cursor is not a nextCursor of this list")
+			return Page[T]{}, apierror.ErrInvalidCursor
 		}
 		if err != nil {
 			return Page[T]{}, err

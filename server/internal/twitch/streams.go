@@ -56,11 +56,15 @@ func (c *Client) ListStreams(ctx context.Context, filter StreamFilter, request P
 
 // GetStreams returns the streams of the live channels among channelIDs, by viewers, without avatars.
 func (c *Client) GetStreams(ctx context.Context, channelIDs []string) ([]api.Stream, error) {
-	streams, err := fetchInBatches(ctx, channelIDs, func(ctx context.Context, batch []string) ([]helixStream, error) {
-		request := helixRequest{tokens: c.appTokens, path: "/streams", query: url.Values{"user_id": batch}}
+	streams, err := c.fetchStreams(ctx, c.appTokens, channelIDs)
+	return convertStreams(streams), err
+}
+
+func (c *Client) fetchStreams(ctx context.Context, tokens TokenSource, channelIDs []string) ([]helixStream, error) {
+	return fetchInBatches(ctx, channelIDs, func(ctx context.Context, batch []string) ([]helixStream, error) {
+		request := helixRequest{tokens: tokens, path: "/streams", query: url.Values{"user_id": batch}}
 		return listAllPages[helixStream](ctx, c, request)
 	})
-	return convertStreams(streams), err
 }
 
 // AddAvatars sets the AvatarURL of each stream.

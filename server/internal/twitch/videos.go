@@ -1,7 +1,6 @@
 package twitch
 
 import (
-	"cmp"
 	"context"
 	"net/url"
 	"strings"
@@ -26,8 +25,8 @@ type helixVideo struct {
 	CreatedAt    time.Time     `json:"created_at"`
 }
 
-// ListVideos returns a page of a channel's videos, newest first. An empty videoType selects both
-// archives and highlights. An unknown channel gives an error with api.ErrorCodeNotFound.
+// ListVideos returns a page of a channel's videos, newest first. An unknown channel gives an error
+// with api.ErrorCodeNotFound.
 func (c *Client) ListVideos(
 	ctx context.Context, channelID string, videoType api.VideoType, request PageRequest,
 ) (Page[api.Video], error) {
@@ -35,7 +34,7 @@ func (c *Client) ListVideos(
 	if err != nil {
 		return Page[api.Video]{}, err
 	}
-	query := url.Values{"user_id": {channelID}, "type": {cmp.Or(string(videoType), "all")}}
+	query := url.Values{"user_id": {channelID}, "type": {string(videoType)}}
 	page, err := listPage[helixVideo](ctx, c, "/videos", query, request)
 	distinct := lo.UniqBy(page.Items, func(video helixVideo) string { return video.ID })
 	videos := lo.FilterMap(distinct, func(video helixVideo, _ int) (api.Video, bool) {
