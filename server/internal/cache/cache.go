@@ -1,4 +1,7 @@
 // Package cache keeps upstream results in memory and shares one load among concurrent callers.
+//
+// Its generic types are thin wrappers, because every importing package compiles generic code again
+// for each type argument.
 package cache
 
 import (
@@ -34,25 +37,38 @@ type Options struct {
 
 // Cache holds values by key. Callers share the values and must not modify them.
 type Cache[V any] struct {
+	untyped untypedCache
+}
+
+type untypedCache struct {
 	options Options
-	entries Map[entry[V]]
+	entries Map[entry]
 	loads   singleflight.Group
 }
 
-type entry[V any] struct {
-	value     V
+type entry struct {
+	value     any
 	refreshAt time.Time
 	expiresAt time.Time
 }
 
+type loadFunc func(context.Context) (any, error)
+
 // New returns an empty Cache.
 func New[V any](options Options) *Cache[V] {
-	return &Cache[V]{options: options, entries: NewMap[entry[V]](options.MaxEntries, options.TTL+options.StaleTTL)}
+	entries := NewMap[entry](options.MaxEntries, options.TTL+options.StaleTTL)
+	return &Cache[V]{untyped: untypedCache{options: options, entries: entries}}
 }
 
 // Get returns the value of key, and calls load when it is missing or older than the TTL.
 // An error is never cached.
 func (c *Cache[V]) Get(ctx context.Context, key string, load func(context.Context) (V, error)) (V, error) {
+	result, err := c.untyped.getValue(ctx, key, func(ctx context.Context) (any, error) { return load(ctx) })
+	value, _ := result.(V)
+	return value, err
+}
+
+func (c *untypedCache) getValue(ctx context.Context, key string, load loadFunc) (any, error) {
 	cached, _ := c.entries.Get(key)
 	switch now := time.Now(); {
 	case !now.Before(cached.expiresAt):
@@ -70,18 +86,16 @@ func (c *Cache[V]) Get(ctx context.Context, key string, load func(context.Contex
 }
 
 // awaitLoad starts or joins the load of key. The load continues when ctx ends, for the other callers.
-func (c *Cache[V]) awaitLoad(ctx context.Context, key string, load func(context.Context) (V, error)) (V, error) {
-	var value V
+func (c *untypedCache) awaitLoad(ctx context.Context, key string, load loadFunc) (any, error) {
 	select {
 	case result := <-c.loads.DoChan(key, func() (any, error) { return c.loadEntry(ctx, key, load) }):
-		value, _ = result.Val.(V)
-		return value, result.Err
+		return result.Val, result.Err
 	case <-ctx.Done():
-		return value, ctx.Err()
+		return nil, ctx.Err()
 	}
 }
 
-func (c *Cache[V]) loadEntry(ctx context.Context, key string, load func(context.Context) (V, error)) (V, error) {
+func (c *untypedCache) loadEntry(ctx context.Context, key string, load loadFunc) (any, error) {
 	// Another load can finish between the lookup in Get and the start of this one.
 	cached, found := c.entries.Get(key)
 	if time.Now().Before(cached.refreshAt) {
@@ -90,7 +104,7 @@ func (c *Cache[V]) loadEntry(ctx context.Context, key string, load func(context.
 	value, err := runLoad(ctx, load)
 	if err == nil {
 		refreshAt := time.Now().Add(c.options.TTL)
-		c.entries.Set(key, entry[V]{value: value, refreshAt: refreshAt, expiresAt: refreshAt.Add(c.options.StaleTTL)})
+		c.entries.Set(key, entry{value: value, refreshAt: refreshAt, expiresAt: refreshAt.Add(c.options.StaleTTL)})
 	} else if found && isOutage(err) {
 		cached.refreshAt = time.Now().Add(min(c.options.TTL, maxRetryDelay, time.Until(cached.expiresAt)))
 		c.entries.Set(key, cached)
@@ -99,7 +113,7 @@ func (c *Cache[V]) loadEntry(ctx context.Context, key string, load func(context.
 }
 
 // runLoad turns a panic into an error, since a load runs outside the router's recovery.
-func runLoad[V any](ctx context.Context, load func(context.Context) (V, error)) (value V, err error) {
+func runLoad(ctx context.Context, load loadFunc) (value any, err error) {
 	defer func() {
 		if recovered := recover(); recovered != nil {
 			err = fmt.Errorf("load panicked: %v\n%s", recovered, debug.Stack())
