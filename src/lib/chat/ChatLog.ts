@@ -1,7 +1,7 @@
 import type { ChatMessage } from '@/api/schema.gen'
 import { CHAT_LINE_LIMITS } from '../settings'
 
-export const MAX_RELEASED_COUNT = Math.max(...CHAT_LINE_LIMITS)
+const MAX_RELEASED_COUNT = Math.max(...CHAT_LINE_LIMITS)
 export const MAX_PENDING_COUNT = 8000
 
 export type ChatEntry = ChatMessage & { isDeleted?: boolean }
@@ -14,10 +14,6 @@ export class ChatLog {
   private readonly pending = new Map<string, { entry: ChatEntry; time: number }>()
   private readonly released = new Map<string, ChatEntry>()
   private snapshot: readonly ChatEntry[] | null = null
-
-  get pendingCount(): number {
-    return this.pending.size
-  }
 
   /** Returns the released messages, oldest first. The array stays the same until they change. */
   getEntries(): readonly ChatEntry[] {

@@ -1,0 +1,51 @@
+import { createEmote } from '@/testing/chatFixtures'
+import { appendCode, applySuggestion, listSuggestions } from './draft'
+import { createEmoteIndex } from './emotes'
+
+const INDEX = createEmoteIndex(
+  [
+    createEmote('subHi', 'platform', { scope: '1' }),
+    createEmote('Kappa', 'platform'),
+    createEmote('catJam', 'ffz'),
+  ],
+  { seventv: true, ffz: true, bttv: true },
+)
+
+test.each([
+  ['', 'Kappa '],
+  ['hi', 'hi Kappa '],
+  ['hi ', 'hi Kappa '],
+])('appendCode makes the code a word of its own after "%s"', (draft, expected) => {
+  expect(appendCode(draft, 'Kappa')).toBe(expected)
+})
+
+describe('applySuggestion', () => {
+  test.each([
+    ['hi kap', 'hi Kappa '],
+    ['hi there', 'hi there Kappa '],
+    ['k', 'k Kappa '],
+  ])('turns "%s" into "%s"', (draft, expected) => {
+    expect(applySuggestion(draft, 'Kappa')).toBe(expected)
+  })
+
+  test('keeps the typed word when the code does not fit', () => {
+    const draft = `${'a'.repeat(496)} kap`
+
+    expect(applySuggestion(draft, 'Kappa')).toBe(draft)
+  })
+})
+
+describe('listSuggestions', () => {
+  test('completes the last word in any letter case', () => {
+    expect(listSuggestions('nice CAT', INDEX, ['Kappa'])).toEqual(['catJam'])
+  })
+
+  test('offers the available recent codes, then emotes that need no subscription', () => {
+    expect(listSuggestions('nice ', INDEX, ['otherChannel', '👍🏽', 'catJam']).slice(0, 4)).toEqual([
+      '👍🏽',
+      'catJam',
+      'Kappa',
+      '😂',
+    ])
+  })
+})
