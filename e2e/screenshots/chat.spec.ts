@@ -38,6 +38,20 @@ test('panel, reading and options', async ({ page, remote, platform }) => {
   await saveScreenshot(page, 'chat-options')
 })
 
+test('narrowest panel over the video, with no background', async ({ page, remote, platform }) => {
+  const data = { defaultMode: 'single', chatSide: 'left', chatWidthPct: 20, chatOpacity: 0 }
+  await page.addInitScript(
+    (record) => localStorage.setItem('profile.guest.settings', record),
+    JSON.stringify({ version: 1, data }),
+  )
+  await setChatRate(platform, 8)
+  await openFirstStream(page, remote)
+  await selectControl(page, remote, 'Chat: Off')
+  await remote.press('back')
+  await expect(getChatLines(page).nth(8)).toBeVisible()
+  await saveScreenshot(page, 'chat-over-video')
+})
+
 test('composer', async ({ page, remote, platform }) => {
   await launchApp(page)
   await openComposer({ page, remote, platform })

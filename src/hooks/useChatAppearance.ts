@@ -17,7 +17,7 @@ export type ChatAppearance = {
 }
 
 // A message is one text with inline images. It has no lineHeight, under which Android lets an
-// inline view overflow. An inline view stands on the baseline, so images are shifted down.
+// inline view overflow. A cell stands on the baseline, and its image extends below it.
 function createLineStyles(fontSize: number, scale: number, hasShadow: boolean) {
   const em = fontSize * scale
   const shadow = {
@@ -31,15 +31,11 @@ function createLineStyles(fontSize: number, scale: number, hasShadow: boolean) {
     text: { ...font, fontSize: em, color: textColors.dark.primary },
     caption: { ...font, flex: 1, fontSize: 0.86 * em, color: textColors.dark.muted },
     captionRow: { flexDirection: 'row', gap: 0.45 * em, paddingVertical: 0.2 * em },
-    timestamp: { fontFamily: fonts.mono, fontSize: 0.8 * em, color: textColors.dark.muted },
-    badge: {
-      width: em,
-      height: em,
-      borderRadius: 0.15 * em,
-      transform: [{ translateY: 0.15 * em }],
-    },
+    timestamp: { fontSize: 0.86 * em, color: textColors.dark.muted },
+    badgeCell: { width: em, height: 0.87 * em },
+    badge: { position: 'absolute', width: em, height: em, borderRadius: 0.15 * em },
     emoteCell: { height: 1.15 * em },
-    emote: { position: 'absolute', top: 0, left: 0, width: '100%', height: EMOTE_HEIGHT_EM * em },
+    emote: { position: 'absolute', width: '100%', height: EMOTE_HEIGHT_EM * em },
   })
 }
 

@@ -27,8 +27,6 @@ export const chat: Messages['chat'] = {
   },
   options: {
     title: 'Chat-Optionen',
-    change: 'Ändern',
-    done: 'Fertig',
     preview: 'Vorschau',
     samples: { welcome: 'Willkommen zusammen', reaction: 'was für ein Finale' },
     fontSize: { label: 'Textgröße', description: 'Größerer Text ist vom Sofa aus besser lesbar.' },

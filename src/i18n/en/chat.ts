@@ -22,8 +22,6 @@ export const chat = {
   },
   options: {
     title: 'Chat options',
-    change: 'Change',
-    done: 'Done',
     preview: 'Preview',
     samples: { welcome: 'Welcome, everyone', reaction: 'what a finish' },
     fontSize: { label: 'Text size', description: 'Larger text is easier to read from the sofa.' },

@@ -27,8 +27,6 @@ export const chat: Messages['chat'] = {
   },
   options: {
     title: 'Opciones del chat',
-    change: 'Cambiar',
-    done: 'Listo',
     preview: 'Vista previa',
     samples: { welcome: 'Hola a todo el mundo', reaction: 'menudo final' },
     fontSize: {

@@ -60,6 +60,10 @@ describe('parseMessage', () => {
     expect(describeParts(`ffzHi ${emoji} ffzHi`)).toEqual([['ffzHi'], ` ${emoji} `, ['ffzHi']])
   })
 
+  test('replaces the character that marks an inline view', () => {
+    expect(describeParts('\ufffcKappa', createEmoteRange(1, 5))).toEqual([' ', ['Kappa']])
+  })
+
   test('marks a word that starts with @ as a mention', () => {
     expect(parseMessage({ text: 'a@b @ @Ada', emotes: [] }, INDEX)).toEqual([
       { kind: 'text', text: 'a@b @ ' },

@@ -1,6 +1,9 @@
 import type { ChatMessage } from '@/api/schema.gen'
 import type { EmoteImage, EmoteIndex } from './emotes'
 
+// React Native takes a text span of only this character for an inline view.
+const OBJECT_REPLACEMENT_CHARACTER = '\ufffc'
+
 export type MessagePart =
   | { kind: 'text' | 'mention'; text: string }
   /** `layers` is one emote and the zero-width emotes over it. `text` holds their codes. */
@@ -11,12 +14,12 @@ export type Viewer = { id: string; login: string }
 type MessageContent = Pick<ChatMessage, 'text' | 'emotes'>
 
 /**
- * Splits a message into text, mentions and emotes. The parts' texts always add up to the message's.
- * Outside platform ranges it cuts only at spaces, so emoji sequences stay whole.
+ * Splits a message into text, mentions and emotes. Outside platform ranges it cuts only at spaces,
+ * so emoji sequences stay whole.
  */
 export function parseMessage({ text, emotes }: MessageContent, index: EmoteIndex): MessagePart[] {
   const parts: MessagePart[] = []
-  const codePoints = [...text]
+  const codePoints = [...text.replaceAll(OBJECT_REPLACEMENT_CHARACTER, ' ')]
   const sliceText = (start: number, end?: number) => codePoints.slice(start, end).join('')
 
   let offset = 0

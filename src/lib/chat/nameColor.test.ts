@@ -16,7 +16,7 @@ test('gives every 12-bit colour a contrast of at least 4.5 against the panel', (
 })
 
 test('keeps a readable colour', () => {
-  expect(getNameColor({ color: '#00FF7F', userName: 'Ada' })).toBe('#00ff7f')
+  expect(getNameColor({ color: '#99FFCC', userName: 'Ada' })).toBe('#99ffcc')
 })
 
 test('keeps the hue of a colour that it lightens', () => {

@@ -7,6 +7,8 @@ extend([a11yPlugin])
 
 // Above WCAG's 4.5, since a translucent panel is lighter over a bright picture.
 const MIN_CONTRAST = 6
+// Pure hues, whose lightness is 50 %, glare on a TV.
+const MIN_LIGHTNESS_PCT = 68
 const LIGHTNESS_STEP = 0.04
 const MAX_CACHE_SIZE = 1000
 
@@ -27,7 +29,8 @@ function selectDefaultColor(userName: string): string {
 }
 
 function lightenUntilReadable(baseColor: string): string {
-  let color = colord(baseColor).alpha(1)
+  const { h, s, l } = colord(baseColor).toHsl()
+  let color = colord({ h, s, l: Math.max(l, MIN_LIGHTNESS_PCT) })
   while (color.contrast(colors.panel) < MIN_CONTRAST) color = color.lighten(LIGHTNESS_STEP)
   return color.toHex()
 }

@@ -32,6 +32,7 @@ const useStyles = createStyles({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: spacing.md,
+    rowGap: spacing.xs,
     paddingTop: layout.overscanY,
     paddingBottom: spacing.md,
     paddingHorizontal: LINE_PADDING_X,

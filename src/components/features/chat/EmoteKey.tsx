@@ -1,4 +1,5 @@
 import { Image } from 'expo-image'
+import { memo } from 'react'
 import { Focusable } from '@/components/primitives/Focusable'
 import { Text } from '@/components/primitives/Text'
 import { useImageRetry } from '@/hooks/useImageRetry'
@@ -16,14 +17,20 @@ type Props = {
   /** Undefined when `code` is an emoji. */
   emote: EmoteImage | undefined
   onPress: (code: string) => void
+  onFocus?: (code: string) => void
 }
 
 /** Shows the still image, since a grid of animations would download megabytes. */
-export function EmoteKey({ code, emote, onPress }: Props) {
+export const EmoteKey = memo(function EmoteKey({ code, emote, onPress, onFocus }: Props) {
   const styles = useStyles()
   const { hasFailed, onError } = useImageRetry()
   return (
-    <Focusable label={code} onPress={() => onPress(code)} style={styles.key}>
+    <Focusable
+      label={code}
+      onPress={() => onPress(code)}
+      onFocus={() => onFocus?.(code)}
+      style={styles.key}
+    >
       {emote && !hasFailed ? (
         <Image
           source={getEmoteUrl(emote, false)}
@@ -40,7 +47,7 @@ export function EmoteKey({ code, emote, onPress }: Props) {
       )}
     </Focusable>
   )
-}
+})
 
 const useStyles = createStyles({
   key: {

@@ -1,4 +1,5 @@
 import { Image } from 'expo-image'
+import { View } from 'react-native'
 import type { ChatAppearance } from '@/hooks/useChatAppearance'
 import { useImageRetry } from '@/hooks/useImageRetry'
 
@@ -10,13 +11,15 @@ export function InlineBadge({ url, label, appearance }: Props) {
   if (hasFailed) return null
   return (
     <>
-      <Image
-        source={url}
-        accessibilityLabel={label}
-        cachePolicy="memory-disk"
-        onError={onError}
-        style={appearance.styles.badge}
-      />{' '}
+      <View style={appearance.styles.badgeCell}>
+        <Image
+          source={url}
+          accessibilityLabel={label}
+          cachePolicy="memory-disk"
+          onError={onError}
+          style={appearance.styles.badge}
+        />
+      </View>{' '}
     </>
   )
 }

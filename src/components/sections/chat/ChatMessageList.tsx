@@ -11,7 +11,7 @@ import { selectVisibleEntries } from '@/lib/chat/lineLayout'
 import type { Viewer } from '@/lib/chat/messageParts'
 import { useSettings } from '@/stores/settingsStore'
 import { createStyles, useScale } from '@/tokens/styles'
-import { layout } from '@/tokens/theme'
+import { layout, spacing } from '@/tokens/theme'
 import { ChatReader, type ScrollDirection } from './ChatReader'
 
 const INITIAL_SIZE = { width: layout.sheetWidth, height: layout.frameHeight }
@@ -73,8 +73,9 @@ export function ChatMessageList({
     setScrollOffset(Math.max(0, offset))
   }
 
-  function recordSize({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    setSize({ width: layout.width / scale, height: layout.height / scale })
+  function recordSize({ nativeEvent }: LayoutChangeEvent) {
+    const { width, height } = nativeEvent.layout
+    setSize({ width: width / scale, height: height / scale })
   }
 
   return (
@@ -100,5 +101,5 @@ export function ChatMessageList({
 }
 
 const useStyles = createStyles({
-  list: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  list: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden', paddingBottom: spacing.xs },
 })

@@ -41,7 +41,7 @@ export function ChatOptionRows({ variant }: Props) {
         requiresEditMode={isInSettings}
       />
       <SwitchRow {...useSettingControl('animateEmotes')} {...getTexts('animate')} />
-      <SettingsHeading title={t('chat.options.sources.label')} />
+      <SettingsHeading variant={variant} title={t('chat.options.sources.label')} />
       {EMOTE_PROVIDERS.map(({ source, name }) => (
         <SwitchRow
           key={source}

@@ -14,8 +14,8 @@ export function ChatOptionsSheet({ onClose }: Props) {
       title={t('chat.options.title')}
       side={chatSide === 'left' ? 'right' : 'left'}
       hints={[
-        { keys: ['left', 'right'], label: t('chat.options.change') },
-        { keys: 'back', label: t('chat.options.done') },
+        { keys: ['left', 'right'], label: t('common.change') },
+        { keys: 'back', label: t('common.done') },
       ]}
       onClose={onClose}
     >

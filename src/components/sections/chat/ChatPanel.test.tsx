@@ -75,9 +75,9 @@ describe('messages', () => {
   })
 
   test('shows a /me message in the name’s colour', async () => {
-    await showMessages(await renderChat(), createMessage(1, { isAction: true, color: '#00FF7F' }))
+    await showMessages(await renderChat(), createMessage(1, { isAction: true, color: '#99FFCC' }))
 
-    expect(screen.getByText('text 1')).toHaveStyle({ color: '#00ff7f' })
+    expect(screen.getByText('text 1')).toHaveStyle({ color: '#99ffcc' })
   })
 
   test('highlights only a message that mentions the viewer', async () => {

@@ -8,7 +8,6 @@ import { useChatFeed } from '@/hooks/useChatFeed'
 import type { MediaItem } from '@/lib/catalogItem'
 import type { PlaybackController } from '@/playback/types'
 import { createStyles } from '@/tokens/styles'
-import { spacing } from '@/tokens/theme'
 import { ChatFeedView } from './ChatFeedView'
 
 type Props = {
@@ -53,4 +52,4 @@ export function ChatPanel({ item, controller, isReading, onReadingEnd }: Props) 
   )
 }
 
-const useStyles = createStyles({ panel: { flex: 1, paddingBottom: spacing.xl } })
+const useStyles = createStyles({ panel: { flex: 1, paddingBottom: 20 } })

@@ -8,15 +8,17 @@ import { spacing } from '@/tokens/theme'
 
 const VISIBLE_ROW_COUNT = 5
 
+/** The callbacks must keep their identity between renders, or every key renders again. */
 type Props = {
   codes: string[]
   index: EmoteIndex
   /** In frame units. */
   width: number
   onPick: (code: string) => void
+  onFocus: (code: string) => void
 }
 
-export function EmoteGrid({ codes, index, width, onPick }: Props) {
+export function EmoteGrid({ codes, index, width, onPick, onFocus }: Props) {
   const { t } = useTranslation()
   const styles = useStyles()
   const rowHeight = EMOTE_KEY_PITCH.y * useScale()
@@ -34,7 +36,9 @@ export function EmoteGrid({ codes, index, width, onPick }: Props) {
       data={codes}
       numColumns={Math.floor((width + spacing.xs) / EMOTE_KEY_PITCH.x)}
       keyExtractor={(code) => code}
-      renderItem={({ item }) => <EmoteKey code={item} emote={index.get(item)} onPress={onPick} />}
+      renderItem={({ item }) => (
+        <EmoteKey code={item} emote={index.get(item)} onPress={onPick} onFocus={onFocus} />
+      )}
       getItemLayout={(_codes, rowIndex) => ({
         index: rowIndex,
         length: rowHeight,

@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import { ChatSkeleton } from '@/components/features/chat/ChatSkeleton'
 import { Button } from '@/components/primitives/Button'
 import { FocusGroup } from '@/components/primitives/FocusGroup'
+import { KeyHints } from '@/components/primitives/KeyHints'
 import { Layer } from '@/components/primitives/Layer'
 import { TabBar } from '@/components/primitives/TabBar'
 import { Text } from '@/components/primitives/Text'
@@ -34,6 +35,7 @@ export function EmotePicker({ emotes, area, onPickCode, onPickMessage, onClose }
   const scale = useScale()
   const skinTone = useComposerStore((state) => state.skinTone)
   const [tabId, setTabId] = useState<(typeof TAB_IDS)[number]>('channel')
+  const [focusedCode, setFocusedCode] = useState('')
 
   function listCodes(): string[] {
     if (tabId === 'emoji') return listEmoji(skinTone)
@@ -46,7 +48,13 @@ export function EmotePicker({ emotes, area, onPickCode, onPickMessage, onClose }
     if (tabId === 'recent') return <RecentMessageList onPick={onPickMessage} />
     if (tabId !== 'emoji' && emotes.isLoading) return <ChatSkeleton />
     return (
-      <EmoteGrid codes={listCodes()} index={emotes.index} width={area.width} onPick={onPickCode} />
+      <EmoteGrid
+        codes={listCodes()}
+        index={emotes.index}
+        width={area.width}
+        onPick={onPickCode}
+        onFocus={setFocusedCode}
+      />
     )
   }
 
@@ -73,9 +81,21 @@ export function EmotePicker({ emotes, area, onPickCode, onPickMessage, onClose }
             />
           )}
         </View>
-        <FocusGroup key={tabId} role="tabpanel" trap={['left', 'right']} style={styles.content}>
+        <FocusGroup
+          key={tabId}
+          role="tabpanel"
+          trap={['left', 'right']}
+          onBlur={() => setFocusedCode('')}
+          style={styles.content}
+        >
           {renderTab()}
         </FocusGroup>
+        <View style={styles.footer}>
+          <KeyHints hints={[{ keys: 'back', label: t('chat.composer.keyboard') }]} />
+          <Text variant="figure" numberOfLines={1} style={styles.code}>
+            {emotes.index.get(focusedCode)?.code}
+          </Text>
+        </View>
       </View>
     </Layer>
   )
@@ -85,4 +105,12 @@ const useStyles = createStyles({
   picker: { position: 'absolute', gap: spacing.sm, backgroundColor: colors.canvas },
   header: { height: 36, flexDirection: 'row', justifyContent: 'space-between' },
   content: { flex: 1 },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.lg,
+    paddingBottom: spacing.xl,
+  },
+  code: { flexShrink: 1 },
 })

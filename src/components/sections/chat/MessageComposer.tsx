@@ -52,10 +52,13 @@ export function MessageComposer({ item: { channelId }, area, onClose }: Props) {
 
   const editDraft = useCallback((update: TextUpdate) => updateDraft(channelId, update), [channelId])
 
-  function pickCode(code: string, insertCode: typeof appendCode) {
-    editDraft((text) => insertCode(text, code))
-    recordPickedCode(code)
-  }
+  const pickCode = useCallback(
+    (code: string, insertCode = appendCode) => {
+      editDraft((text) => insertCode(text, code))
+      recordPickedCode(code)
+    },
+    [editDraft],
+  )
 
   function pickMessage(text: string) {
     editDraft((current) => appendCode(current, text))
@@ -111,7 +114,7 @@ export function MessageComposer({ item: { channelId }, area, onClose }: Props) {
         <EmotePicker
           emotes={emotes}
           area={insetArea(area, TOP_PADDING + FIELD_ROW_HEIGHT)}
-          onPickCode={(code) => pickCode(code, appendCode)}
+          onPickCode={pickCode}
           onPickMessage={pickMessage}
           onClose={() => setIsPickerOpen(false)}
         />

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next'
 import { ModeTile } from '@/components/features/player/ModeTile'
+import { SettingsHeading } from '@/components/features/settings/SettingsHeading'
 import { FocusGroup } from '@/components/primitives/FocusGroup'
 import { Sheet } from '@/components/primitives/Sheet'
 import { StepperRow } from '@/components/primitives/StepperRow'
 import { SwitchRow } from '@/components/primitives/SwitchRow'
-import { Text } from '@/components/primitives/Text'
 import { useSettingControl } from '@/hooks/useSettingControl'
 import {
   CHAT_FONT_SIZES,
@@ -48,9 +48,7 @@ export function ModeSheet({ player }: Props) {
         ))}
       </FocusGroup>
       {player.session.mode === 'pip' && <SmallStreamRows />}
-      <Text variant="label" tone="subtle" style={styles.heading}>
-        {t('player.controls.chat')}
-      </Text>
+      <SettingsHeading variant="sheet" title={t('player.controls.chat')} />
       <SwitchRow
         label={t('player.mode.showChat')}
         value={player.isChatVisible}
@@ -66,9 +64,7 @@ function SmallStreamRows() {
   const styles = useStyles()
   return (
     <>
-      <Text variant="label" tone="subtle" style={styles.heading}>
-        {t('player.mode.smallStream')}
-      </Text>
+      <SettingsHeading variant="sheet" title={t('player.mode.smallStream')} />
       <StepperRow
         {...useSettingControl('pipCorner')}
         label={t('settings.pipCorner.label')}
@@ -119,5 +115,4 @@ function ChatRows() {
 
 const useStyles = createStyles({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  heading: { marginTop: spacing.lg, marginBottom: spacing.xs, paddingHorizontal: spacing.md },
 })
