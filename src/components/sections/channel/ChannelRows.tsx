@@ -7,6 +7,7 @@ import { HiddenMessage } from '@/components/sections/subject/HiddenMessage'
 import { ROWS_END_PADDING } from '@/components/sections/subject/SubjectLayout'
 import type { ChannelOverview } from '@/hooks/useChannelOverview'
 import { useIsHidden } from '@/hooks/useIsHidden'
+import { useVisibleItems } from '@/hooks/useVisibleItems'
 import { getChannelSubject } from '@/lib/hiddenSubjects'
 import { ChannelLiveRow } from './ChannelLiveRow'
 
@@ -16,14 +17,14 @@ type Props = { overview: ChannelOverview; onRetry: () => void }
 
 export function ChannelRows({ overview, onRetry }: Props) {
   const { t } = useTranslation()
-  const { channel, live } = overview
+  const { channel, live, broadcasts, highlights, clips } = overview
   const subject = getChannelSubject(channel)
+  const visibleClips = useVisibleItems(clips?.firstPage.items)
   if (useIsHidden(subject)) return <HiddenMessage kind="channel" />
 
-  const hasNoVideos = CARD_ROWS.map((row) => overview[row]?.firstPage).every(
-    (page) => page?.items.length === 0 && page.nextCursor === null,
-  )
-  if (live?.length === 0 && hasNoVideos) {
+  const isComplete = CARD_ROWS.every((row) => overview[row]?.firstPage.nextCursor === null)
+  const itemLists = [live, broadcasts?.firstPage.items, highlights?.firstPage.items, visibleClips]
+  if (isComplete && itemLists.every((items) => items?.length === 0)) {
     return (
       <StatusMessage
         icon="moon"

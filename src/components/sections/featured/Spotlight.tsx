@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react'
 import { FlatList, View } from 'react-native'
+import { CardFocusContext } from '@/components/features/catalog/CardFocusReporter'
 import { MediaSummary } from '@/components/features/catalog/MediaSummary'
 import { Artwork } from '@/components/primitives/Artwork'
 import { FocusGroup } from '@/components/primitives/FocusGroup'
@@ -7,7 +8,7 @@ import { FocusRing } from '@/components/primitives/FocusRing'
 import { TouchTarget } from '@/components/primitives/TouchTarget'
 import { CardMenu } from '@/components/sections/catalog/CardMenu'
 import { useStableOrder } from '@/hooks/useStableOrder'
-import { getItemKey, type LiveItem } from '@/lib/catalogItem'
+import { getItemKey, type CatalogItem, type LiveItem } from '@/lib/catalogItem'
 import { openItem } from '@/navigation/actions'
 import { createStyles, useScale } from '@/tokens/styles'
 import { layout, spacing } from '@/tokens/theme'
@@ -24,29 +25,27 @@ type Props = { streams: LiveItem[] }
 export function Spotlight({ streams }: Props) {
   const styles = useSpotlightStyles()
   const scale = useScale()
-  const [selection, setSelection] = useState({ channelId: '', hasFocus: false })
+  const [selection, setSelection] = useState({ key: '', hasFocus: false })
   const [menuItem, setMenuItem] = useState<LiveItem | null>(null)
   const { listRef, orderedItems, indexShift, recordFocus } = useStableOrder(streams, {
     visibleCount: streams.length,
     getScrollOffset: (index) => Math.max(0, index - CENTER_INDEX) * THUMBNAIL_STRIDE * scale,
   })
 
-  const handleFocus = useCallback(
-    (stream: LiveItem) => {
-      recordFocus(stream)
-      setSelection({ channelId: stream.channelId, hasFocus: true })
+  const trackFocus = useCallback(
+    (item: CatalogItem) => {
+      const key = getItemKey(item)
+      recordFocus(item)
+      setSelection({ key, hasFocus: true })
+      // A thumbnail's blur event can arrive after the focus event of the next one.
+      return () =>
+        setSelection((current) => (current.key === key ? { key, hasFocus: false } : current))
     },
     [recordFocus],
   )
-  // A thumbnail's blur event can arrive after the focus event of the next one.
-  const handleBlur = useCallback(({ channelId }: LiveItem) => {
-    setSelection((current) =>
-      current.channelId === channelId ? { channelId, hasFocus: false } : current,
-    )
-  }, [])
 
   const selectedStream =
-    orderedItems.find(({ channelId }) => channelId === selection.channelId) ?? orderedItems[0]
+    orderedItems.find((item) => getItemKey(item) === selection.key) ?? orderedItems[0]
   if (!selectedStream) return null
   return (
     <FocusGroup trap={['right']} style={styles.spotlight}>
@@ -62,26 +61,26 @@ export function Spotlight({ streams }: Props) {
       </TouchTarget>
       <View style={styles.details}>
         <MediaSummary item={selectedStream} />
-        <FlatList
-          ref={listRef}
-          data={orderedItems}
-          renderItem={({ item, index }) => (
-            <SpotlightThumbnail
-              stream={item}
-              listIndex={index + indexShift}
-              isSelected={item === selectedStream}
-              onFocus={handleFocus}
-              onBlur={handleBlur}
-              onLongPress={setMenuItem}
-            />
-          )}
-          keyExtractor={getItemKey}
-          horizontal
-          removeClippedSubviews={false}
-          snapToAlignment="item"
-          showsHorizontalScrollIndicator={false}
-          style={styles.strip}
-        />
+        <CardFocusContext value={trackFocus}>
+          <FlatList
+            ref={listRef}
+            data={orderedItems}
+            renderItem={({ item, index }) => (
+              <SpotlightThumbnail
+                stream={item}
+                listIndex={index + indexShift}
+                isSelected={item === selectedStream}
+                onLongPress={setMenuItem}
+              />
+            )}
+            keyExtractor={getItemKey}
+            horizontal
+            removeClippedSubviews={false}
+            snapToAlignment="item"
+            showsHorizontalScrollIndicator={false}
+            style={styles.strip}
+          />
+        </CardFocusContext>
       </View>
       {menuItem && <CardMenu item={menuItem} onClose={() => setMenuItem(null)} />}
     </FocusGroup>

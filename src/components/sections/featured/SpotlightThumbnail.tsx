@@ -1,6 +1,7 @@
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { CardFocusReporter } from '@/components/features/catalog/CardFocusReporter'
 import { getCardLabel } from '@/components/features/catalog/cardText'
 import { Artwork } from '@/components/primitives/Artwork'
 import { Focusable } from '@/components/primitives/Focusable'
@@ -21,8 +22,6 @@ type Props = {
   stream: LiveItem
   listIndex: number
   isSelected: boolean
-  onFocus: (stream: LiveItem) => void
-  onBlur: (stream: LiveItem) => void
   onLongPress: (stream: LiveItem) => void
 }
 
@@ -30,8 +29,6 @@ export const SpotlightThumbnail = memo(function SpotlightThumbnail({
   stream,
   listIndex,
   isSelected,
-  onFocus,
-  onBlur,
   onLongPress,
 }: Props) {
   useTranslation()
@@ -45,12 +42,11 @@ export const SpotlightThumbnail = memo(function SpotlightThumbnail({
         isSelected={isSelected}
         listIndex={listIndex}
         focusPriority={isSelected ? 'default' : undefined}
-        onFocus={() => onFocus(stream)}
-        onBlur={() => onBlur(stream)}
         onPress={() => openItem(stream)}
         onLongPress={() => onLongPress(stream)}
         style={!isSelected && styles.dimmed}
       >
+        <CardFocusReporter item={stream} />
         <Artwork {...THUMBNAIL_SIZE} url={stream.thumbnailUrl} fallbackIcon="video" isVolatile />
         <View style={[styles.underline, isSelected && styles.selectedUnderline]} />
       </Focusable>

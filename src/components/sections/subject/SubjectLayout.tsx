@@ -6,10 +6,10 @@ import { useMotion } from '@/hooks/useMotion'
 import { createStyles } from '@/tokens/styles'
 import { fill, layout, motion, spacing } from '@/tokens/theme'
 
-const HEADER_HEIGHT = 208
+const HEADER_HEIGHT = 216
 
 /** Lets the last row under the header scroll to the top. */
-export const ROWS_END_PADDING = 122
+export const ROWS_END_PADDING = 114
 
 type Props = { backdropUrl?: string; header: ReactNode; children: ReactNode }
 
@@ -28,6 +28,7 @@ export function SubjectLayout({ backdropUrl, header, children }: Props) {
             style={styles.image}
           />
           <Gradient from="left" style={styles.leftFade} />
+          <Gradient from="top" style={styles.topFade} />
           <Gradient from="bottom" style={styles.bottomFade} />
         </View>
       ) : null}
@@ -40,8 +41,9 @@ export function SubjectLayout({ backdropUrl, header, children }: Props) {
 const useStyles = createStyles({
   backdrop: { position: 'absolute', top: 0, left: 0, right: 0, height: 232 },
   // The clock and the description stay readable even over a white banner.
-  image: { ...fill, opacity: 0.5 },
+  image: { ...fill, opacity: 0.55 },
   leftFade: { top: 0, bottom: 0, left: 0, width: 860, opacity: 0.92 },
+  topFade: { top: 0, left: 0, right: 0, height: 120, opacity: 0.5 },
   bottomFade: { bottom: -1, left: 0, right: 0, height: 130 },
   header: {
     height: HEADER_HEIGHT,
