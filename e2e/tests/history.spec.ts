@@ -43,7 +43,7 @@ test('a stream that has ended opens as its past broadcast, at the position', asy
   await launchApp(page)
   await remote.selectMenuItem('History')
 
-  await remote.select(getButton(page, /Left at 10:00/))
+  await remote.select(getButton(page, /10:00 into the stream/))
 
   const { positionSec } = await getVideoState(await waitForPlayback(page))
   expect(Math.abs(positionSec - LIVE_POSITION_SEC)).toBeLessThan(TOLERANCE_SEC)

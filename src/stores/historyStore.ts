@@ -66,6 +66,11 @@ export function useHistoryEntries(kind: HistoryKind): HistoryEntry[] {
   return useHistory(kind, (entries) => entries)
 }
 
+export function useHasHistory(): boolean {
+  const lists = [useHistoryEntries('live'), useHistoryEntries('vod'), useHistoryEntries('clip')]
+  return lists.some((entries) => entries.length > 0)
+}
+
 export function getHistoryEntries(kind: HistoryKind): HistoryEntry[] {
   return listStores[kind].getState().entries
 }

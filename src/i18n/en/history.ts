@@ -2,7 +2,7 @@ export const history = {
   tabs: { live: 'Live', vod: 'Videos', clip: 'Clips' },
   continueWatching: 'Continue watching',
   position: '{{position}} of {{duration}}',
-  livePosition: 'Left at {{position}}',
+  livePosition: '{{position}} into the stream',
   watched: 'Watched',
   opening: 'Opening…',
   delete: 'Delete',

@@ -53,7 +53,7 @@ describe('lists', () => {
   })
 
   it.each([
-    ['Live', 'Stream 1 · Channel1 · Game 1 · Yesterday · Left at 2:11:08'],
+    ['Live', 'Stream 1 · Channel1 · Game 1 · Yesterday · 2:11:08 into the stream'],
     ['Clips', 'Clip 1 · Channel1 · Game 1 · Today · Watched'],
   ])('shows the position under %s', async (tabName, expected) => {
     await openHistory([
@@ -152,6 +152,14 @@ describe('deleting', () => {
     await pressOk(getTab('Clips'))
 
     expect(screen.getByText('No clips watched yet')).toBeOnTheScreen()
+  })
+
+  it('keeps Delete all while focus passes over an empty tab', async () => {
+    await openHistory(createVideoEntries(1))
+
+    await moveFocusTo(getTab('Clips'))
+
+    expect(getButton('Delete all')).toBeOnTheScreen()
   })
 
   it('focuses a way forward after the last entry', async () => {

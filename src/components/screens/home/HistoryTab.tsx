@@ -9,7 +9,7 @@ import { HistoryList } from '@/components/sections/history/HistoryList'
 import { TabLayout } from '@/components/sections/home/TabLayout'
 import { HISTORY_KINDS, type HistoryEntry } from '@/lib/history'
 import { openHomeTab } from '@/navigation/actions'
-import { getLastWatchedKind, useHistoryEntries } from '@/stores/historyStore'
+import { getLastWatchedKind, useHasHistory, useHistoryEntries } from '@/stores/historyStore'
 import { createStyles } from '@/tokens/styles'
 import { colors, layout, spacing } from '@/tokens/theme'
 
@@ -21,6 +21,7 @@ export function HistoryTab() {
   const [kind, setKind] = useState(getLastWatchedKind)
   const [deletionTarget, setDeletionTarget] = useState<HistoryEntry | 'all' | null>(null)
   const entries = useHistoryEntries(kind)
+  const hasHistory = useHasHistory()
 
   return (
     <TabLayout title={t('common.menu.history')}>
@@ -33,7 +34,7 @@ export function HistoryTab() {
               onSelect={setKind}
             />
           </View>
-          {entries.length > 0 && (
+          {hasHistory && (
             <View style={styles.deleteAll}>
               <Button
                 label={t('history.deleteAll')}
