@@ -24,6 +24,8 @@ export function takePreviewController(item: MediaItem): PlaybackController | nul
   const controller = previewController
   previewController = null
   if (item.kind === 'live' && controller?.content.contentId === item.channelId) {
+    // The system's Play/Pause key reaches a preview too.
+    controller.goLive()
     controller.dismissNotice()
     return controller
   }

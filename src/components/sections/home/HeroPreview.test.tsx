@@ -162,6 +162,17 @@ describe('OK', () => {
     },
   )
 
+  it('plays a preview that the system had paused', async () => {
+    await renderPreview()
+    services.video.getNativePlayer().pause()
+    await advanceTime(2000)
+
+    await pressOk()
+    await advanceTime(10)
+
+    expect(listOpenPlayers()).toMatchObject([{ playing: true }])
+  })
+
   it('leaves the player in one view', async () => {
     await renderPreview()
 
