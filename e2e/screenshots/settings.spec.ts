@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test'
+import { signIn } from '../support/accounts'
 import { expect, getButton, launchApp, saveScreenshot, test } from '../support/fixtures'
 import type { Remote } from '../support/Remote'
 import {
@@ -68,8 +69,9 @@ test('update and About', async ({ page, remote, context }) => {
   await saveScreenshot(page, 'settings-about')
 })
 
-test('every section in German', async ({ page, remote }) => {
+test('every section in German', async ({ page, remote, platform }) => {
   await launchApp(page)
+  await signIn({ page, remote, platform })
   await openSettingsSection(page, remote, 'Language')
   await remote.press('ok', 'right', 'right', 'right', 'ok', 'back')
   const tabs = await page.getByRole('tablist').first().getByRole('tab').all()

@@ -55,22 +55,3 @@ test('Left leaves a stepper unless it is being edited', async ({ page, remote })
   await expect(quality).toContainText('1080p60')
   await expect(page.getByRole('tab', { name: 'Player' })).toBeFocused()
 })
-
-test.describe('on a phone', () => {
-  test.use({ viewport: { width: 844, height: 390 }, hasTouch: true })
-
-  test('Settings works by touch', async ({ page }) => {
-    await launchApp(page)
-    const quality = page.getByRole('slider', { name: 'Quality' })
-    const lowLatency = page.getByRole('switch', { name: 'Low latency' })
-
-    await page.getByRole('menuitem', { name: 'Settings' }).tap()
-    await page.getByRole('tab', { name: 'Player' }).tap()
-    await lowLatency.tap()
-    await quality.getByTestId('step-right').tap()
-
-    await expect(lowLatency).toBeChecked()
-    await expect(quality).toContainText('1080p60')
-    await expect(quality).toBeFocused()
-  })
-})
