@@ -1,9 +1,11 @@
+import { use } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import type { Direction } from '@/services/remote/types'
 import { createStyles } from '@/tokens/styles'
 import { colors, radius, spacing } from '@/tokens/theme'
 import { Icon } from './Icon'
+import { SurfaceContext } from './surface'
 import { Text } from './Text'
 
 export type KeyHint = { keys: 'ok' | 'holdOk' | 'back' | Direction[]; label: string }
@@ -14,11 +16,12 @@ type Props = { hints: KeyHint[] }
 export function KeyHints({ hints }: Props) {
   const { t } = useTranslation()
   const styles = useStyles()
+  const surface = use(SurfaceContext)
   return (
     <View style={styles.line}>
       {hints.map(({ keys, label }) => (
         <View key={label} style={styles.hint}>
-          <View style={styles.key}>
+          <View style={[styles.key, styles[surface]]}>
             {typeof keys === 'string' ? (
               <Text variant="figure">{t(`common.keys.${keys}`)}</Text>
             ) : (
@@ -46,6 +49,7 @@ const useStyles = createStyles({
     paddingHorizontal: 5,
     borderWidth: 1,
     borderRadius: radius.sm,
-    borderColor: colors.outline,
   },
+  dark: { borderColor: colors.outline },
+  inverse: { borderColor: colors.inverseOutline },
 })
