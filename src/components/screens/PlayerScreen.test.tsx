@@ -146,14 +146,23 @@ describe('keys', () => {
     expect(video.getNativePlayer().currentTime).toBeCloseTo(expectedSec)
   })
 
-  it('a held arrow moves the indicator ever faster, and seeks on release', async () => {
+  it('a held arrow moves only the indicator, ever faster', async () => {
+    const { video } = await renderPlayer([VIDEO_ITEM])
+
+    await pressKey('longRight', 'down')
+    await advanceTime(2800)
+
+    expect(screen.getByTestId('seek-indicator')).toHaveTextContent(/^5:50/)
+    expect(video.getNativePlayer().currentTime).toBeLessThan(3)
+  })
+
+  it('a held arrow seeks on release', async () => {
     const { video } = await renderPlayer([VIDEO_ITEM])
     await pressKey('longRight', 'down')
     await advanceTime(2800)
 
     await pressKey('longRight', 'up')
 
-    expect(screen.getByTestId('seek-indicator')).toHaveTextContent(/^5:50/)
     expect(video.getNativePlayer().currentTime).toBeCloseTo(5 * 10 + 5 * 20 + 5 * 40)
   })
 

@@ -22,7 +22,7 @@ export function SeekIndicator({ item, controller, acceptsArrows }: Props) {
   const playingSec = useStore(controller.store, (state) => (isActive ? state.positionSec : 0))
   const durationSec = useStore(controller.store, (state) => state.durationSec ?? item.durationSec)
 
-  if (!isActive) return null
+  if (!isActive && heldSec === null) return null
   const positionSec = heldSec ?? playingSec
   return (
     <View testID="seek-indicator" style={styles.indicator}>

@@ -1,0 +1,117 @@
+import { signIn } from '../support/accounts'
+import { API_URL } from '../support/environment'
+import { expect, getButton, launchApp, saveScreenshot, test } from '../support/fixtures'
+import { typeText } from '../support/keyboard'
+import {
+  expectVideosToAdvance,
+  openFirstStream,
+  openPastBroadcast,
+  readReadout,
+  selectControl,
+} from '../support/player'
+import { expectVideoToAdvance, waitForPlayback } from '../support/video'
+
+const REGION_REFUSAL = { status: 403, json: { code: 'region_blocked', message: '' } }
+
+test('stream, overlay and sheets', async ({ page, remote, platform }) => {
+  await launchApp(page)
+  await signIn({ page, remote, platform }, 'second_screen')
+  await remote.press('ok')
+  await waitForPlayback(page)
+  await saveScreenshot(page, 'player-hints')
+  await expect.poll(() => readReadout(page, remote, 'Latency')).toBeGreaterThan(0)
+  await saveScreenshot(page, 'player-live')
+  await selectControl(page, remote, 'Pause')
+  await remote.press('up')
+  await saveScreenshot(page, 'player-behind-live')
+  await selectControl(page, remote, 'Quality: Auto')
+  await saveScreenshot(page, 'player-quality')
+  await remote.press('back', 'right', 'ok')
+  await saveScreenshot(page, 'player-speed')
+  await remote.press('back')
+  await selectControl(page, remote, 'Mode')
+  await remote.select(page.getByRole('radio', { name: 'Full screen' }))
+  await remote.moveTo(page.getByRole('slider', { name: 'Side' }))
+  await remote.press('left', 'playPause')
+  await saveScreenshot(page, 'player-mode-sheet')
+})
+
+test('video', async ({ page, remote, context }) => {
+  await openFirstStream(page, remote)
+  const video = await openPastBroadcast(page, remote)
+  await selectControl(page, remote, 'Chat: On')
+  await page.getByTestId('timeline-touch-area').click()
+  await expectVideoToAdvance(video)
+  await remote.press('down', 'up')
+  await saveScreenshot(page, 'player-video')
+  await remote.press('down', 'back', 'right')
+  await saveScreenshot(page, 'player-seek')
+  await context.setOffline(true)
+  await expect(page.getByText('No connection')).toBeVisible()
+  await saveScreenshot(page, 'player-offline')
+})
+
+test('picker, picture-in-picture and multistream', async ({ page, remote }) => {
+  await openFirstStream(page, remote)
+  await remote.press('up')
+  await remote.moveTo(getButton(page, /^Night league finals/))
+  await saveScreenshot(page, 'player-picker')
+  await remote.moveTo(page.getByRole('tab', { name: 'Recent' }))
+  await saveScreenshot(page, 'player-picker-empty')
+  await remote.press('right')
+  await typeText(page, remote, 'ap')
+  await remote.moveTo(getButton(page, /^Night league finals/))
+  await saveScreenshot(page, 'player-picker-search')
+  await remote.holdOk()
+  await expectVideosToAdvance(page, 2)
+  await saveScreenshot(page, 'player-pip')
+  await remote.holdOk()
+  await remote.moveTo(page.getByRole('slider', { name: 'Sleep timer' }))
+  await remote.press('right')
+  await saveScreenshot(page, 'player-more')
+  await remote.press('back')
+  await selectControl(page, remote, 'Mode')
+  await remote.select(page.getByRole('radio', { name: 'Multistream' }))
+  await remote.press('back')
+  await selectControl(page, remote, 'Streams')
+  await remote.select(getButton(page, /CaptainVesper/))
+  await expectVideosToAdvance(page, 3)
+  await remote.press('left')
+  await saveScreenshot(page, 'player-multistream')
+  await page.route(`${API_URL}/playback`, (route) => route.fulfill(REGION_REFUSAL))
+  await remote.press('right', 'ok')
+  await remote.select(getButton(page, /^Saturday catch-up/))
+  await expect(getButton(page, 'Retry')).toBeFocused()
+  await saveScreenshot(page, 'player-multistream-failed')
+  await remote.press('back')
+  await saveScreenshot(page, 'player-leave')
+})
+
+test('refused', async ({ page, remote }) => {
+  await page.route(`${API_URL}/playback`, (route) => route.fulfill(REGION_REFUSAL))
+  await launchApp(page)
+  await remote.press('ok')
+  await expect(page.getByText('This video cannot be played')).toBeVisible()
+  await saveScreenshot(page, 'player-refused')
+})
+
+test('ended', async ({ page, remote, platform }) => {
+  await openFirstStream(page, remote)
+  await platform.sendControl('PATCH', '/channels/1001', { isLive: false })
+  await expect(getButton(page, 'Watch the broadcast')).toBeVisible({ timeout: 60_000 })
+  await saveScreenshot(page, 'player-ended')
+})
+
+test.describe('German', () => {
+  test.use({ locale: 'de-DE' })
+
+  test('overlay and Mode sheet', async ({ page, remote }) => {
+    await openFirstStream(page, remote)
+    await selectControl(page, remote, 'Pause')
+    await saveScreenshot(page, 'player-live-de')
+    await selectControl(page, remote, 'Modus')
+    await remote.select(page.getByRole('radio', { name: 'Bild-in-Bild' }))
+    await remote.select(page.getByRole('switch'))
+    await saveScreenshot(page, 'player-mode-sheet-de')
+  })
+})
