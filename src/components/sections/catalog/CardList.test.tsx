@@ -1,0 +1,54 @@
+import {
+  createNumbers,
+  getCard,
+  getCardTitle,
+  listCards,
+  listCardTitles,
+  scrollList,
+} from '@/testing/catalog'
+import { createLivePage } from '@/testing/fixtures'
+import { moveFocusTo } from '@/testing/remote'
+import { renderApp } from '@/testing/renderApp'
+import { createTestServices, type TestServices } from '@/testing/testServices'
+
+const CARD_COUNT = 1000
+const CARD_STRIDE = 212
+
+let services: TestServices
+beforeEach(async () => {
+  services = createTestServices()
+  services.api.setReply('GET /live', createLivePage(createNumbers(CARD_COUNT)))
+  await renderApp(services)
+})
+
+const scrollToIndex = (index: number) =>
+  scrollList(getCard('Stream 1'), index * CARD_STRIDE, CARD_COUNT * CARD_STRIDE)
+
+it('renders two cards again for an arrow key', async () => {
+  const earlierProps = new Set(listCards('Stream').map((card) => card.props))
+
+  await moveFocusTo(getCard('Stream 2'))
+
+  const renderedCards = listCards('Stream').filter((card) => !earlierProps.has(card.props))
+  expect(renderedCards.map(getCardTitle)).toEqual(['Stream 1', 'Stream 2'])
+})
+
+it('sends no request while focus is moving', async () => {
+  const expected = services.api.requests.length
+
+  for (const card of listCards('Stream')) await moveFocusTo(card)
+
+  expect(services.api.requests).toHaveLength(expected)
+})
+
+it('mounts no more cards at the 900th of 1,000 than at the 100th', async () => {
+  await scrollToIndex(100)
+  const earlyCount = listCards('Stream').length
+
+  await scrollToIndex(900)
+
+  const actual = listCardTitles('Stream')
+  expect(actual).toContain('Stream 901')
+  expect(actual.length).toBeLessThanOrEqual(earlyCount)
+  expect(earlyCount).toBeLessThanOrEqual(21)
+})
