@@ -9,7 +9,7 @@ const KEYS = {
   back: 'Escape',
   playPause: 'p',
 }
-const HOLD_DURATION_MS = 800
+const HOLD_DELAYS_MS = [100, 600]
 const MAX_MOVE_COUNT = 60
 
 export type Key = keyof typeof KEYS
@@ -35,7 +35,12 @@ export class Remote {
   }
 
   async holdOk(): Promise<void> {
-    await this.page.keyboard.press(KEYS.ok, { delay: HOLD_DURATION_MS })
+    await this.page.keyboard.down(KEYS.ok)
+    // Pressable chains two timers. Two longer ones in the page end later, however busy it is.
+    await this.page.evaluate(async (delaysMs) => {
+      for (const delayMs of delaysMs) await new Promise((resolve) => setTimeout(resolve, delayMs))
+    }, HOLD_DELAYS_MS)
+    await this.page.keyboard.up(KEYS.ok)
   }
 
   /** Holds an arrow for `repeatCount` key repeats, and runs `afterRepeat` after each. */
