@@ -7,6 +7,7 @@ import { openSettingsSection } from '../support/settings'
 import { getVideoButtons, waitForPlayback } from '../support/video'
 
 const STALE_AFTER_MS = 61_000
+const EARLIER_CHANNEL_IDS = Array.from({ length: 12 }, (_, index) => 1001 + index)
 
 /** Checks that one ring is wholly on screen, around the focused card, and returns its label. */
 async function readFocusedCard(page: Page): Promise<string> {
@@ -34,19 +35,22 @@ test('Back lands on the nearest card when the opened one has left a long row', a
 
   // A repeat moves nothing while the next page is loading.
   while (labels.size <= 100) await remote.holdArrow('right', 101 - labels.size, recordCard)
-  const [openedLabel = '', nextLabel = ''] = [...labels].slice(39)
+  const [previousLabel = '', openedLabel = '', nextLabel = ''] = [...labels].slice(38)
   while ((await readFocusedCard(page)) !== openedLabel) await remote.press('left')
   await platform.sendControl('DELETE', '/overrides')
   const playbackRequest = page.waitForRequest(`${API_URL}/playback`)
   await remote.press('ok')
   const { contentId } = (await playbackRequest).postDataJSON() as PlaybackRequest
   await waitForPlayback(page)
-  await platform.sendControl('PATCH', `/channels/${contentId}`, { isLive: false })
+  for (const channelId of [...EARLIER_CHANNEL_IDS, contentId]) {
+    await platform.sendControl('PATCH', `/channels/${channelId}`, { isLive: false })
+  }
   await page.clock.setSystemTime(Date.now() + STALE_AFTER_MS)
   await remote.press('back')
 
   await expect(getButton(page, nextLabel)).toBeFocused()
   expect(await readFocusedCard(page)).toBe(nextLabel)
+  await remote.moveTo(getButton(page, previousLabel))
 })
 
 test('Back restores the scroll position and the focus of the Games grid', async ({

@@ -20,6 +20,8 @@ type StableOrder<Item> = {
    * then keeps its `listIndex` when earlier cards leave, and so gets the focus if it is remounted.
    */
   indexShift: number
+  /** A new `key` asks for a new list that starts at the card at `index`. */
+  mount: { key: number; index: number }
   recordFocus: (item: CatalogItem) => void
 }
 
@@ -35,6 +37,7 @@ export function useStableOrder<Item extends CatalogItem>(
   const focusedItemRef = useRef<CatalogItem>(null)
   const [orderedItems, setOrderedItems] = useState(items)
   const [indexShift, setIndexShift] = useState(0)
+  const [mount, setMount] = useState({ key: 0, index: 0 })
 
   const applyItems = useEffectEvent((newItems: Item[]) => {
     const focusedItem = focusedItemRef.current
@@ -51,11 +54,13 @@ export function useStableOrder<Item extends CatalogItem>(
       setIndexShift(indexShift + oldIndex - newIndex)
       listRef.current?.scrollToOffset({ offset: getScrollOffset(newIndex), animated: false })
     }
+    // FlatList mounts cards by index, so after a long shift the focused one is out of its window.
+    if (oldIndex - newIndex > visibleCount / 3) setMount({ key: mount.key + 1, index: newIndex })
   })
   useLayoutEffect(() => applyItems(items), [items])
 
   const recordFocus = useCallback((item: CatalogItem) => {
     focusedItemRef.current = item
   }, [])
-  return { listRef, orderedItems, indexShift, recordFocus }
+  return { listRef, orderedItems, indexShift, mount, recordFocus }
 }

@@ -22,7 +22,7 @@ export function GameScreen({ route }: ScreenProps<'Game'>) {
         {(overview) => (
           <SubjectLayout
             backdropUrl={streams[0]?.posterUrl}
-            header={<GameHeader game={overview.game} streams={streams} />}
+            header={<GameHeader game={overview.game} streams={overview.streams && streams} />}
           >
             <GameRows overview={overview} onRetry={() => void query.refetch()} />
           </SubjectLayout>

@@ -10,7 +10,7 @@ export const catalog = {
     games: 'Top games',
     empty: {
       title: 'Nothing is featured right now',
-      body: 'New streams, clips and games appear here through the day.',
+      body: 'New streams and clips appear here through the day.',
     },
   },
   noGames: { title: 'No games to show', body: 'A game appears here when someone streams it.' },

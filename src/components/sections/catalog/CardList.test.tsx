@@ -1,3 +1,4 @@
+import { REFRESH_INTERVAL_MS } from '@/hooks/useScreenQuery'
 import {
   createNumbers,
   getCard,
@@ -7,7 +8,7 @@ import {
   scrollList,
 } from '@/testing/catalog'
 import { createLivePage } from '@/testing/fixtures'
-import { moveFocusTo } from '@/testing/remote'
+import { advanceTime, getFocusedLabel, moveFocusTo } from '@/testing/remote'
 import { renderApp } from '@/testing/renderApp'
 import { createTestServices, type TestServices } from '@/testing/testServices'
 
@@ -39,6 +40,17 @@ it('sends no request while focus is moving', async () => {
   for (const card of listCards('Stream')) await moveFocusTo(card)
 
   expect(services.api.requests).toHaveLength(expected)
+})
+
+it('keeps focus on its card when 30 earlier cards leave', async () => {
+  await scrollToIndex(100)
+  await moveFocusTo(getCard('Stream 101'))
+  services.api.setReply('GET /live', createLivePage(createNumbers(CARD_COUNT, 31)))
+
+  await advanceTime(REFRESH_INTERVAL_MS)
+
+  expect(listCardTitles('Stream')).not.toContain('Stream 1')
+  expect(getFocusedLabel()).toMatch(/^Stream 101 /)
 })
 
 it('mounts no more cards at the 900th of 1,000 than at the 100th', async () => {

@@ -57,10 +57,11 @@ export function CardList({
   const { items, isEmpty, loadMore } = usePagedItems(list)
   const cardSize = getCardSize(items[0]?.kind ?? 'live', cardWidth)
   const lineLength = ((isRow ? cardSize.width : cardSize.height) + CARD_GAP) * scale
-  const { listRef, orderedItems, indexShift, recordFocus } = useStableOrder(items, {
+  const { listRef, orderedItems, indexShift, mount, recordFocus } = useStableOrder(items, {
     visibleCount: visibleLineCount * cardsPerLine,
     getScrollOffset: (index) => Math.floor(index / cardsPerLine) * lineLength,
   })
+  const initialLineIndex = Math.floor(mount.index / cardsPerLine)
 
   const handleFocus = useCallback(
     (item: CatalogItem) => {
@@ -90,6 +91,7 @@ export function CardList({
       {header}
       <FocusGroup trap={['right']} style={!isRow && styles.grid}>
         <FlatList
+          key={mount.key}
           ref={listRef}
           data={orderedItems}
           renderItem={renderCard}
@@ -101,6 +103,8 @@ export function CardList({
             length: lineLength,
             offset: index * lineLength,
           })}
+          // The first lines are mounted anyway, and so short a list may be unable to scroll.
+          initialScrollIndex={initialLineIndex < visibleLineCount ? undefined : initialLineIndex}
           initialNumToRender={visibleLineCount}
           windowSize={3}
           onEndReached={loadMore}

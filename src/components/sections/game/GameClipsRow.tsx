@@ -1,5 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import { getRetryAt } from '@/api/client'
 import { LoadingRegion } from '@/components/features/status/LoadingRegion'
 import { CardList } from '@/components/sections/catalog/CardList'
@@ -7,12 +8,14 @@ import { CardSkeletons } from '@/components/sections/catalog/CardSkeletons'
 import { RowMessage } from '@/components/sections/catalog/RowMessage'
 import { OVERVIEW_CLIP_PERIOD, useGameClips, type GameOverview } from '@/hooks/useGameOverview'
 import { useRetryCountdown } from '@/hooks/useRetryCountdown'
+import { createStyles } from '@/tokens/styles'
 import { PeriodPicker } from './PeriodPicker'
 
 type Props = { gameId: string; overviewClips: GameOverview['clips']; onOverviewRetry: () => void }
 
 export function GameClipsRow({ gameId, overviewClips, onOverviewRetry }: Props) {
   const { t } = useTranslation()
+  const styles = useStyles()
   const [period, setPeriod] = useState(OVERVIEW_CLIP_PERIOD)
   const query = useGameClips(gameId, period)
   const { list, hasFailed, onRetry } =
@@ -44,10 +47,10 @@ export function GameClipsRow({ gameId, overviewClips, onOverviewRetry }: Props) 
   }
 
   return (
-    <>
+    <View style={styles.row}>
       <PeriodPicker title={t('catalog.game.clips')} selectedPeriod={period} onSelect={setPeriod} />
       {renderClips()}
-    </>
+    </View>
   )
 }
 
@@ -56,3 +59,6 @@ function RateLimitedRow({ retryAt }: { retryAt: number }) {
   const countdown = t('common.rateLimited.body', { count: useRetryCountdown(retryAt) })
   return <RowMessage icon="watch" text={`${t('common.rateLimited.title')}. ${countdown}`} />
 }
+
+// As tall with a message as with cards, so that a change of period does not scroll the screen.
+const useStyles = createStyles({ row: { height: 212 } })

@@ -9,6 +9,7 @@ import { SubjectArt } from '@/components/sections/subject/SubjectArt'
 import type { GameItem, LiveItem } from '@/lib/catalogItem'
 import { listSubjects } from '@/lib/hiddenSubjects'
 import { openPlayer } from '@/navigation/actions'
+import { useSettings } from '@/stores/settingsStore'
 import { createStyles } from '@/tokens/styles'
 import { spacing } from '@/tokens/theme'
 
@@ -16,15 +17,16 @@ const MAX_SLOT_COUNT = 4
 
 type Props = {
   game: GameItem
-  /** Most viewers first, without the hidden ones. */
-  streams: LiveItem[]
+  /** Most viewers first, without the hidden ones. Null when they failed to load. */
+  streams: LiveItem[] | null
 }
 
 export function GameHeader({ game, streams }: Props) {
   const { t } = useTranslation()
   const styles = useStyles()
+  const hasLanguageFilter = useSettings((settings) => settings.streamLanguages.length > 0)
   const [subject] = listSubjects(game)
-  const topStreams = streams.slice(0, MAX_SLOT_COUNT)
+  const topStreams = streams?.slice(0, MAX_SLOT_COUNT) ?? []
   return (
     <>
       <SubjectArt kind="game" url={game.boxArtUrl} />
@@ -35,6 +37,11 @@ export function GameHeader({ game, streams }: Props) {
         <Text variant="display" role="heading" numberOfLines={1}>
           {game.name}
         </Text>
+        {streams?.length === 0 && (
+          <Text tone="muted">
+            {t(hasLanguageFilter ? 'catalog.game.noStreamsInLanguages' : 'catalog.game.noStreams')}
+          </Text>
+        )}
         <FocusGroup trap={['left', 'right']} style={styles.buttons}>
           <FollowButton target={subject} />
           {topStreams.length > 1 && (

@@ -6,14 +6,12 @@ import { ROWS_END_PADDING } from '@/components/sections/subject/SubjectLayout'
 import type { GameOverview } from '@/hooks/useGameOverview'
 import { useIsHidden } from '@/hooks/useIsHidden'
 import { listSubjects } from '@/lib/hiddenSubjects'
-import { useSettings } from '@/stores/settingsStore'
 import { GameClipsRow } from './GameClipsRow'
 
 type Props = { overview: GameOverview; onRetry: () => void }
 
 export function GameRows({ overview: { game, streams, clips }, onRetry }: Props) {
   const { t } = useTranslation()
-  const hasLanguageFilter = useSettings((settings) => settings.streamLanguages.length > 0)
   const [subject] = listSubjects(game)
   if (useIsHidden(subject)) return <HiddenMessage kind="game" />
   return (
@@ -22,9 +20,6 @@ export function GameRows({ overview: { game, streams, clips }, onRetry }: Props)
         title={t('catalog.game.streams')}
         caption={t('catalog.game.streamOrder')}
         list={streams}
-        emptyText={t(
-          hasLanguageFilter ? 'catalog.game.noStreamsInLanguages' : 'catalog.game.noStreams',
-        )}
         focusPriority="default"
         onRetry={onRetry}
       />

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { LoadingRegion } from '@/components/features/status/LoadingRegion'
 import { Skeleton } from '@/components/primitives/Skeleton'
 import { RowSkeleton } from '@/components/sections/catalog/RowSkeleton'
 import { createStyles } from '@/tokens/styles'
@@ -7,10 +7,9 @@ import { layout } from '@/tokens/theme'
 import { HERO_HEIGHT } from './HeroHeader'
 
 export function HeroSkeleton() {
-  const { t } = useTranslation()
   const styles = useStyles()
   return (
-    <View role="progressbar" aria-label={t('common.loading')}>
+    <LoadingRegion>
       <View style={styles.header}>
         <Skeleton width={180} height={18} />
         <Skeleton width={380} height={28} marginTop={18} />
@@ -19,7 +18,7 @@ export function HeroSkeleton() {
       </View>
       <RowSkeleton />
       <RowSkeleton />
-    </View>
+    </LoadingRegion>
   )
 }
 
