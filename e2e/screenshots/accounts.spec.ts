@@ -119,3 +119,14 @@ test('Notifications settings with the permission denied', async ({ page, remote,
   await openSettingsSection(page, remote, 'Notifications')
   await saveScreenshot(page, 'settings-notifications-denied')
 })
+
+test('first follow', async ({ page, remote, platform }) => {
+  // The follow stays out of the database, which the other tests share.
+  await page.route(`${API_URL}/follows/channels/*`, (route) => route.fulfill({ status: 204 }))
+  await launchApp(page)
+  await signIn({ page, remote, platform })
+  await remote.holdOk()
+  await remote.select(getButton(page, /^Follow/))
+  await expect(getButton(page, 'Got it')).toBeFocused()
+  await saveScreenshot(page, 'follow-notice')
+})
