@@ -33,27 +33,12 @@ type Response struct {
 	Body   []byte
 }
 
-// Session is a signed-in device. Its requests carry its access token.
-type Session struct {
-	Client
-	api.SignIn
-}
-
 func newClient(baseURL string) Client {
 	return Client{URL: baseURL, httpClient: &http.Client{
 		Timeout:       waitTimeout,
 		Transport:     &http.Transport{},
 		CheckRedirect: func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse },
 	}}
-}
-
-// SignIn completes the device flow as login. Each call is a new device.
-func (s *Server) SignIn(tb testing.TB, login string) Session {
-	tb.Helper()
-	code := Decode[api.DeviceCode](tb, s.Post(tb, "/auth/device", nil))
-	require.NoError(tb, s.Fake.ActivateCode(code.UserCode, login))
-	signIn := Decode[api.SignIn](tb, s.Post(tb, "/auth/token", api.TokenRequest{DeviceCode: code.DeviceCode}))
-	return Session{Client: s.WithToken(signIn.AccessToken), SignIn: signIn}
 }
 
 // WithToken returns a Client that sends accessToken as its bearer token.

@@ -12,6 +12,7 @@ import (
 	"github.com/gorilla/websocket"
 	"github.com/stretchr/testify/require"
 
+	"tallylight/server/api"
 	"tallylight/server/internal/socket"
 )
 
@@ -32,6 +33,14 @@ func (c Client) Dial(tb testing.TB, path string) *Socket {
 	defer response.Body.Close()
 	tb.Cleanup(func() { conn.Close() })
 	return &Socket{Conn: conn}
+}
+
+// DialWithToken opens the WebSocket at path, and sends the Client's token in an authenticate event.
+func (c Client) DialWithToken(tb testing.TB, path string) *Socket {
+	tb.Helper()
+	opened := c.Dial(tb, path)
+	opened.Send(tb, api.AuthenticateEvent{Type: api.AuthenticateEventTypeAuthenticate, AccessToken: c.accessToken})
+	return opened
 }
 
 // Send writes one event: a string unchanged, or any other value as JSON.

@@ -4,6 +4,7 @@ package testserver
 
 import (
 	"context"
+	"flag"
 	"log/slog"
 	"net"
 	"os"
@@ -14,8 +15,10 @@ import (
 
 	"github.com/gin-gonic/gin"
 	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"go.uber.org/goleak"
 
 	"tallylight/server/dev/fakeplatform"
 	"tallylight/server/internal/app"
@@ -26,7 +29,7 @@ import (
 const (
 	loopbackAddr = "127.0.0.1:0"
 	// waitTimeout is long enough for a loaded machine. Only a failing test reaches it.
-	waitTimeout  = 20 * time.Second
+	waitTimeout  = time.Minute
 	pollInterval = 5 * time.Millisecond
 )
 
@@ -36,6 +39,11 @@ func init() {
 
 // Option changes the configuration before a server starts.
 type Option = func(*config.Config)
+
+// DisableCache makes every request load its Twitch lists again.
+func DisableCache(cfg *config.Config) {
+	cfg.CatalogCacheTTL = time.Nanosecond
+}
 
 // Server is one running replica. Its own requests are signed out.
 type Server struct {
@@ -48,6 +56,13 @@ type Server struct {
 	Stop func()
 
 	logPath string
+}
+
+// RunTests is the TestMain of a package that starts servers. It fails the run if a goroutine leaks.
+func RunTests(m *testing.M) {
+	// The limit is database connections, not cores. A -parallel flag still overrides it.
+	lo.Must0(flag.Set("test.parallel", "4"))
+	goleak.VerifyTestMain(m)
 }
 
 // Start runs a server with its own fake platform and database until the test ends. The request rate
@@ -90,6 +105,15 @@ func (s *Server) OpenDatabase(tb testing.TB) *pgxpool.Pool {
 	require.NoError(tb, err)
 	tb.Cleanup(pool.Close)
 	return pool
+}
+
+// ExecuteSQL runs statement on the server's database.
+func (s *Server) ExecuteSQL(tb testing.TB, statement string, arguments ...any) {
+	tb.Helper()
+	database := s.OpenDatabase(tb)
+	defer database.Close()
+	_, err := database.Exec(tb.Context(), statement, arguments...)
+	require.NoError(tb, err)
 }
 
 // ReadLogs returns what the replica has logged so far. A failed test prints it.

@@ -182,7 +182,7 @@ func TestDeleteAccountRemovesOnlyItsOwnRows(t *testing.T) {
 func TestDeleteAccountRevokesTheTwitchToken(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
-	session, account := signInWithKnownTokens(t, server)
+	session, account := server.SignInWithKnownTokens(t)
 
 	session.Delete(t, "/account").RequireStatus(t, http.StatusNoContent)
 

@@ -6,16 +6,11 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
-	"go.uber.org/goleak"
 
 	"tallylight/server/api"
 	"tallylight/server/dev/fakeplatform"
 	"tallylight/server/dev/testserver"
 )
-
-func TestMain(m *testing.M) {
-	goleak.VerifyTestMain(m)
-}
 
 func createDeviceCode(t *testing.T, server *testserver.Server) api.DeviceCode {
 	t.Helper()
@@ -25,14 +20,6 @@ func createDeviceCode(t *testing.T, server *testserver.Server) api.DeviceCode {
 func pollDeviceCode(t *testing.T, server *testserver.Server, code api.DeviceCode) testserver.Response {
 	t.Helper()
 	return server.Post(t, "/auth/token", api.TokenRequest{DeviceCode: code.DeviceCode})
-}
-
-func signInWithKnownTokens(t *testing.T, server *testserver.Server) (testserver.Session, fakeplatform.Account) {
-	t.Helper()
-	account := server.Fake.CreateAccounts(1)[0]
-	body := `{"access_token":"` + account.AccessToken + `","refresh_token":"` + account.RefreshToken + `"}`
-	server.Fake.AddOverride(fakeplatform.Override{PathPrefix: tokenPath, Body: body, Count: 1})
-	return server.SignIn(t, account.Login), account
 }
 
 func TestDeviceCodeCarriesTwitchsIntervalAndLifetime(t *testing.T) {
@@ -105,7 +92,7 @@ func TestMalformedBodyIsRefused(t *testing.T) {
 func TestDatabaseHoldsNoReadableToken(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
-	session, account := signInWithKnownTokens(t, server)
+	session, account := server.SignInWithKnownTokens(t)
 
 	var actual string
 	require.NoError(t, server.OpenDatabase(t).QueryRow(t.Context(), `

@@ -3,14 +3,10 @@ package auth_test
 import (
 	"context"
 	"net/http"
-	"net/http/httptest"
-	"net/http/httputil"
-	"net/url"
 	"sync"
 	"testing"
 	"time"
 
-	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -37,17 +33,10 @@ func startPausedRefresh(t *testing.T, server *testserver.Server) (testserver.Ses
 	t.Helper()
 	requestCtx, cancelRequest := context.WithCancel(t.Context())
 	pauseCtx, resume := context.WithCancel(t.Context())
-	proxy := httputil.NewSingleHostReverseProxy(lo.Must(url.Parse(server.Fake.URL)))
-	proxy.ModifyResponse = func(response *http.Response) error {
-		if response.Request.URL.Path == tokenPath {
-			cancelRequest()
-			<-pauseCtx.Done()
-		}
-		return nil
-	}
-	proxyServer := httptest.NewServer(proxy)
-	t.Cleanup(proxyServer.Close)
-	replica := server.StartReplica(t, func(cfg *config.Config) { cfg.Endpoints.OAuthURL = proxyServer.URL + "/oauth2" })
+	replica := server.StartReplicaBehindProxy(t, tokenPath, func() {
+		cancelRequest()
+		<-pauseCtx.Done()
+	})
 	session := signInWithExpiredToken(t, server)
 
 	request := replica.WithToken(session.AccessToken).NewRequest(t, http.MethodGet, sessionPath, nil)
@@ -131,12 +120,31 @@ func TestRefreshSurvivesADatabaseOutage(t *testing.T) {
 	server := testserver.Start(t)
 	session, refresh := startPausedRefresh(t, server)
 
-	restoreDatabase := postgrestest.DisconnectDatabase(t, server.Config.DatabaseURL)
+	restoreDatabase := server.DisconnectDatabase(t)
 	refresh.resume()
 	refresh.replica.Get(t, "/healthz").RequireStatus(t, http.StatusInternalServerError)
 	restoreDatabase()
 
-	testserver.WaitUntil(t, func() bool { return server.Get(t, "/healthz").Status == http.StatusNoContent })
+	requireRefreshable(t, server, session)
+}
+
+func TestRefreshResumesOnceTheLockOfACrashedReplicaExpires(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	session := signInWithExpiredToken(t, server)
+
+	server.ExecuteSQL(t, `UPDATE grants SET locked_until = now() + interval '300 ms'`)
+
+	requireRefreshable(t, server, session)
+}
+
+func TestRefreshOutlastsTheTimeoutOfOtherUpstreamCalls(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	session := signInWithExpiredToken(t, server)
+
+	server.Fake.AddOverride(fakeplatform.Override{PathPrefix: tokenPath, DelayMs: 4200, Count: 1})
+
 	requireRefreshable(t, server, session)
 }
 
@@ -156,7 +164,7 @@ func TestDatabaseOutageIsNotAnExpiredSignIn(t *testing.T) {
 	server := testserver.Start(t)
 	session := server.SignIn(t, fakeplatform.CouchPilot)
 
-	postgrestest.DisconnectDatabase(t, server.Config.DatabaseURL)
+	server.DisconnectDatabase(t)
 
 	session.Get(t, sessionPath).RequireError(t, http.StatusInternalServerError, api.ErrorCodeInternal)
 	refreshSession(t, session).RequireError(t, http.StatusInternalServerError, api.ErrorCodeInternal)
@@ -176,6 +184,7 @@ func TestFailedRefreshIsNotAnExpiredSignIn(t *testing.T) {
 		"unknown client": {http.StatusBadRequest, `{"status":400,"message":"invalid client"}`, http.StatusBadGateway},
 		"proxy page":     {http.StatusUnauthorized, `<html>Sign in to the network</html>`, http.StatusBadGateway},
 		"no token":       {http.StatusOK, `{}`, http.StatusBadGateway},
+		"half a body":    {http.StatusOK, `{"access_token":"a`, http.StatusBadGateway},
 		"rate limit":     {http.StatusTooManyRequests, `{}`, http.StatusTooManyRequests},
 	} {
 		t.Run(name, func(t *testing.T) {

@@ -1,8 +1,6 @@
 package catalog_test
 
 import (
-	"fmt"
-	"io"
 	"net/http"
 	"slices"
 	"strconv"
@@ -17,6 +15,7 @@ import (
 	"tallylight/server/api"
 	"tallylight/server/dev/fakeplatform"
 	"tallylight/server/dev/testserver"
+	"tallylight/server/internal/upstream"
 )
 
 var (
@@ -34,20 +33,6 @@ var (
 	allTargets = slices.Concat(screenTargets, listTargets, []string{channelPath + "/live"})
 )
 
-// fetchOK reads a reply without the cost of validating it.
-func fetchOK(client *http.Client, request *http.Request) error {
-	response, err := client.Do(request)
-	if err != nil {
-		return err
-	}
-	defer response.Body.Close()
-	if response.StatusCode != http.StatusOK {
-		return fmt.Errorf("status is %d", response.StatusCode)
-	}
-	_, err = io.Copy(io.Discard, response.Body)
-	return err
-}
-
 // countUpstreamRequests opens target on a new server for viewerCount concurrent viewers.
 func countUpstreamRequests(t *testing.T, target string, viewerCount int) map[string]int {
 	t.Helper()
@@ -58,7 +43,10 @@ func countUpstreamRequests(t *testing.T, target string, viewerCount int) map[str
 	var viewers errgroup.Group
 	for range viewerCount {
 		request := server.NewRequest(t, http.MethodGet, target, nil)
-		viewers.Go(func() error { return fetchOK(client, request) })
+		viewers.Go(func() error {
+			_, err := upstream.Fetch(client, request)
+			return err
+		})
 	}
 	require.NoError(t, viewers.Wait())
 	return server.Fake.GetRequestCounts()
@@ -83,7 +71,7 @@ func TestAThousandViewersCostTheUpstreamRequestsOfOne(t *testing.T) {
 
 func TestServesStaleListsWhileTwitchFails(t *testing.T) {
 	t.Parallel()
-	server := testserver.Start(t, expireImmediately)
+	server := testserver.Start(t, testserver.DisableCache)
 	for _, target := range append([]string{"/live", "/featured", gamePath, "/search?q=st"}, listTargets...) {
 		t.Run(target, func(t *testing.T) {
 			expected := getJSON[any](t, server, target)
@@ -99,7 +87,7 @@ func TestServesStaleListsWhileTwitchFails(t *testing.T) {
 
 func TestShowsAChangeAfterTheTTL(t *testing.T) {
 	t.Parallel()
-	server := testserver.Start(t, expireImmediately)
+	server := testserver.Start(t, testserver.DisableCache)
 	server.Get(t, "/live").RequireStatus(t, http.StatusOK)
 	expected := "A new title"
 

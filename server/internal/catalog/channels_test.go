@@ -75,7 +75,7 @@ func TestChannelLiveReportsAnEndedStreamBeforeTheTTL(t *testing.T) {
 
 func TestChannelLiveIsNeverStale(t *testing.T) {
 	t.Parallel()
-	server := testserver.Start(t, expireImmediately)
+	server := testserver.Start(t, testserver.DisableCache)
 	server.Get(t, channelPath+"/live").RequireStatus(t, http.StatusOK)
 	failRequests(server, "/helix")
 

@@ -24,7 +24,7 @@ func TestFeaturedListsTheFrontPageInItsOrder(t *testing.T) {
 
 func TestFeaturedFallsBackToTheTopStreams(t *testing.T) {
 	t.Parallel()
-	server := testserver.Start(t, expireImmediately)
+	server := testserver.Start(t, testserver.DisableCache)
 	expected := getChannelIDs(getJSON[api.LivePage](t, server, "/live").Items[:10])
 	for name, body := range map[string]string{
 		"errors with status 200": `{"errors":[{"message":"service error"}]}`,

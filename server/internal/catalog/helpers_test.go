@@ -20,11 +20,6 @@ const (
 	channelPath = "/channels/" + fakeplatform.LiveChannelID
 )
 
-// expireImmediately makes every request load its lists again.
-func expireImmediately(cfg *config.Config) {
-	cfg.CatalogCacheTTL = time.Nanosecond
-}
-
 func expireAfterAnHour(cfg *config.Config) {
 	cfg.CatalogCacheTTL = time.Hour
 }

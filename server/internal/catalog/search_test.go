@@ -51,7 +51,7 @@ func TestMatchingGameHasFullSizeBoxArt(t *testing.T) {
 
 func TestPastedAddressGivesTheResultsOfTheCleanName(t *testing.T) {
 	t.Parallel()
-	server := testserver.Start(t, expireImmediately)
+	server := testserver.Start(t, testserver.DisableCache)
 	expected := searchCatalog(t, server, fakeplatform.LiveChannelLogin)
 
 	actual := searchCatalog(t, server, " https://www.twitch.tv/NorthboundNico?sr=a ")

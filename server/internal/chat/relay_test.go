@@ -40,7 +40,7 @@ func TestALaterViewerGetsTheRecentMessages(t *testing.T) {
 	server.Fake.SendChatLines(channelLogin, formatMessageLine("m1", "good evening"))
 	expected := []api.ChatMessage{readMessage(t, firstViewer)}
 
-	actual := joinChannel(t, server.Dial(t, "/chat"), channelID).Messages
+	actual := server.Dial(t, "/chat").JoinChannel(t, channelID).Messages
 
 	assert.Equal(t, expected, actual)
 }
@@ -65,7 +65,7 @@ func TestNoEventOfARoomFollowsLeavingIt(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	staying, switching, leaving := connectViewer(t, server), connectViewer(t, server), connectViewer(t, server)
-	joinChannel(t, switching, fakeplatform.FollowedChannelID)
+	switching.JoinChannel(t, fakeplatform.FollowedChannelID)
 	leaving.Send(t, api.ChatLeaveEvent{Type: "leave"})
 	leaving.Send(t, pingEvent)
 	testserver.ReadEvent[api.PongEvent](t, leaving, "pong")

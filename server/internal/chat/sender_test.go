@@ -23,8 +23,9 @@ type senderFixture struct {
 func connectSender(t *testing.T) senderFixture {
 	t.Helper()
 	server := testserver.Start(t)
-	session, viewer := server.SignIn(t, fakeplatform.CouchPilot), connectViewer(t, server)
-	viewer.Send(t, api.AuthenticateEvent{Type: "authenticate", AccessToken: session.AccessToken})
+	session := server.SignIn(t, fakeplatform.CouchPilot)
+	viewer := session.DialWithToken(t, "/chat")
+	viewer.JoinChannel(t, channelID)
 	return senderFixture{fake: server.Fake, session: session, viewer: viewer}
 }
 
@@ -42,7 +43,7 @@ func TestAnAcceptedMessageReachesTheRoomWithItsID(t *testing.T) {
 	t.Parallel()
 	sender := connectSender(t)
 	otherViewer := sender.session.Dial(t, "/chat")
-	joinChannel(t, otherViewer, channelID)
+	otherViewer.JoinChannel(t, channelID)
 
 	sender.sendText(t, "good evening")
 

@@ -137,5 +137,4 @@ func TestAThousandEmotesWithRealURLLengthsFitTheBudget(t *testing.T) {
 
 	assert.Greater(t, len(testserver.Decode[api.EmoteList](t, response).Items), 1000)
 	assert.Less(t, len(response.Body), maxReplyBytes)
-	t.Log("SIZE", len(response.Body))
 }

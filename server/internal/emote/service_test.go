@@ -141,9 +141,8 @@ func TestAnotherReplicaReadsTheStoredSets(t *testing.T) {
 
 func ageSets(t *testing.T, server *testserver.Server, source, interval string) {
 	t.Helper()
-	_, err := server.OpenDatabase(t).Exec(t.Context(),
+	server.ExecuteSQL(t,
 		`UPDATE emote_sets SET expires_at = expires_at - $2::interval WHERE source = $1`, source, interval)
-	require.NoError(t, err)
 }
 
 func TestFetchesASetAgainAfter24Hours(t *testing.T) {

@@ -69,7 +69,7 @@ func TestFollowUndoesAnUnfollow(t *testing.T) {
 
 func TestFollowIsDroppedOnceTwitchAgrees(t *testing.T) {
 	t.Parallel()
-	server := testserver.Start(t, disableCache)
+	server := testserver.Start(t, testserver.DisableCache)
 	session := server.SignIn(t, fakeplatform.CouchPilot)
 	followChannel(t, session, fakeplatform.LiveChannelID)
 	setTwitchFollow(t, server, fakeplatform.LiveChannelID, true)
@@ -85,8 +85,7 @@ func TestNewerFollowOnTwitchReplacesAnUnfollow(t *testing.T) {
 	server := testserver.Start(t)
 	session := server.SignIn(t, fakeplatform.CouchPilot)
 	unfollowChannel(t, session, fakeplatform.FollowedChannelID)
-	_, err := server.OpenDatabase(t).Exec(t.Context(), `UPDATE channel_overrides SET changed_at = now() - interval '1m'`)
-	require.NoError(t, err)
+	server.ExecuteSQL(t, `UPDATE channel_overrides SET changed_at = now() - interval '1m'`)
 
 	setTwitchFollow(t, server, fakeplatform.FollowedChannelID, true)
 
@@ -176,11 +175,10 @@ func TestEntry1001IsRefusedUntilAnotherIsRemoved(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	session := server.SignIn(t, fakeplatform.CouchPilot)
-	_, err := server.OpenDatabase(t).Exec(t.Context(), `
+	server.ExecuteSQL(t, `
 		INSERT INTO channel_overrides SELECT id, generate_series(5001, 6000), true FROM accounts;
 		INSERT INTO game_follows SELECT id, generate_series(5001, 6000) FROM accounts;
 		INSERT INTO channel_mutes SELECT id, generate_series(5001, 6000) FROM accounts`)
-	require.NoError(t, err)
 
 	for prefix, id := range map[string]string{
 		"/follows/channels/":    fakeplatform.LiveChannelID,

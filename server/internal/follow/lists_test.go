@@ -14,13 +14,7 @@ import (
 	"tallylight/server/api"
 	"tallylight/server/dev/fakeplatform"
 	"tallylight/server/dev/testserver"
-	"tallylight/server/internal/config"
-	"tallylight/server/internal/upstream"
 )
-
-func disableCache(cfg *config.Config) {
-	cfg.CatalogCacheTTL = time.Nanosecond
-}
 
 func getOverview(tb testing.TB, session testserver.Session) api.FollowsPage {
 	tb.Helper()
@@ -192,19 +186,4 @@ func TestVideosAreLoadedOnceAndOnlyForTheRequestedPage(t *testing.T) {
 	}
 
 	assert.Equal(t, 30, server.Fake.CountRequests("/helix/videos"))
-}
-
-func BenchmarkFollows(b *testing.B) {
-	for _, followCount := range []int{120, 1200} {
-		b.Run(fmt.Sprintf("follows=%d", followCount), func(b *testing.B) {
-			server := testserver.Start(b)
-			generateFollows(b, server, followCount, followCount/5)
-			request := server.SignIn(b, fakeplatform.CouchPilot).NewRequest(b, http.MethodGet, "/follows", nil)
-			b.ReportAllocs()
-			for b.Loop() {
-				_, err := upstream.Fetch(http.DefaultClient, request)
-				require.NoError(b, err)
-			}
-		})
-	}
 }

@@ -86,9 +86,8 @@ func expireSignIn(t *testing.T, server *testserver.Server) {
 // sendAllNotices does what the server's job would do once every retry delay has elapsed.
 func sendAllNotices(t *testing.T, server *testserver.Server, settings config.SMTP) error {
 	t.Helper()
+	server.ExecuteSQL(t, `UPDATE expiry_notices SET send_at = now()`)
 	database := server.OpenDatabase(t)
-	_, err := database.Exec(t.Context(), `UPDATE expiry_notices SET send_at = now()`)
-	require.NoError(t, err)
 	return (&mailer.Mailer{Notices: postgres.NewNoticeStore(database), SMTP: settings}).SendNotices(t.Context())
 }
 

@@ -2,8 +2,6 @@ package notification_test
 
 import (
 	"context"
-	"crypto/rand"
-	"fmt"
 	"net/http"
 	"sync"
 	"testing"
@@ -222,13 +220,36 @@ func TestReplicaStoppedDuringAPollLosesAndDoublesNothing(t *testing.T) {
 	stopped, session := startWithBaseline(t)
 	require.NoError(t, stopped.Fake.UpdateChannel(offlineID, goLive))
 	stopped.Fake.AddOverride(fakeplatform.Override{PathPrefix: followedChannelsPath, DelayMs: 60_000, Count: 1})
-	executeSQL(t, stopped, `UPDATE polls SET due_at = now()`)
+	stopped.ExecuteSQL(t, `UPDATE polls SET due_at = now()`)
 	testserver.WaitUntil(t, func() bool { return stopped.Fake.CountRequests(followedChannelsPath) == 1 })
 
 	stopped.Stop()
 
 	server := stopped.StartReplica(t)
 	session.Client = server.WithToken(session.AccessToken)
+	socket, summary := connectDevice(t, session)
+	assert.Empty(t, summary.Notifications)
+	assert.Equal(t, []string{"live " + offlineID}, listReceived(t, server, session, socket))
+}
+
+func TestDatabaseOutageDuringAPollLosesAndDoublesNothing(t *testing.T) {
+	t.Parallel()
+	server, session := startWithBaseline(t)
+	require.NoError(t, server.Fake.UpdateChannel(offlineID, goLive))
+	isPaused, resume := make(chan struct{}), make(chan struct{})
+	replica := server.StartReplicaBehindProxy(t, followedChannelsPath, func() {
+		close(isPaused)
+		<-resume
+	})
+	var poll errgroup.Group
+	poll.Go(func() error { return replica.App.PollFollows(t.Context()) })
+	<-isPaused
+
+	restoreDatabase := server.DisconnectDatabase(t)
+	close(resume)
+	require.Error(t, poll.Wait())
+	restoreDatabase()
+
 	socket, summary := connectDevice(t, session)
 	assert.Empty(t, summary.Notifications)
 	assert.Equal(t, []string{"live " + offlineID}, listReceived(t, server, session, socket))
@@ -258,7 +279,7 @@ func TestOldNotificationsAndOfflineSnapshotsAreDeleted(t *testing.T) {
 	database := server.OpenDatabase(t)
 	updateAndPoll(t, server, offlineID, goLive)
 	updateAndPoll(t, server, liveID, goOffline)
-	executeSQL(t, server, `
+	server.ExecuteSQL(t, `
 		UPDATE notifications SET created_at = now() - interval '49 hours';
 		UPDATE follow_snapshots SET checked_at = now() - interval '49 hours' WHERE channel_id <> '`+offlineID+`'`)
 	updateAndPoll(t, server, offlineID, changeTitle)
@@ -270,31 +291,4 @@ func TestOldNotificationsAndOfflineSnapshotsAreDeleted(t *testing.T) {
 	snapshots, err := poller.Store.ListSnapshots(t.Context(), session.User.ID)
 	require.NoError(t, err)
 	assert.Len(t, snapshots, 5)
-}
-
-// BenchmarkPoll polls at 100 ms of upstream latency. In a real interval only some accounts have a change.
-func BenchmarkPoll(b *testing.B) {
-	for _, accountCount := range []int{1000, 10_000} {
-		b.Run(fmt.Sprintf("accounts=%d", accountCount), func(b *testing.B) {
-			server := testserver.Start(b)
-			for _, account := range server.Fake.CreateAccounts(accountCount) {
-				registerDevice(b, server, account.Login, api.Registration{NotifyTitle: true, PollMinutes: 30})
-			}
-			pollFollows(b, server)
-			server.Fake.AddOverride(fakeplatform.Override{PathPrefix: "/helix", DelayMs: 100})
-
-			b.Run("changed=none", func(b *testing.B) { measurePolls(b, server, accountCount, unfollowedID) })
-			b.Run("changed=all", func(b *testing.B) { measurePolls(b, server, accountCount, liveID) })
-		})
-	}
-}
-
-func measurePolls(b *testing.B, server *testserver.Server, accountCount int, changedChannelID string) {
-	b.Helper()
-	server.Fake.ClearRequestCounts()
-	b.ReportAllocs()
-	for b.Loop() {
-		updateAndPoll(b, server, changedChannelID, fakeplatform.ChannelPatch{Title: new(rand.Text())})
-	}
-	b.ReportMetric(float64(server.Fake.CountRequests("/"))/float64(b.N*accountCount), "requests/account")
 }

@@ -93,7 +93,7 @@ func TestSummaryHasOneCurrentNotificationForEachChannel(t *testing.T) {
 	updateAndPoll(t, server, liveID, changeGame)
 	updateAndPoll(t, server, offlineID, changeTitle)
 
-	socket := dialWithToken(t, server.Client, session.AccessToken)
+	socket := server.WithToken(session.AccessToken).DialWithToken(t, "/notifications")
 
 	actual := testserver.ReadEvent[api.NotificationSummaryEvent](t, socket, "summary").Notifications
 	require.Len(t, actual, 2)
@@ -219,7 +219,7 @@ func TestSocketRefusesInvalidEvents(t *testing.T) {
 	server := testserver.Start(t)
 
 	t.Run("invalid token", func(t *testing.T) {
-		requireClosedWithError(t, dialWithToken(t, server.Client, "invalid"), api.ErrorCodeUnauthorized)
+		requireClosedWithError(t, server.WithToken("invalid").DialWithToken(t, "/notifications"), api.ErrorCodeUnauthorized)
 	})
 	t.Run("ack before authenticate", func(t *testing.T) {
 		socket := server.Dial(t, "/notifications")

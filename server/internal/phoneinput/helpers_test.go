@@ -70,9 +70,3 @@ func waitForStatus(t *testing.T, phoneSocket *testserver.Socket, eventType strin
 	t.Helper()
 	testserver.ReadEvent[api.PhoneStatusEvent](t, phoneSocket, eventType)
 }
-
-func executeSQL(t *testing.T, server *testserver.Server, statement string) {
-	t.Helper()
-	_, err := server.OpenDatabase(t).Exec(t.Context(), statement)
-	require.NoError(t, err)
-}

@@ -191,10 +191,10 @@ func TestLinkEndsWhenItsReplicaShutsDown(t *testing.T) {
 func TestLinkOfACrashedReplicaEndsWithItsLease(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
-	executeSQL(t, server, `INSERT INTO phone_links (id, field, expires_at) VALUES ('ABC', 'chat', 'infinity')`)
+	server.ExecuteSQL(t, `INSERT INTO phone_links (id, field, expires_at) VALUES ('ABC', 'chat', 'infinity')`)
 	phone := loadPage(t, server, &url.URL{Path: "/type/ABC"}).connect(t, "ready")
 
-	executeSQL(t, server, `UPDATE phone_links SET expires_at = now()`)
+	server.ExecuteSQL(t, `UPDATE phone_links SET expires_at = now()`)
 
 	server.Get(t, "/type/ABC").RequireStatus(t, http.StatusNotFound)
 	waitForStatus(t, phone, "ended")
@@ -220,7 +220,7 @@ func TestDisconnectsATVWhoseLeaseHasExpired(t *testing.T) {
 	server := testserver.Start(t)
 	tv := connectTV(t, server, "field=chat")
 
-	executeSQL(t, server, `UPDATE phone_links SET expires_at = now()`)
+	server.ExecuteSQL(t, `UPDATE phone_links SET expires_at = now()`)
 
 	tv.RequireClosed(t)
 }

@@ -15,24 +15,12 @@ import (
 	"tallylight/server/dev/fakeplatform"
 	"tallylight/server/dev/testserver"
 	"tallylight/server/internal/postgres"
-	"tallylight/server/internal/upstream"
 )
-
-var (
-	streamRequest = api.PlaybackRequest{Kind: api.ContentKindLive, ContentID: fakeplatform.LiveChannelID}
-	videoRequest  = api.PlaybackRequest{Kind: api.ContentKindVod, ContentID: fakeplatform.ArchiveVideoID}
-	clipRequest   = api.PlaybackRequest{Kind: api.ContentKindClip, ContentID: fakeplatform.ClipID}
-)
-
-func createPlayback(tb testing.TB, s *testserver.Server, request api.PlaybackRequest) api.Playback {
-	tb.Helper()
-	return testserver.Decode[api.Playback](tb, s.Post(tb, "/playback", request))
-}
 
 // getPlaylist returns the text of a playlist and its URIs, resolved as a player would.
-func getPlaylist(tb testing.TB, s *testserver.Server, playlistURL string) (text string, entryURLs []string) {
+func getPlaylist(tb testing.TB, server *testserver.Server, playlistURL string) (text string, entryURLs []string) {
 	tb.Helper()
-	response := s.Get(tb, playlistURL)
+	response := server.Get(tb, playlistURL)
 	response.RequireStatus(tb, http.StatusOK)
 	baseURL := lo.Must(url.Parse(playlistURL))
 	for line := range strings.Lines(string(response.Body)) {
@@ -43,74 +31,73 @@ func getPlaylist(tb testing.TB, s *testserver.Server, playlistURL string) (text 
 	return string(response.Body), entryURLs
 }
 
-func setExpiry(t *testing.T, s *testserver.Server, playbackID string, ttl time.Duration) {
+func setExpiry(t *testing.T, server *testserver.Server, playbackID string, ttl time.Duration) {
 	t.Helper()
 	const statement = `UPDATE playbacks SET expires_at = now() + $2 WHERE id = $1`
-	_, err := s.OpenDatabase(t).Exec(t.Context(), statement, playbackID, ttl)
-	require.NoError(t, err)
+	server.ExecuteSQL(t, statement, playbackID, ttl)
 }
 
 func TestPlaylistsLeadToSegmentsOnTheCDN(t *testing.T) {
 	t.Parallel()
-	s := testserver.Start(t)
-	for _, request := range []api.PlaybackRequest{streamRequest, videoRequest} {
-		playback := createPlayback(t, s, request)
+	server := testserver.Start(t)
+	for _, request := range []api.PlaybackRequest{testserver.StreamRequest, testserver.VideoRequest} {
+		playback := server.CreatePlayback(t, request)
 
-		_, variantURLs := getPlaylist(t, s, playback.URL)
-		_, segmentURLs := getPlaylist(t, s, variantURLs[0])
+		_, variantURLs := getPlaylist(t, server, playback.URL)
+		_, segmentURLs := getPlaylist(t, server, variantURLs[0])
 
 		actual := lo.Map(playback.Qualities, func(quality api.Quality, _ int) string { return quality.Name })
 		assert.Equal(t, []string{"1080p30", "720p30", "480p30"}, actual)
-		assert.Contains(t, segmentURLs[0], s.Fake.URL)
-		s.Get(t, segmentURLs[0]).RequireStatus(t, http.StatusOK)
+		assert.Contains(t, segmentURLs[0], server.Fake.URL)
+		server.Get(t, segmentURLs[0]).RequireStatus(t, http.StatusOK)
 	}
 }
 
 func TestMissingQualityFallsLowerAndSessionDataIsDropped(t *testing.T) {
 	t.Parallel()
-	s := testserver.Start(t)
-	playback := createPlayback(t, s, api.PlaybackRequest{Kind: "live", ContentID: fakeplatform.SmallChannelID})
+	server := testserver.Start(t)
+	playback := server.CreatePlayback(t, api.PlaybackRequest{Kind: "live", ContentID: fakeplatform.SmallChannelID})
 	expected := `#EXTM3U
 #EXT-X-STREAM-INF:BANDWIDTH=2373000,RESOLUTION=1280x720,CODECS="avc1.640028,mp4a.40.2",FRAME-RATE=30.000
 variants/0/media.m3u8?lowLatency=true
 `
-	actual, _ := getPlaylist(t, s, playback.URL+"?quality=1080p60&lowLatency=true")
+	actual, _ := getPlaylist(t, server, playback.URL+"?quality=1080p60&lowLatency=true")
 
 	assert.Equal(t, expected, actual)
 }
 
 func TestQualityAndLatencyChangesReuseOneUsherReply(t *testing.T) {
 	t.Parallel()
-	s := testserver.Start(t)
-	require.NoError(t, s.Fake.UpdateChannel(streamRequest.ContentID, fakeplatform.ChannelPatch{HasPreRoll: new(true)}))
-	playback := createPlayback(t, s, streamRequest)
+	server := testserver.Start(t)
+	require.NoError(t, server.Fake.UpdateChannel(testserver.StreamRequest.ContentID, fakeplatform.ChannelPatch{HasPreRoll: new(true)}))
+	playback := server.CreatePlayback(t, testserver.StreamRequest)
 
 	for _, query := range []string{"", "?quality=480p30", "?maxHeight=720&lowLatency=true"} {
-		_, variantURLs := getPlaylist(t, s, playback.URL+query)
-		actual, _ := getPlaylist(t, s, variantURLs[0])
+		_, variantURLs := getPlaylist(t, server, playback.URL+query)
+		actual, _ := getPlaylist(t, server, variantURLs[0])
 
 		assert.Contains(t, actual, `CLASS="twitch-stitched-ad"`)
 		assert.NotContains(t, actual, "TIME-OFFSET=0", "a reload would restart the ad")
 	}
-	assert.Equal(t, 1, s.Fake.CountRequests("/usher"))
+	assert.Equal(t, 1, server.Fake.CountRequests("/usher"))
 }
 
 func TestViewersShareNoUsherReply(t *testing.T) {
 	t.Parallel()
-	s := testserver.Start(t)
+	server := testserver.Start(t)
 
-	first, second := createPlayback(t, s, streamRequest), createPlayback(t, s, streamRequest)
+	first, second := server.CreatePlayback(t, testserver.StreamRequest), server.CreatePlayback(t, testserver.StreamRequest)
 
 	assert.NotEqual(t, first.ID, second.ID)
-	assert.Equal(t, 2, s.Fake.CountRequests("/usher"))
+	assert.Equal(t, 2, server.Fake.CountRequests("/usher"))
 }
 
 func TestAnotherReplicaServesThePlaybackUncached(t *testing.T) {
 	t.Parallel()
-	s := testserver.Start(t)
-	playback := createPlayback(t, s, streamRequest)
+	server := testserver.Start(t)
+	playback := server.CreatePlayback(t, testserver.StreamRequest)
 
-	actual := s.StartReplica(t).Get(t, "/playback/"+playback.ID+"/variants/0/media.m3u8")
+	actual := server.StartReplica(t).Get(t, "/playback/"+playback.ID+"/variants/0/media.m3u8")
 
 	actual.RequireStatus(t, http.StatusOK)
 	assert.Equal(t, "no-store", actual.Header.Get("Cache-Control"))
@@ -118,15 +105,15 @@ func TestAnotherReplicaServesThePlaybackUncached(t *testing.T) {
 
 func TestLiveEdgeIsTheEndOfTheLastCompleteSegment(t *testing.T) {
 	t.Parallel()
-	s := testserver.Start(t)
-	playback := createPlayback(t, s, streamRequest)
-	s.Fake.AddOverride(fakeplatform.Override{PathPrefix: "/playlists", Status: http.StatusOK, Body: `#EXTM3U
+	server := testserver.Start(t)
+	playback := server.CreatePlayback(t, testserver.StreamRequest)
+	server.Fake.AddOverride(fakeplatform.Override{PathPrefix: "/playlists", Status: http.StatusOK, Body: `#EXTM3U
 #EXT-X-PROGRAM-DATE-TIME:2026-05-01T12:00:00Z
 #EXTINF:2.000,Amazon|1
 https://cdn.example/0.ts
 #EXT-X-TWITCH-PREFETCH:https://cdn.example/1.ts`})
 
-	actual := testserver.Decode[api.LiveEdge](t, s.Get(t, "/playback/"+playback.ID+"/live-edge"))
+	actual := testserver.Decode[api.LiveEdge](t, server.Get(t, "/playback/"+playback.ID+"/live-edge"))
 
 	assert.Equal(t, time.Date(2026, 5, 1, 12, 0, 2, 0, time.UTC), actual.LiveEdgeTime)
 	assert.True(t, actual.IsAdBreak)
@@ -135,18 +122,18 @@ https://cdn.example/0.ts
 
 func TestClipRedirectsToASignedFile(t *testing.T) {
 	t.Parallel()
-	s := testserver.Start(t)
+	server := testserver.Start(t)
 
-	redirect := s.Get(t, createPlayback(t, s, clipRequest).URL)
+	redirect := server.Get(t, server.CreatePlayback(t, testserver.ClipRequest).URL)
 
 	redirect.RequireStatus(t, http.StatusFound)
-	s.Get(t, redirect.Header.Get("Location")).RequireStatus(t, http.StatusOK)
+	server.Get(t, redirect.Header.Get("Location")).RequireStatus(t, http.StatusOK)
 }
 
 func TestClipUsesTheLandscapeH264FileWithoutEncodingItAgain(t *testing.T) {
 	t.Parallel()
-	s := testserver.Start(t)
-	s.Fake.AddOverride(fakeplatform.Override{PathPrefix: "/gql", Status: http.StatusOK, Body: `{"data": {"clip": {
+	server := testserver.Start(t)
+	server.Fake.AddOverride(fakeplatform.Override{PathPrefix: "/gql", Status: http.StatusOK, Body: `{"data": {"clip": {
 		"playbackAccessToken": {"value": "{\"a\": \"%7C\"}", "signature": "ff"},
 		"assets": [
 			{"aspectRatio": 0.56, "videoQualities": [{"quality": "1920", "sourceURL": "https://cdn.example/tall.mp4"}]},
@@ -155,14 +142,14 @@ func TestClipUsesTheLandscapeH264FileWithoutEncodingItAgain(t *testing.T) {
 				{"quality": "1080", "sourceURL": ""},
 				{"quality": "720", "sourceURL": "https://cdn.example/a%7Cb.mp4"}]}]}}}`})
 
-	actual := s.Get(t, createPlayback(t, s, clipRequest).URL).Header.Get("Location")
+	actual := server.Get(t, server.CreatePlayback(t, testserver.ClipRequest).URL).Header.Get("Location")
 
 	assert.Equal(t, "https://cdn.example/a%7Cb.mp4?sig=ff&token=%7B%22a%22%3A+%22%257C%22%7D", actual)
 }
 
 func TestUnplayableContentGetsItsCause(t *testing.T) {
 	t.Parallel()
-	s := testserver.Start(t)
+	server := testserver.Start(t)
 	for _, test := range []struct {
 		kind           api.ContentKind
 		contentID      string
@@ -180,7 +167,7 @@ func TestUnplayableContentGetsItsCause(t *testing.T) {
 		{"live", "", 400, api.ErrorCodeInvalidRequest},
 		{"podcast", "1", 400, api.ErrorCodeInvalidRequest},
 	} {
-		response := s.Post(t, "/playback", api.PlaybackRequest{Kind: test.kind, ContentID: test.contentID})
+		response := server.Post(t, "/playback", api.PlaybackRequest{Kind: test.kind, ContentID: test.contentID})
 
 		response.RequireError(t, test.expectedStatus, test.expectedCode)
 	}
@@ -188,7 +175,7 @@ func TestUnplayableContentGetsItsCause(t *testing.T) {
 
 func TestUpstreamFailuresOnOpening(t *testing.T) {
 	t.Parallel()
-	s := testserver.Start(t)
+	server := testserver.Start(t)
 	for _, test := range []struct {
 		pathPrefix     string
 		status         int
@@ -205,17 +192,17 @@ func TestUpstreamFailuresOnOpening(t *testing.T) {
 		{"/usher", 200, "<html>", 502, api.ErrorCodeUpstreamUnavailable},
 		{"/usher", 429, "", 429, api.ErrorCodeRateLimited},
 	} {
-		s.Fake.AddOverride(fakeplatform.Override{PathPrefix: test.pathPrefix, Status: test.status, Body: test.body, Count: 1})
+		server.Fake.AddOverride(fakeplatform.Override{PathPrefix: test.pathPrefix, Status: test.status, Body: test.body, Count: 1})
 
-		s.Post(t, "/playback", streamRequest).RequireError(t, test.expectedStatus, test.expectedCode)
+		server.Post(t, "/playback", testserver.StreamRequest).RequireError(t, test.expectedStatus, test.expectedCode)
 	}
-	assert.NotContains(t, s.ReadLogs(t), "sig=")
+	assert.NotContains(t, server.ReadLogs(t), "sig=")
 }
 
 func TestMediaPlaylistFailureIsReportedAndThenForgotten(t *testing.T) {
 	t.Parallel()
-	s := testserver.Start(t)
-	_, variantURLs := getPlaylist(t, s, createPlayback(t, s, streamRequest).URL)
+	server := testserver.Start(t)
+	_, variantURLs := getPlaylist(t, server, server.CreatePlayback(t, testserver.StreamRequest).URL)
 	for _, test := range []struct {
 		status, expectedStatus int
 		expectedCode           api.ErrorCode
@@ -224,17 +211,17 @@ func TestMediaPlaylistFailureIsReportedAndThenForgotten(t *testing.T) {
 		{404, 404, api.ErrorCodeChannelOffline},
 		{403, 404, api.ErrorCodeNotFound},
 	} {
-		s.Fake.AddOverride(fakeplatform.Override{PathPrefix: "/playlists", Status: test.status, Count: 1})
+		server.Fake.AddOverride(fakeplatform.Override{PathPrefix: "/playlists", Status: test.status, Count: 1})
 
-		s.Get(t, variantURLs[0]).RequireError(t, test.expectedStatus, test.expectedCode)
-		s.Get(t, variantURLs[0]).RequireStatus(t, http.StatusOK)
+		server.Get(t, variantURLs[0]).RequireError(t, test.expectedStatus, test.expectedCode)
+		server.Get(t, variantURLs[0]).RequireStatus(t, http.StatusOK)
 	}
 }
 
 func TestBadPlaylistRequestsAreRefused(t *testing.T) {
 	t.Parallel()
-	s := testserver.Start(t)
-	stream, video := createPlayback(t, s, streamRequest).ID, createPlayback(t, s, videoRequest).ID
+	server := testserver.Start(t)
+	stream, video := server.CreatePlayback(t, testserver.StreamRequest).ID, server.CreatePlayback(t, testserver.VideoRequest).ID
 
 	for _, path := range []string{
 		stream + "/multivariant.m3u8?quality=best",
@@ -242,55 +229,39 @@ func TestBadPlaylistRequestsAreRefused(t *testing.T) {
 		stream + "/clip.mp4",
 		video + "/variants/0/media.m3u8",
 	} {
-		s.Get(t, "/playback/"+path).RequireError(t, http.StatusBadRequest, api.ErrorCodeInvalidRequest)
+		server.Get(t, "/playback/"+path).RequireError(t, http.StatusBadRequest, api.ErrorCodeInvalidRequest)
 	}
 	for _, path := range []string{"unknown", "%00", stream + "/variants/3/media.m3u8", stream + "/variants/-1/media.m3u8"} {
-		s.Get(t, "/playback/"+path).RequireError(t, http.StatusNotFound, api.ErrorCodeNotFound)
+		server.Get(t, "/playback/"+path).RequireError(t, http.StatusNotFound, api.ErrorCodeNotFound)
 	}
 }
 
 func TestWatchingRenewsThePlayback(t *testing.T) {
 	t.Parallel()
-	s := testserver.Start(t)
-	playback := createPlayback(t, s, streamRequest)
-	setExpiry(t, s, playback.ID, 5*time.Minute)
+	server := testserver.Start(t)
+	playback := server.CreatePlayback(t, testserver.StreamRequest)
+	setExpiry(t, server, playback.ID, 5*time.Minute)
 
-	getPlaylist(t, s, playback.URL)
+	getPlaylist(t, server, playback.URL)
 
 	var isRenewed bool
 	const query = `SELECT expires_at > now() + interval '5 minutes' FROM playbacks`
-	require.NoError(t, s.OpenDatabase(t).QueryRow(t.Context(), query).Scan(&isRenewed))
+	require.NoError(t, server.OpenDatabase(t).QueryRow(t.Context(), query).Scan(&isRenewed))
 	assert.True(t, isRenewed)
 }
 
 func TestOnlyAnExpiredPlaybackIsRefusedAndDeleted(t *testing.T) {
 	t.Parallel()
-	s := testserver.Start(t)
-	expired, current := createPlayback(t, s, streamRequest), createPlayback(t, s, videoRequest)
-	setExpiry(t, s, expired.ID, 0)
-	pool := s.OpenDatabase(t)
+	server := testserver.Start(t)
+	expired, current := server.CreatePlayback(t, testserver.StreamRequest), server.CreatePlayback(t, testserver.VideoRequest)
+	setExpiry(t, server, expired.ID, 0)
+	pool := server.OpenDatabase(t)
 
-	s.Get(t, expired.URL).RequireError(t, http.StatusNotFound, api.ErrorCodeNotFound)
+	server.Get(t, expired.URL).RequireError(t, http.StatusNotFound, api.ErrorCodeNotFound)
 	require.NoError(t, postgres.NewPlaybackStore(pool).DeleteExpiredSources(t.Context()))
 
 	var actual []string
 	require.NoError(t, pool.QueryRow(t.Context(), `SELECT array_agg(id) FROM playbacks`).Scan(&actual))
 	assert.Equal(t, []string{current.ID}, actual)
-	assert.Equal(t, current.URL, testserver.Decode[api.Playback](t, s.Get(t, "/playback/"+current.ID)).URL)
-}
-
-// The figures include the client and the fake platform, which run in the same process.
-func BenchmarkMediaPlaylistRoute(b *testing.B) {
-	s := testserver.Start(b)
-	_, variantURLs := getPlaylist(b, s, createPlayback(b, s, streamRequest).URL+"?lowLatency=true")
-	client := upstream.NewHTTPClient()
-	b.Cleanup(client.CloseIdleConnections)
-	b.ReportAllocs()
-	b.ResetTimer()
-	b.RunParallel(func(pb *testing.PB) {
-		for pb.Next() {
-			_, err := upstream.Fetch(client, s.NewRequest(b, http.MethodGet, variantURLs[0], nil))
-			assert.NoError(b, err)
-		}
-	})
+	assert.Equal(t, current.URL, testserver.Decode[api.Playback](t, server.Get(t, "/playback/"+current.ID)).URL)
 }

@@ -168,7 +168,7 @@ func FuzzRewritePlaylist(f *testing.F) {
 	f.Fuzz(func(t *testing.T, text string) {
 		playlist, err := twitch.ParseMediaPlaylist(text)
 		if err != nil {
-			t.Skip()
+			return
 		}
 		expected := listSegmentURLs(t, []byte(text))
 

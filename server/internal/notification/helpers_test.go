@@ -7,7 +7,6 @@ import (
 
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/require"
-	"go.uber.org/goleak"
 
 	"tallylight/server/api"
 	"tallylight/server/dev/fakeplatform"
@@ -33,10 +32,6 @@ var (
 	changeGame  = fakeplatform.ChannelPatch{GameID: new(fakeplatform.EmptyGameID)}
 	changeTitle = fakeplatform.ChannelPatch{Title: new("Finals <b>tonight</b> 🎉")}
 )
-
-func TestMain(m *testing.M) {
-	goleak.VerifyTestMain(m)
-}
 
 // startWithBaseline returns a device of CouchPilot that is registered for every kind, after one poll.
 func startWithBaseline(t *testing.T, options ...testserver.Option) (*testserver.Server, testserver.Session) {
@@ -65,23 +60,10 @@ func updateAndPoll(tb testing.TB, server *testserver.Server, channelID string, p
 	pollFollows(tb, server)
 }
 
-func executeSQL(t *testing.T, server *testserver.Server, statements string) {
-	t.Helper()
-	_, err := server.OpenDatabase(t).Exec(t.Context(), statements)
-	require.NoError(t, err)
-}
-
-func dialWithToken(t *testing.T, client testserver.Client, accessToken string) *testserver.Socket {
-	t.Helper()
-	socket := client.Dial(t, "/notifications")
-	socket.Send(t, api.AuthenticateEvent{Type: api.AuthenticateEventTypeAuthenticate, AccessToken: accessToken})
-	return socket
-}
-
 // connectDevice returns a ready socket and its summary, which is empty if the server sent none.
 func connectDevice(t *testing.T, session testserver.Session) (*testserver.Socket, api.NotificationSummaryEvent) {
 	t.Helper()
-	socket := dialWithToken(t, session.Client, session.AccessToken)
+	socket := session.DialWithToken(t, "/notifications")
 	var summary api.NotificationSummaryEvent
 	event := socket.ReadNext(t)
 	if event.Type == "summary" {

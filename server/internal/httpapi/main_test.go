@@ -1,0 +1,11 @@
+package httpapi_test
+
+import (
+	"testing"
+
+	"tallylight/server/dev/testserver"
+)
+
+func TestMain(m *testing.M) {
+	testserver.RunTests(m)
+}

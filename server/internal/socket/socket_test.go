@@ -1,0 +1,145 @@
+package socket
+
+import (
+	"fmt"
+	"net/http"
+	"net/http/httptest"
+	"slices"
+	"strings"
+	"sync/atomic"
+	"testing"
+
+	"github.com/gorilla/websocket"
+	"github.com/samber/lo"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+)
+
+const previewOrigin = "http://localhost:8081"
+
+// startServer serves one connection with handle. hasReturned closes after handle has returned.
+func startServer(t *testing.T, handle func(*Conn)) (upgrader *Upgrader, baseURL string, hasReturned chan struct{}) {
+	t.Helper()
+	upgrader, hasReturned = NewUpgrader([]string{previewOrigin}), make(chan struct{})
+	server := httptest.NewServer(http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
+		defer close(hasReturned)
+		upgrader.Serve(writer, request, handle)
+	}))
+	t.Cleanup(server.Close)
+	return upgrader, server.URL, hasReturned
+}
+
+// dialServer returns a nil client if the handshake is refused.
+func dialServer(t *testing.T, baseURL string, header http.Header) (client *websocket.Conn, status int) {
+	t.Helper()
+	client, response, err := new(websocket.Dialer).DialContext(t.Context(), "ws"+baseURL[len("http"):], header)
+	require.NotNil(t, response, err)
+	defer response.Body.Close()
+	if client != nil {
+		t.Cleanup(func() { client.Close() })
+	}
+	return client, response.StatusCode
+}
+
+func connectClient(t *testing.T, handle func(*Conn)) (client *websocket.Conn, hasReturned chan struct{}) {
+	t.Helper()
+	_, baseURL, hasReturned := startServer(t, handle)
+	client, _ = dialServer(t, baseURL, nil)
+	return client, hasReturned
+}
+
+// readFrames reads until the server closes the connection.
+func readFrames[T any](client *websocket.Conn) (frames [][]T) {
+	for {
+		var frame []T
+		if client.ReadJSON(&frame) != nil {
+			return frames
+		}
+		frames = append(frames, frame)
+	}
+}
+
+// echoEventType sends the type of the first event back.
+func echoEventType(conn *Conn) {
+	if event, err := conn.Receive(); err == nil {
+		conn.Send(event)
+	}
+}
+
+func TestBurstArrivesInOrderInFewerFramesThanEvents(t *testing.T) {
+	expected := lo.Range(200)
+	client, _ := connectClient(t, func(conn *Conn) {
+		for _, event := range expected {
+			conn.Send(event)
+		}
+	})
+
+	frames := readFrames[int](client)
+
+	assert.Equal(t, expected, slices.Concat(frames...))
+	assert.Less(t, len(frames), 20)
+}
+
+func TestPingIsAnsweredWithoutReachingTheHandler(t *testing.T) {
+	client, _ := connectClient(t, echoEventType)
+
+	require.NoError(t, client.WriteJSON(Event{Type: "ping"}))
+	require.NoError(t, client.WriteJSON(Event{Type: "join"}))
+
+	assert.Equal(t, []Event{{Type: "pong"}, {Type: "join"}}, slices.Concat(readFrames[Event](client)...))
+}
+
+func TestMessageLimitIsFourKilobytes(t *testing.T) {
+	for byteCount, expectedFrameCount := range map[int]int{4096: 1, 4097: 0} {
+		client, _ := connectClient(t, echoEventType)
+
+		require.NoError(t, client.WriteMessage(websocket.TextMessage, fmt.Appendf(nil, "%*s", byteCount, `{"type":"a"}`)))
+
+		assert.Len(t, readFrames[Event](client), expectedFrameCount)
+	}
+}
+
+func TestClientThatNeverReadsIsDisconnected(t *testing.T) {
+	event := Encode(strings.Repeat("a", 1000))
+
+	client, hasReturned := connectClient(t, func(conn *Conn) {
+		for conn.Context().Err() == nil {
+			conn.SendEncoded(event)
+		}
+	})
+
+	<-hasReturned
+	readFrames[string](client)
+	_, _, err := client.NextReader()
+	assert.Error(t, err)
+}
+
+func TestShutdownWaitsForTheHandlerOfAnOpenConnection(t *testing.T) {
+	var hasCleanedUp atomic.Bool
+	isOpen := make(chan struct{})
+	upgrader, baseURL, _ := startServer(t, func(conn *Conn) {
+		defer hasCleanedUp.Store(true)
+		close(isOpen)
+		echoEventType(conn)
+	})
+	dialServer(t, baseURL, nil)
+	<-isOpen
+
+	upgrader.Shutdown()
+
+	assert.True(t, hasCleanedUp.Load())
+}
+
+func TestHandshakeRefusesOnlyAForeignOrigin(t *testing.T) {
+	for origin, expected := range map[string]int{
+		previewOrigin:            http.StatusSwitchingProtocols,
+		"https://tv.example.com": http.StatusSwitchingProtocols,
+		"https://other.example":  http.StatusForbidden,
+	} {
+		_, baseURL, _ := startServer(t, echoEventType)
+
+		_, actual := dialServer(t, baseURL, http.Header{"Origin": {origin}, "Host": {"tv.example.com"}})
+
+		assert.Equal(t, expected, actual, origin)
+	}
+}
