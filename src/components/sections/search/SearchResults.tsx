@@ -4,7 +4,6 @@ import { View } from 'react-native'
 import { ErrorMessage } from '@/components/features/status/ErrorMessage'
 import { LoadingRegion } from '@/components/features/status/LoadingRegion'
 import { QueryBoundary } from '@/components/features/status/QueryBoundary'
-import { FocusGroup } from '@/components/primitives/FocusGroup'
 import { TabBar } from '@/components/primitives/TabBar'
 import { CardList } from '@/components/sections/catalog/CardList'
 import { CardSkeletons } from '@/components/sections/catalog/CardSkeletons'
@@ -73,7 +72,7 @@ export function SearchResults({
   }
 
   return (
-    <FocusGroup trap={['up', 'down']} style={styles.pane}>
+    <>
       <View style={styles.tabs}>
         <TabBar
           tabs={SEARCH_CATEGORIES.map((id) => ({ id, label: t(`search.categories.${id}`) }))}
@@ -92,12 +91,11 @@ export function SearchResults({
       >
         {renderLists}
       </QueryBoundary>
-    </FocusGroup>
+    </>
   )
 }
 
 const useStyles = createStyles({
-  pane: { flex: 1 },
   tabs: {
     marginTop: spacing.lg,
     marginBottom: spacing.xs,
