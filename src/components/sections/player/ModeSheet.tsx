@@ -32,8 +32,8 @@ export function ModeSheet({ player }: Props) {
       title={t('player.controls.mode')}
       side={chatSide === 'left' ? 'right' : 'left'}
       hints={[
-        { keys: ['left', 'right'], label: t('chat.options.change') },
-        { keys: 'back', label: t('chat.options.done') },
+        { keys: ['left', 'right'], label: t('common.change') },
+        { keys: 'back', label: t('common.done') },
       ]}
       onClose={player.closePanel}
     >
