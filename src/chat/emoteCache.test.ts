@@ -79,7 +79,8 @@ test('replaces a damaged record', async () => {
 
 test('works while storage fails', async () => {
   const { storage, loadChannel } = setUpCache()
-  storage.getItem = storage.setItem = () => Promise.reject(new Error('disk failure'))
+  jest.spyOn(storage, 'getItem').mockRejectedValue(new Error('read failed'))
+  jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('write failed'))
 
   expect(await loadChannel()).toMatchObject(createEmoteList())
 })

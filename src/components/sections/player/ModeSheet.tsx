@@ -18,7 +18,6 @@ import {
 import type { Player } from '@/stores/playerStore'
 import { useSettings } from '@/stores/settingsStore'
 import { createStyles } from '@/tokens/styles'
-import { spacing } from '@/tokens/theme'
 
 type Props = { player: Player }
 
@@ -61,7 +60,6 @@ export function ModeSheet({ player }: Props) {
 
 function SmallStreamRows() {
   const { t } = useTranslation()
-  const styles = useStyles()
   return (
     <>
       <SettingsHeading variant="sheet" title={t('player.mode.smallStream')} />
