@@ -95,6 +95,9 @@ p {
 textarea {
   display: block;
   width: 100%;
+  min-height: 5rem;
+  max-height: 10rem;
+  field-sizing: content;
   margin: 8px 0 12px;
   padding: 12px;
   border: 1px solid var(--outline);
@@ -123,6 +126,7 @@ textarea[aria-invalid='true'] {
 
 #hint {
   font-size: 0.875rem;
+  text-wrap: balance;
 }
 
 [data-hint='sent'] {
