@@ -129,7 +129,12 @@ func (p *Platform) formatUser(user *channel) gin.H {
 
 func (p *Platform) searchChannels(request helixRequest) reply {
 	query := strings.ToLower(request.Query("query"))
-	hasPrefix := func(name string) bool { return strings.HasPrefix(strings.ToLower(name), query) }
+	// Helix matches the phrase "pixel pia" to pixelpia and pixel_pia.
+	hasPrefix := func(name string) bool {
+		return lo.SomeBy([]string{" ", "", "_"}, func(separator string) bool {
+			return strings.HasPrefix(strings.ToLower(name), strings.ReplaceAll(query, " ", separator))
+		})
+	}
 	channels := lo.Filter(p.catalog.Channels, func(ch *channel, _ int) bool {
 		matchesName := hasPrefix(ch.Login) || hasPrefix(ch.Name)
 		if request.Query("live_only") == "true" {

@@ -3,7 +3,6 @@ package catalog
 import (
 	"context"
 	"slices"
-	"strings"
 
 	"github.com/samber/lo"
 
@@ -70,7 +69,7 @@ func listMatches[T any](
 	return pages.Get(ctx, buildKey("search", name, cursor), func(ctx context.Context) (twitch.Page[T], error) {
 		page, err := search(ctx, name, twitch.PageRequest{Size: rowPageSize, Cursor: cursor})
 		exact, partial := lo.FilterReject(page.Items, func(item T, _ int) bool {
-			return strings.EqualFold(getName(item), name)
+			return normalizeName(getName(item)) == name
 		})
 		copy(page.Items, slices.Concat(exact, partial))
 		return page, err

@@ -60,6 +60,14 @@ func TestPastedAddressGivesTheResultsOfTheCleanName(t *testing.T) {
 	assert.Equal(t, expected.Channels, actual.Channels)
 }
 
+func TestDictatedNameFindsItsChannel(t *testing.T) {
+	t.Parallel()
+	actual := searchCatalog(t, testserver.Start(t), "Northbound Nico.").Channels.Items
+
+	require.Len(t, actual, 1)
+	assert.Equal(t, fakeplatform.LiveChannelLogin, actual[0].Login)
+}
+
 func TestSearchTextCannotAddAnUpstreamParameter(t *testing.T) {
 	t.Parallel()
 	actual := searchCatalog(t, testserver.Start(t), fakeplatform.LiveChannelLogin+"&first=1")

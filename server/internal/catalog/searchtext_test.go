@@ -27,6 +27,19 @@ var expectedNamesByText = map[string]string{
 	"rock&roll=100%":                                   "rock&roll=100%",
 	"将棋":                                               "将棋",
 	strings.Repeat("Ü", 100):                           strings.Repeat("ü", 100),
+
+	"<https://twitch.tv/pixel_pia>":                  "pixel_pia",
+	"見てtwitch.tv/pixel_pia":                          "pixel_pia",
+	"twitch.tv/directory/game/Just%20Chatting/clips": "just chatting",
+	"twitch.tv/videos/100101":                        "twitch.tv/videos/100101",
+	"clips.twitch.tv/slug":                           "clips.twitch.tv/slug",
+
+	"＠Ｐｉｘｅｌ＿ｐｉａ":              "pixel_pia",
+	"\u2068@pixel_pia\u2069,": "pixel_pia",
+	"“Ember Trail”.":          "ember trail",
+	"Pia’s Quest: II":         "pia's quest: ii",
+	"ほしそ\u3099らﾐｶ。":           "ほしぞらミカ",
+	"...":                     "...",
 }
 
 func TestNormalizeSearchTextReturnsTheCleanName(t *testing.T) {
