@@ -118,7 +118,9 @@ describe('toasts', () => {
   })
 
   it('shows nothing for a hidden channel', async () => {
-    await runAction(() => setSubjectHidden({ kind: 'channel', id: '7', name: 'Channel7' }, true))
+    await runAction(() =>
+      setSubjectHidden({ kind: 'channel', id: '7', name: 'Channel7', login: 'channel7' }, true),
+    )
 
     await emitNotification(createNotification(7))
 

@@ -160,7 +160,9 @@ describe('states', () => {
     services.api.setReply('GET /follows', createFollowsPage([7]))
     await openTab()
 
-    await runAction(() => setSubjectHidden({ kind: 'channel', id: '7', name: 'Channel7' }, true))
+    await runAction(() =>
+      setSubjectHidden({ kind: 'channel', id: '7', name: 'Channel7', login: 'channel7' }, true),
+    )
 
     expect(getFocusedLabel()).toBe('Browse live streams')
   })
