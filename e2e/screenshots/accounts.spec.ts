@@ -130,3 +130,37 @@ test('first follow', async ({ page, remote, platform }) => {
   await expect(getButton(page, 'Got it')).toBeFocused()
   await saveScreenshot(page, 'follow-notice')
 })
+
+test('German', async ({ page, remote, platform }) => {
+  await launchApp(page)
+  await signIn({ page, remote, platform }, 'couch_pilot')
+  await signIn({ page, remote, platform }, 'second_screen')
+  await platform.sendControl('POST', '/revocations', { login: 'couch_pilot' })
+  await page.evaluate(() =>
+    localStorage.setItem(
+      'device.settings',
+      JSON.stringify({ version: 1, data: { language: 'de' } }),
+    ),
+  )
+  await page.goto(`${APP_URL}&notifications=denied`)
+  await expect(getButton(page, 'Neu anmelden')).toBeFocused()
+  await saveScreenshot(page, 'sign-in-expired-de')
+  await remote.press('ok')
+  await expect(page.getByTestId('user-code')).toBeVisible()
+  await saveScreenshot(page, 'add-account-de')
+  await remote.press('back')
+  await remote.select(getButton(page, 'Nutzer wechseln'))
+  await remote.moveTo(getButton(page, 'second_screen'))
+  await saveScreenshot(page, 'user-select-de')
+  await remote.press('ok')
+  await expect(getButton(page, 'NorthboundNico')).toBeFocused()
+  await remote.selectMenuItem('Einstellungen')
+  await expect(page.getByRole('tab').first()).toBeFocused()
+  await remote.moveTo(page.getByRole('tab').nth(3))
+  await saveScreenshot(page, 'settings-notifications-de')
+  await remote.select(page.getByRole('tab').first())
+  await remote.select(getButton(page, 'couch_pilot'))
+  await saveScreenshot(page, 'settings-account-de')
+  await remote.select(getButton(page, 'Meine Daten löschen'))
+  await saveScreenshot(page, 'settings-account-delete-de')
+})

@@ -76,3 +76,21 @@ test('"Delete my data" ends the session and revokes the Twitch token', async ({
   expect(reply.status()).toBe(401)
   expect(await platform.getRequestCounts()).toMatchObject({ '/oauth2/revoke': 1 })
 })
+
+test('1,200 follows on overlapping pages give exactly the 230 that are live', async ({
+  page,
+  remote,
+  platform,
+}) => {
+  await platform.sendControl('PUT', '/follows', {
+    login: 'late_night_lurk',
+    count: 1200,
+    liveCount: 230,
+  })
+  await platform.sendControl('PATCH', '/settings', { hasPageOverlap: true })
+
+  await signIn({ page, remote, platform }, 'late_night_lurk')
+  await remote.press('back')
+
+  await expect(page.getByText('230 live')).toBeVisible()
+})

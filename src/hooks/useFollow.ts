@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { queryClient } from '@/api/queryClient'
-import type { FollowTarget } from '@/lib/followTarget'
+import type { Subject } from '@/lib/hiddenSubjects'
 import { showFollowNoticeOnce } from '@/stores/followNoticeStore'
 import { useFollowMembership } from './useFollowMembership'
 import { getFollowsKey } from './useFollows'
@@ -8,7 +8,7 @@ import { getFollowsKey } from './useFollows'
 type Follow = { isFollowing: boolean; toggleFollow: () => void }
 
 /** Returns null when signed out. The caller may unmount as soon as it has called `toggleFollow`. */
-export function useFollow(target: FollowTarget): Follow | null {
+export function useFollow(target: Subject): Follow | null {
   const { t } = useTranslation()
   const membership = useFollowMembership({
     setName: target.kind === 'channel' ? 'channelIds' : 'gameIds',

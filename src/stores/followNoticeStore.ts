@@ -1,6 +1,6 @@
 import * as v from 'valibot'
 import { create } from 'zustand'
-import type { FollowTarget } from '@/lib/followTarget'
+import type { Subject } from '@/lib/hiddenSubjects'
 import { createPersistedStore } from './persistedStore'
 
 export const useFollowNoticeRecord = createPersistedStore(
@@ -9,12 +9,12 @@ export const useFollowNoticeRecord = createPersistedStore(
 )
 
 /** `target` is the subject of the open notice. */
-export const useFollowNoticeStore = create<{ target: FollowTarget | null }>(() => ({
+export const useFollowNoticeStore = create<{ target: Subject | null }>(() => ({
   target: null,
 }))
 
 /** Explains, once for each profile, that a follow in Tallylight does not reach Twitch. */
-export function showFollowNoticeOnce(target: FollowTarget): void {
+export function showFollowNoticeOnce(target: Subject): void {
   if (useFollowNoticeRecord.getState().wasShown) return
   useFollowNoticeRecord.setState({ wasShown: true })
   useFollowNoticeStore.setState({ target })

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/primitives/Button'
 import type { FocusProps } from '@/components/primitives/Focusable'
 import { useFollow } from '@/hooks/useFollow'
-import type { FollowTarget } from '@/lib/followTarget'
+import type { Subject } from '@/lib/hiddenSubjects'
 import { FilledHeart } from './FilledHeart'
 
-type Props = FocusProps & { target: FollowTarget; variant?: 'outline' | 'ghost' }
+type Props = FocusProps & { target: Subject; variant?: 'outline' | 'ghost' }
 
 /** Renders nothing when signed out. */
 export function FollowButton({ target, ...buttonProps }: Props) {

@@ -28,7 +28,7 @@ export function NoLiveFollows({ hasFollows }: Props) {
 
 const useStyles = createStyles({
   region: {
-    height: 245,
+    height: 256,
     paddingRight: layout.overscanX - layout.focusInset,
     paddingBottom: spacing.xxxl,
   },

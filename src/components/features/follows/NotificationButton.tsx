@@ -3,9 +3,9 @@ import { Button } from '@/components/primitives/Button'
 import type { FocusProps } from '@/components/primitives/Focusable'
 import { useFollow } from '@/hooks/useFollow'
 import { useFollowMembership } from '@/hooks/useFollowMembership'
-import type { FollowTarget } from '@/lib/followTarget'
+import type { Subject } from '@/lib/hiddenSubjects'
 
-type Props = FocusProps & { target: FollowTarget & { kind: 'channel' } }
+type Props = FocusProps & { target: Subject & { kind: 'channel' } }
 
 /** Turns one channel's notifications on or off. Renders nothing unless the account follows it. */
 export function NotificationButton({ target, ...buttonProps }: Props) {

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native'
 import { FlatList } from 'react-native'
+import type { Video } from '@/api/schema.gen'
 import { setSubjectHidden } from '@/stores/hiddenStore'
 import { createFollowsPage, createSignedInServices } from '@/testing/accounts'
+import { createNumbers, getCard } from '@/testing/catalog'
 import { createChannel, createGame, createPage, createVideo } from '@/testing/fixtures'
 import {
   advanceTime,
@@ -27,8 +29,6 @@ async function openTab() {
   await pressOk(screen.getByRole('menuitem', { name: 'Following' }))
 }
 
-const getCard = (title: string) => screen.getByRole('button', { name: new RegExp(`^${title}\\b`) })
-
 describe('rows', () => {
   it('focuses the first live channel', async () => {
     await openTab()
@@ -45,8 +45,7 @@ describe('rows', () => {
   })
 
   it('has exactly 230 cards for 230 live channels, one of which is listed twice', async () => {
-    const numbers = Array.from({ length: 230 }, (_, index) => index + 1)
-    services.api.setReply('GET /follows', createFollowsPage([...numbers, 100]))
+    services.api.setReply('GET /follows', createFollowsPage([...createNumbers(230), 100]))
 
     await openTab()
 
@@ -54,15 +53,16 @@ describe('rows', () => {
     expect(liveRow?.props.data).toHaveLength(230)
   })
 
-  it('lists the followed games', async () => {
+  it('shows a focused game in the header', async () => {
     services.api.setReply(
       'GET /follows',
       createFollowsPage([7], { games: createPage([createGame(5)]) }),
     )
-
     await openTab()
 
-    expect(getCard('Game 5')).toBeOnTheScreen()
+    await moveFocusTo(getCard('Game 5'))
+
+    expect(screen.getByRole('heading', { name: 'Game 5' })).toBeOnTheScreen()
   })
 
   it('keeps the live row when another row fails', async () => {
@@ -76,7 +76,7 @@ describe('rows', () => {
 })
 
 describe('videos', () => {
-  function setVideoPages(firstPage: ReturnType<typeof createVideo>[]) {
+  function setVideoPages(firstPage: Video[]) {
     services.api.setReply(VIDEOS, ({ params }) =>
       params.cursor ? createPage([createVideo(9)]) : createPage(firstPage, 'page-2'),
     )

@@ -8,6 +8,7 @@ import { RowList } from '@/components/sections/catalog/RowList'
 import { FollowedVideoRow } from '@/components/sections/follows/FollowedVideoRow'
 import { HeroLayout } from '@/components/sections/home/HeroLayout'
 import { HeroSkeleton } from '@/components/sections/home/HeroSkeleton'
+import { TabLabel } from '@/components/sections/home/TabLabel'
 import { TabLayout } from '@/components/sections/home/TabLayout'
 import { useFollows, type Follows } from '@/hooks/useFollows'
 import { useVisibleItems } from '@/hooks/useVisibleItems'
@@ -45,9 +46,13 @@ export function FollowingTab() {
     return <HeroLayout initialItem={firstStream}>{() => renderRows(follows, liveRow)}</HeroLayout>
   }
 
+  const isEmpty = query.data !== undefined && !firstStream
   return (
-    <QueryBoundary query={query} skeleton={<HeroSkeleton />}>
-      {renderFollows}
-    </QueryBoundary>
+    <>
+      {!isEmpty && <TabLabel title={t('common.menu.following')} />}
+      <QueryBoundary query={query} skeleton={<HeroSkeleton />}>
+        {renderFollows}
+      </QueryBoundary>
+    </>
   )
 }

@@ -1,21 +1,18 @@
 import { useTranslation } from 'react-i18next'
 import { QueryBoundary } from '@/components/features/status/QueryBoundary'
 import { StatusMessage } from '@/components/primitives/StatusMessage'
-import { Text } from '@/components/primitives/Text'
 import { CardRow } from '@/components/sections/catalog/CardRow'
 import { RowList } from '@/components/sections/catalog/RowList'
 import { ContinueWatchingRow } from '@/components/sections/home/ContinueWatchingRow'
 import { HeroLayout } from '@/components/sections/home/HeroLayout'
 import { HeroSkeleton } from '@/components/sections/home/HeroSkeleton'
+import { TabLabel } from '@/components/sections/home/TabLabel'
 import { useLiveOverview, type LiveOverview } from '@/hooks/useLiveOverview'
 import { useVisibleItems } from '@/hooks/useVisibleItems'
 import { useSettings } from '@/stores/settingsStore'
-import { createStyles } from '@/tokens/styles'
-import { layout } from '@/tokens/theme'
 
 export function LiveTab() {
   const { t } = useTranslation()
-  const styles = useStyles()
   const query = useLiveOverview()
   const [firstStream] = useVisibleItems(query.data?.topStreams.firstPage.items)
   const hasLanguageFilter = useSettings((settings) => settings.streamLanguages.length > 0)
@@ -55,16 +52,10 @@ export function LiveTab() {
 
   return (
     <>
-      <Text variant="label" tone="muted" style={styles.title}>
-        {t('common.menu.live')}
-      </Text>
+      <TabLabel title={t('common.menu.live')} />
       <QueryBoundary query={query} skeleton={<HeroSkeleton />}>
         {renderOverview}
       </QueryBoundary>
     </>
   )
 }
-
-const useStyles = createStyles({
-  title: { position: 'absolute', top: 32, left: layout.focusInset },
-})

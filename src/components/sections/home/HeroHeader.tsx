@@ -1,8 +1,9 @@
 import { View } from 'react-native'
 import { MediaSummary } from '@/components/features/catalog/MediaSummary'
+import { SubjectSummary } from '@/components/features/catalog/SubjectSummary'
 import { useDebouncedValue } from '@/hooks/useDebouncedValue'
 import { useIsScreenVisible } from '@/hooks/useIsScreenVisible'
-import type { MediaItem } from '@/lib/catalogItem'
+import type { CatalogItem, MediaItem } from '@/lib/catalogItem'
 import { useSettings } from '@/stores/settingsStore'
 import { createStyles } from '@/tokens/styles'
 import { layout } from '@/tokens/theme'
@@ -13,22 +14,26 @@ export const HERO_HEIGHT = 264
 // A large image is not loaded for a card that focus only passes over.
 const BACKDROP_DELAY_MS = 250
 
-type Props = { item: MediaItem; isLiveCardFocused: boolean }
+function isMediaItem(item: CatalogItem): item is MediaItem {
+  return item.kind !== 'game' && item.kind !== 'channel'
+}
+
+type Props = { item: CatalogItem; isLiveCardFocused: boolean }
 
 /** The focused card's details, above the rows of a Home tab. */
 export function HeroHeader({ item, isLiveCardFocused }: Props) {
   const styles = useStyles()
   const isScreenVisible = useIsScreenVisible()
   const showPreviews = useSettings((settings) => settings.showPreviews)
-  const hasPreview = showPreviews && isScreenVisible && isLiveCardFocused
+  const hasPreview = showPreviews && isScreenVisible && isLiveCardFocused && item.kind === 'live'
+  const backdropItem = useDebouncedValue(item, BACKDROP_DELAY_MS)
   return (
     <View style={styles.header}>
-      <HeroBackdrop
-        item={useDebouncedValue(item, BACKDROP_DELAY_MS)}
-        previewChannelId={hasPreview ? item.channelId : null}
-      />
+      {isMediaItem(backdropItem) && (
+        <HeroBackdrop item={backdropItem} previewChannelId={hasPreview ? item.channelId : null} />
+      )}
       <View style={styles.summary}>
-        <MediaSummary item={item} />
+        {isMediaItem(item) ? <MediaSummary item={item} /> : <SubjectSummary item={item} />}
       </View>
     </View>
   )

@@ -15,23 +15,17 @@ type Props = {
 /** Rows of cards under a header that follows the focus. */
 export function HeroLayout({ initialItem, children: renderRows }: Props) {
   const styles = useStyles()
-  const [focusedItem, setFocusedItem] = useState(initialItem)
-  const handleItemFocus = useCallback((item: CatalogItem) => {
-    if (item.kind !== 'game' && item.kind !== 'channel') setFocusedItem(item)
-  }, [])
+  const [focusedItem, setFocusedItem] = useState<CatalogItem>(initialItem)
   // A count, because the next card's focus can arrive before the previous card's blur.
   const [liveFocusCount, setLiveFocusCount] = useState(0)
-  const trackCardFocus = useCallback(
-    (item: CatalogItem) => {
-      const increment = item.kind === 'live' ? 1 : 0
-      handleItemFocus(item)
-      setLiveFocusCount((count) => count + increment)
-      return () => setLiveFocusCount((count) => count - increment)
-    },
-    [handleItemFocus],
-  )
+  const trackCardFocus = useCallback((item: CatalogItem) => {
+    const increment = item.kind === 'live' ? 1 : 0
+    setFocusedItem(item)
+    setLiveFocusCount((count) => count + increment)
+    return () => setLiveFocusCount((count) => count - increment)
+  }, [])
   // Memoized, so that a focus change renders the header alone.
-  const rows = useMemo(() => renderRows(handleItemFocus), [renderRows, handleItemFocus])
+  const rows = useMemo(() => renderRows(setFocusedItem), [renderRows])
   return (
     <>
       <HeroHeader item={focusedItem} isLiveCardFocused={liveFocusCount > 0} />
