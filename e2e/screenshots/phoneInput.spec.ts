@@ -1,4 +1,5 @@
-import { expect, saveScreenshot, test } from '../support/fixtures'
+import { openComposer } from '../support/chat'
+import { expect, launchApp, saveScreenshot, test } from '../support/fixtures'
 import { connectPhone, openOnPhone, pressKeyboardKeys, readPhoneLink } from '../support/keyboard'
 import { openSearch } from '../support/search'
 
@@ -42,10 +43,43 @@ test('a small phone in German that loses its connection', async ({ page, remote,
   await saveScreenshot(phone, 'phone-reconnecting-de')
 })
 
+test('a submit that gets no answer', async ({ page, remote, browser }) => {
+  await openSearch(page, remote)
+  await using phone = await connectPhone(page, remote, browser)
+  await phone.routeWebSocket(/socket$/, (socket) => {
+    socket.send(JSON.stringify([{ type: 'ready' }]))
+    socket.onMessage(() => socket.send(JSON.stringify([{ type: 'pong' }])))
+  })
+  await phone.reload()
+  await phone.getByRole('textbox').fill('neon')
+  await phone.getByRole('button').tap()
+  await expect(phone.getByText('The TV didn’t answer')).toBeVisible()
+  await saveScreenshot(phone, 'phone-unconfirmed')
+})
+
 test('the dialog without a link', async ({ page, remote }) => {
   await page.routeWebSocket(/phone-input/, (socket) => socket.close())
   await openSearch(page, remote)
   await pressKeyboardKeys(page, remote, 'Type on your phone')
   await expect(page.getByText('No connection')).toBeVisible()
   await saveScreenshot(page, 'search-phone-unavailable')
+})
+
+test('a chat message, and the keyboard’s other pages', async ({
+  page,
+  remote,
+  platform,
+  browser,
+}) => {
+  await launchApp(page)
+  await openComposer({ page, remote, platform })
+  await using phone = await connectPhone(page, remote, browser)
+  await phone.getByRole('textbox').fill('what a climb, that view is unreal 👏🏽 '.repeat(3))
+  await saveScreenshot(phone, 'phone-chat')
+  await pressKeyboardKeys(page, remote, 'Shift', 'Caps lock', 'G')
+  await saveScreenshot(page, 'keyboard-caps-lock')
+  await pressKeyboardKeys(page, remote, 'Numbers and symbols')
+  await saveScreenshot(page, 'keyboard-symbols')
+  await pressKeyboardKeys(page, remote, 'Accents and more symbols')
+  await saveScreenshot(page, 'keyboard-accents')
 })
