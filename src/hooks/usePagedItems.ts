@@ -1,5 +1,5 @@
 import { skipToken, useInfiniteQuery } from '@tanstack/react-query'
-import { useEffect, useMemo, useState } from 'react'
+import { useCallback, useEffect, useMemo, useState } from 'react'
 import { getRetryDelay } from '@/api/client'
 import type { CatalogItem, PagedList } from '@/lib/catalogItem'
 import { removeDuplicates } from '@/lib/itemOrder'
@@ -16,10 +16,11 @@ type PagedItems<Item> = {
   items: Item[]
   /** Whether there are no items and no further pages. */
   isEmpty: boolean
-  loadMore: () => void
+  /** Requests pages until there are `itemCount` items. It keeps its identity between renders. */
+  loadUpTo: (itemCount: number) => void
 }
 
-/** Joins a list's first page with the later pages that `loadMore` requests, less hidden items. */
+/** Joins a list's first page with the later pages that `loadUpTo` requests, less hidden items. */
 export function usePagedItems<Item extends CatalogItem>({
   key,
   firstPage,
@@ -62,9 +63,13 @@ export function usePagedItems<Item extends CatalogItem>({
     if (shouldFetch) void fetchNextPage({ cancelRefetch: false })
   }, [shouldFetch, data, fetchNextPage])
 
-  return {
-    items,
-    isEmpty: items.length === 0 && !hasMore,
-    loadMore: () => setMinItemCount(items.length + 1),
-  }
+  const itemCountRef = useRef(0)
+  useEffect(() => {
+    itemCountRef.current = items.length
+  }, [items])
+  const loadUpTo = useCallback((itemCount: number) => {
+    if (itemCount > itemCountRef.current) setMinItemCount(itemCount)
+  }, [])
+
+  return { items, isEmpty: items.length === 0 && !hasMore, loadUpTo }
 }

@@ -21,7 +21,7 @@ type Props = {
   index: number
   width?: number
   focusPriority?: FocusPriority
-  onFocus: (item: CatalogItem) => void
+  onFocus: (item: CatalogItem, index: number) => void
   onPress: (item: CatalogItem) => void
   onLongPress?: (item: CatalogItem) => void
 }
@@ -49,7 +49,7 @@ export const CatalogCard = memo(function CatalogCard({
         label={getCardLabel(item)}
         listIndex={index}
         focusPriority={focusPriority}
-        onFocus={() => onFocus(item)}
+        onFocus={() => onFocus(item, index)}
         onPress={() => onPress(item)}
         onLongPress={onLongPress && (() => onLongPress(item))}
         style={{ width: size.width * scale, height: size.height * scale }}

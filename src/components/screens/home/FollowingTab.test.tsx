@@ -61,6 +61,7 @@ describe('rows', () => {
     await openTab()
 
     await moveFocusTo(getCard('Game 5'))
+    await advanceTime(150)
 
     expect(screen.getByRole('heading', { name: 'Game 5' })).toBeOnTheScreen()
   })

@@ -43,7 +43,7 @@ export function FollowingTab() {
     const liveRow = (
       <CardRow title={t('follows.rows.live')} list={follows.streams} focusPriority="default" />
     )
-    return <HeroLayout initialItem={firstStream}>{() => renderRows(follows, liveRow)}</HeroLayout>
+    return <HeroLayout initialItem={firstStream}>{renderRows(follows, liveRow)}</HeroLayout>
   }
 
   const isEmpty = query.data !== undefined && !firstStream

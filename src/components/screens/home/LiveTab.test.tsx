@@ -30,8 +30,20 @@ describe('content', () => {
     await renderApp(services)
 
     await moveFocusTo(getCard(2))
+    await advanceTime(150)
 
     expect(screen.getByRole('heading', { name: 'Stream 2' })).toBeOnTheScreen()
+  })
+
+  it('leaves the header alone while focus passes over cards', async () => {
+    await renderApp(services)
+
+    await moveFocusTo(getCard(2))
+    await advanceTime(100)
+    await moveFocusTo(getCard(3))
+    await advanceTime(100)
+
+    expect(screen.getByRole('heading', { name: 'Stream 1' })).toBeOnTheScreen()
   })
 
   it('shows a row for each game', async () => {

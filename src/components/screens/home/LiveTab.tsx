@@ -32,20 +32,13 @@ export function LiveTab() {
     }
     return (
       <HeroLayout initialItem={firstStream}>
-        {(onItemFocus) => (
-          <RowList>
-            <CardRow
-              title={t('common.mostWatched')}
-              list={topStreams}
-              focusPriority="default"
-              onItemFocus={onItemFocus}
-            />
-            <ContinueWatchingRow onItemFocus={onItemFocus} />
-            {gameRows.map(({ gameId, gameName, streams }) => (
-              <CardRow key={gameId} title={gameName} list={streams} onItemFocus={onItemFocus} />
-            ))}
-          </RowList>
-        )}
+        <RowList>
+          <CardRow title={t('common.mostWatched')} list={topStreams} focusPriority="default" />
+          <ContinueWatchingRow />
+          {gameRows.map(({ gameId, gameName, streams }) => (
+            <CardRow key={gameId} title={gameName} list={streams} />
+          ))}
+        </RowList>
       </HeroLayout>
     )
   }

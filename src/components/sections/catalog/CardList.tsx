@@ -14,6 +14,8 @@ import { CardMenu } from './CardMenu'
 
 /** How many cards of a row, or lines of a grid, fit on the screen. */
 const VISIBLE_LINE_COUNTS = { row: 7, grid: 3 }
+/** `onEndReached` comes about four cards before the end, which is too late for a held arrow. */
+const LOOKAHEAD_CARD_COUNT = 20
 
 /** The callbacks must keep their identity between renders, or every card renders again. */
 export type CardListProps = {
@@ -54,7 +56,7 @@ export function CardList({
   const cardsPerLine = columnCount ?? 1
   const visibleLineCount = VISIBLE_LINE_COUNTS[isRow ? 'row' : 'grid']
 
-  const { items, isEmpty, loadMore } = usePagedItems(list)
+  const { items, isEmpty, loadUpTo } = usePagedItems(list)
   const cardSize = getCardSize(items[0]?.kind ?? 'live', cardWidth)
   const lineLength = ((isRow ? cardSize.width : cardSize.height) + CARD_GAP) * scale
   const { listRef, orderedItems, indexShift, mount, recordFocus } = useStableOrder(items, {
@@ -64,11 +66,12 @@ export function CardList({
   const initialLineIndex = Math.floor(mount.index / cardsPerLine)
 
   const handleFocus = useCallback(
-    (item: CatalogItem) => {
+    (item: CatalogItem, index: number) => {
       recordFocus(item)
+      if (index > 0) loadUpTo(index + LOOKAHEAD_CARD_COUNT)
       onItemFocus?.(item)
     },
-    [recordFocus, onItemFocus],
+    [recordFocus, loadUpTo, onItemFocus],
   )
   const renderCard = useCallback<ListRenderItem<CatalogItem>>(
     ({ item, index }) => (
@@ -107,7 +110,7 @@ export function CardList({
           initialScrollIndex={initialLineIndex < visibleLineCount ? undefined : initialLineIndex}
           initialNumToRender={visibleLineCount}
           windowSize={3}
-          onEndReached={loadMore}
+          onEndReached={() => loadUpTo(items.length + 1)}
           onEndReachedThreshold={2}
           // The focus engine cannot move to a clipped view.
           removeClippedSubviews={false}

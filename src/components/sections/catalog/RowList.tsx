@@ -1,10 +1,20 @@
-import { Children, isValidElement, useId, useMemo, type ReactNode } from 'react'
-import { FlatList } from 'react-native'
+import {
+  Children,
+  isValidElement,
+  useCallback,
+  useId,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react'
+import { FlatList, type ViewToken } from 'react-native'
 import { FocusGroup } from '@/components/primitives/FocusGroup'
 import { RowPositionContext } from '@/hooks/useFocusTarget'
 import type { RowPosition } from '@/lib/FocusTracker'
 import { useServices } from '@/services/services'
 import { createStyles, useScale } from '@/tokens/styles'
+
+const INITIAL_ROW_COUNT = 3
 
 type Props = {
   /** One element for each row. */
@@ -13,11 +23,16 @@ type Props = {
   endPadding?: number
 }
 
-/** A vertical list that scrolls the focused row to its top, and mounts the lower rows later. */
+/** A vertical list that scrolls the focused row to its top, and mounts a row as focus nears it. */
 export function RowList({ children, endPadding = 66 }: Props) {
   const styles = useStyles()
   const scale = useScale()
   const listId = useId()
+  const [reachedRowCount, setReachedRowCount] = useState(INITIAL_ROW_COUNT)
+  const recordVisibleRows = useCallback(({ viewableItems }: { viewableItems: ViewToken[] }) => {
+    const lastIndex = viewableItems.at(-1)?.index ?? 0
+    setReachedRowCount((count) => Math.max(count, lastIndex + 1))
+  }, [])
   return (
     <FocusGroup trap={['down']} style={styles.group}>
       <FlatList
@@ -27,7 +42,10 @@ export function RowList({ children, endPadding = 66 }: Props) {
             {item}
           </Row>
         )}
-        initialNumToRender={3}
+        // FlatList never unmounts its initial rows, so a visited row remembers its card.
+        initialNumToRender={reachedRowCount}
+        onViewableItemsChanged={recordVisibleRows}
+        windowSize={3}
         maxToRenderPerBatch={1}
         removeClippedSubviews={false}
         snapToAlignment="item"

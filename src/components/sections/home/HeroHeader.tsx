@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { View } from 'react-native'
 import { MediaSummary } from '@/components/features/catalog/MediaSummary'
 import { SubjectSummary } from '@/components/features/catalog/SubjectSummary'
@@ -11,8 +12,8 @@ import { HeroBackdrop } from './HeroBackdrop'
 
 export const HERO_HEIGHT = 264
 
-// A large image is not loaded for a card that focus only passes over.
-const BACKDROP_DELAY_MS = 250
+// A card that focus only passes over costs no text layout and no large image.
+const UPDATE_DELAY_MS = 150
 
 function isMediaItem(item: CatalogItem): item is MediaItem {
   return item.kind !== 'game' && item.kind !== 'channel'
@@ -26,18 +27,22 @@ export function HeroHeader({ item, isLiveCardFocused }: Props) {
   const isScreenVisible = useIsScreenVisible()
   const showPreviews = useSettings((settings) => settings.showPreviews)
   const hasPreview = showPreviews && isScreenVisible && isLiveCardFocused && item.kind === 'live'
-  const backdropItem = useDebouncedValue(item, BACKDROP_DELAY_MS)
+  const shownItem = useDebouncedValue(item, UPDATE_DELAY_MS)
   return (
     <View style={styles.header}>
-      {isMediaItem(backdropItem) && (
-        <HeroBackdrop item={backdropItem} previewChannelId={hasPreview ? item.channelId : null} />
+      {isMediaItem(shownItem) && (
+        <HeroBackdrop item={shownItem} previewChannelId={hasPreview ? item.channelId : null} />
       )}
       <View style={styles.summary}>
-        {isMediaItem(item) ? <MediaSummary item={item} /> : <SubjectSummary item={item} />}
+        <Summary item={shownItem} />
       </View>
     </View>
   )
 }
+
+const Summary = memo(function Summary({ item }: { item: CatalogItem }) {
+  return isMediaItem(item) ? <MediaSummary item={item} /> : <SubjectSummary item={item} />
+})
 
 const useStyles = createStyles({
   header: { height: HERO_HEIGHT },

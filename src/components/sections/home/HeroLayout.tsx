@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState, type ReactNode } from 'react'
+import { useCallback, useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { CardFocusContext } from '@/components/features/catalog/CardFocusReporter'
 import type { CatalogItem, MediaItem } from '@/lib/catalogItem'
@@ -8,12 +8,11 @@ import { HeroHeader } from './HeroHeader'
 
 type Props = {
   initialItem: MediaItem
-  /** Renders the rows, which report the focused card through `onItemFocus`. */
-  children: (onItemFocus: (item: CatalogItem) => void) => ReactNode
+  children: ReactNode
 }
 
 /** Rows of cards under a header that follows the focus. */
-export function HeroLayout({ initialItem, children: renderRows }: Props) {
+export function HeroLayout({ initialItem, children }: Props) {
   const styles = useStyles()
   const [focusedItem, setFocusedItem] = useState<CatalogItem>(initialItem)
   // A count, because the next card's focus can arrive before the previous card's blur.
@@ -24,12 +23,10 @@ export function HeroLayout({ initialItem, children: renderRows }: Props) {
     setLiveFocusCount((count) => count + increment)
     return () => setLiveFocusCount((count) => count - increment)
   }, [])
-  // Memoized, so that a focus change renders the header alone.
-  const rows = useMemo(() => renderRows(setFocusedItem), [renderRows])
   return (
     <>
       <HeroHeader item={focusedItem} isLiveCardFocused={liveFocusCount > 0} />
-      <CardFocusContext value={trackCardFocus}>{rows}</CardFocusContext>
+      <CardFocusContext value={trackCardFocus}>{children}</CardFocusContext>
       <View style={styles.nextRowScrim} />
     </>
   )
