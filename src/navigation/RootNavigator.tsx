@@ -11,6 +11,7 @@ import { useProfileStore } from '@/stores/profileStore'
 import { colors } from '@/tokens/theme'
 import { navigationRef } from './actions'
 import type { RouteParams } from './routes'
+import { StackLayout } from './StackLayout'
 
 const Stack = createNativeStackNavigator<RouteParams>()
 
@@ -27,6 +28,7 @@ export function RootNavigator() {
       <Stack.Navigator
         initialRouteName={initialRouteName}
         screenOptions={{ headerShown: false, animation: 'none' }}
+        layout={(props) => <StackLayout {...props} />}
         screenLayout={({ children }) => <Screen>{children}</Screen>}
       >
         <Stack.Screen name="Home" component={HomeScreen} initialParams={{ tab: 'live' }} />
