@@ -31,8 +31,8 @@ export function useFocusTarget({ priority, groupId, listIndex }: Options): Focus
       groupId,
       listIndex,
       rowPosition,
-      requestFocus() {
-        if (viewRef.current) remote.requestFocus(viewRef.current)
+      requestFocus(isMountPending) {
+        if (viewRef.current) remote.requestFocus(viewRef.current, isMountPending)
         // The platform sends no event for a view that already has focus.
         if (isFocused) tracker.recordFocus(id)
       },

@@ -120,3 +120,39 @@ it('repeats an ignored request a limited number of times', async () => {
 
   expect(requestedIds).toHaveLength(6)
 })
+
+describe('isMountPending', () => {
+  async function mountCard() {
+    const { tracker, mountTargets } = createScreen()
+    const requestFocus = jest.fn(() => tracker.recordFocus('card'))
+    tracker.setTarget('card', { groupId: 'row', requestFocus })
+    await mountTargets({ other: {} })
+    return { tracker, requestFocus }
+  }
+
+  it('is true for a new target', async () => {
+    const { requestFocus } = await mountCard()
+
+    expect(requestFocus.mock.calls).toEqual([[true]])
+  })
+
+  it('is false for a target of an earlier render', async () => {
+    const { tracker, requestFocus } = await mountCard()
+    tracker.recordFocus('other')
+
+    tracker.removeTarget('other')
+    await jest.advanceTimersByTimeAsync(0)
+
+    expect(requestFocus).toHaveBeenNthCalledWith(2, false)
+  })
+
+  it('is true when the screen becomes active again', async () => {
+    const { tracker, requestFocus } = await mountCard()
+    tracker.setActive(false)
+
+    tracker.setActive(true)
+    await jest.advanceTimersByTimeAsync(0)
+
+    expect(requestFocus).toHaveBeenNthCalledWith(2, true)
+  })
+})

@@ -15,7 +15,8 @@ export type FocusTarget = {
   listIndex?: number
   /** When a focused target unmounts with its whole group, the nearest row takes focus. */
   rowPosition?: RowPosition
-  requestFocus: () => void
+  /** `isMountPending` is true when the current render created or unblocked the view. */
+  requestFocus: (isMountPending: boolean) => void
 }
 
 // The platform ignores a request for a view that is not yet laid out or on screen.
@@ -33,6 +34,7 @@ export class FocusTracker {
   isProvisional = true
 
   private readonly targets = new Map<string, FocusTarget>()
+  private readonly mountPendingIds = new Set<string>()
   private focusedId: string | null = null
   private removedTarget: FocusTarget | undefined
   private needsRequest = false
@@ -42,6 +44,7 @@ export class FocusTracker {
   setActive(isActive: boolean): void {
     this.isActive = isActive
     this.needsRequest = true
+    for (const id of this.targets.keys()) this.mountPendingIds.add(id)
     this.cancelRetry()
     this.scheduleUpdate()
   }
@@ -49,8 +52,9 @@ export class FocusTracker {
   setTarget(id: string, target: FocusTarget): void {
     const isNew = !this.targets.has(id)
     this.targets.set(id, target)
+    if (isNew) this.mountPendingIds.add(id)
     if (isNew && target.priority === 'immediate') this.focusTarget(id)
-    else if (this.isProvisional) this.scheduleUpdate()
+    else if (isNew || this.isProvisional) this.scheduleUpdate()
   }
 
   removeTarget(id: string): void {
@@ -99,9 +103,9 @@ export class FocusTracker {
     this.isUpdateScheduled = true
     void Promise.resolve().then(() => {
       this.isUpdateScheduled = false
-      if (!this.isActive) return
-      if (this.isProvisional) this.selectReplacement()
-      if (this.needsRequest) this.sendRequest(1)
+      if (this.isActive && this.isProvisional) this.selectReplacement()
+      if (this.isActive && this.needsRequest) this.sendRequest(1)
+      this.mountPendingIds.clear()
     })
   }
 
@@ -122,13 +126,14 @@ export class FocusTracker {
 
   private sendRequest(requestCount: number): void {
     this.cancelRetry()
-    const target = this.focusedId && this.targets.get(this.focusedId)
+    const id = this.focusedId
+    const target = id && this.targets.get(id)
     if (!target) return
     this.needsRequest = false
     if (requestCount < MAX_REQUEST_COUNT) {
       this.retryTimer = setTimeout(() => this.sendRequest(requestCount + 1), RETRY_INTERVAL_MS)
     }
-    target.requestFocus()
+    target.requestFocus(this.mountPendingIds.has(id))
   }
 
   private cancelRetry(): void {

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
-import { DeviceEventEmitter, type View } from 'react-native'
+import { DeviceEventEmitter } from 'react-native'
+import type { FocusableView } from '@/services/remote/types'
 
 type Element = ReturnType<typeof screen.getByRole>
 
@@ -24,7 +25,7 @@ function sendFocusEvents(element: Element): void {
 }
 
 /** The test implementation of `RemoteService.requestFocus`. */
-export function focusView(view: View): void {
+export function focusView(view: FocusableView): void {
   const [component] = screen.UNSAFE_root.findAll((node) => node.instance === view)
   const [element] = component?.children ?? []
   if (typeof element === 'object') sendFocusEvents(element)

@@ -37,3 +37,33 @@ it.each([
 
   expect(nativeMethod).toHaveBeenCalledTimes(1)
 })
+
+describe('requestFocus on Android', () => {
+  it('focuses a mounted view at once', () => {
+    const view = { requestTVFocus: jest.fn() }
+
+    tvRemote.requestFocus(view, false)
+
+    expect(view.requestTVFocus).toHaveBeenCalledTimes(1)
+  })
+
+  it('focuses a view whose mount is pending in a later frame', () => {
+    const view = { requestTVFocus: jest.fn() }
+    tvRemote.requestFocus(view, true)
+    expect(view.requestTVFocus).not.toHaveBeenCalled()
+
+    jest.runAllTimers()
+
+    expect(view.requestTVFocus).toHaveBeenCalledTimes(1)
+  })
+
+  it('drops a deferred request when a newer one arrives', () => {
+    const view = { requestTVFocus: jest.fn() }
+    tvRemote.requestFocus(view, true)
+
+    tvRemote.requestFocus({ requestTVFocus: jest.fn() }, false)
+    jest.runAllTimers()
+
+    expect(view.requestTVFocus).not.toHaveBeenCalled()
+  })
+})

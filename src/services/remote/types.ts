@@ -12,6 +12,8 @@ export type RemoteKey = Direction | 'playPause' | 'play' | 'pause' | 'rewind' | 
  */
 export type RemoteKeyEvent = { key: RemoteKey; phase: 'press' | 'holdStart' | 'holdEnd' }
 
+export type FocusableView = Pick<View, 'requestTVFocus'>
+
 export type FocusGuideProps = ViewProps & {
   /** Focus that enters the guide goes to the descendant that had it last, else to the first. */
   autoFocus?: boolean
@@ -30,7 +32,8 @@ export type ScrollSnapItemProps = Pick<ViewProps, 'children' | 'style'> & {
 export type RemoteService = {
   FocusGuide: ComponentType<FocusGuideProps>
   ScrollSnapItem: ComponentType<ScrollSnapItemProps>
-  requestFocus: (view: View) => void
+  /** `isMountPending` is true when the current render created or unblocked `view`. */
+  requestFocus: (view: FocusableView, isMountPending: boolean) => void
   subscribeToKeys: (listener: (event: RemoteKeyEvent) => void) => () => void
   /** Listeners run newest first, until one returns true. */
   subscribeToBack: (listener: () => boolean) => () => void
