@@ -24,6 +24,7 @@ export class FakeNativePlayer implements NativePlayer {
   readonly loadedUrls: string[] = []
   isReleased = false
   droppedFrameCount = 0
+  readonly keepScreenOnWrites: boolean[] = []
 
   /** Conditions that a test can change. */
   bufferSec = 6
@@ -38,6 +39,15 @@ export class FakeNativePlayer implements NativePlayer {
   private rate = 1
   private anchor = { positionSec: 0, timeMs: performance.now() }
   private firstFrameTimeMs = 0
+
+  get keepScreenOnWhilePlaying(): boolean {
+    return this.keepScreenOnWrites.at(-1) ?? true
+  }
+
+  set keepScreenOnWhilePlaying(isEnabled: boolean) {
+    this.assertNotReleased()
+    this.keepScreenOnWrites.push(isEnabled)
+  }
 
   get currentTime(): number {
     const elapsedSec = this.playing ? (performance.now() - this.anchor.timeMs) / 1000 : 0

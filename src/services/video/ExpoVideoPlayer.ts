@@ -16,6 +16,7 @@ export type NativePlayer = Pick<
   | 'bufferOptions'
   | 'currentTime'
   | 'duration'
+  | 'keepScreenOnWhilePlaying'
   | 'muted'
   | 'pause'
   | 'play'
@@ -71,6 +72,16 @@ export class ExpoVideoPlayer<Native extends NativePlayer> implements VideoPlayer
   /** Null once released, because a view throws when it is given a released player. */
   getNativePlayer(): Native | null {
     return this.isReleased ? null : this.player
+  }
+
+  /**
+   * Android sets keep-screen-on only on the views that exist when playback starts, so a view that
+   * takes over a playing player would let the screensaver start. Toggling applies it again.
+   */
+  renewKeepScreenOn(): void {
+    if (this.isReleased || this.isPaused) return
+    this.player.keepScreenOnWhilePlaying = false
+    this.player.keepScreenOnWhilePlaying = true
   }
 
   load(requestedSource: VideoSource): void {

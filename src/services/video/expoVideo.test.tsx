@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native'
+import { fireEvent, render, screen } from '@testing-library/react-native'
 import { FakeNativePlayer } from '@/testing/FakeNativePlayer'
 import { createTestVideoService } from '@/testing/testVideo'
 import { ExpoVideoPlayer } from './ExpoVideoPlayer'
@@ -165,4 +165,18 @@ it('replaces the native view instead of changing its player', async () => {
   screen.rerender(<VideoView player={player} surfaceType="surfaceView" />)
 
   expect(firstView).not.toBeOnTheScreen()
+})
+
+it.each([
+  ['play', [false, true]],
+  ['pause', []],
+  ['release', []],
+] as const)('after %s, a new view writes keep-screen-on %j', async (command, expectedWrites) => {
+  const { player, native, VideoView } = await startPlayer()
+  render(<VideoView player={player} surfaceType="surfaceView" />)
+  player[command]()
+
+  fireEvent(screen.getByTestId('video-view'), 'firstFrameRender')
+
+  expect(native.keepScreenOnWrites).toEqual(expectedWrites)
 })

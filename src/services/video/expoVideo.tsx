@@ -31,6 +31,7 @@ export function createExpoVideoService<Native extends NativePlayer>(
           surfaceType={surfaceType}
           contentFit={contentFit}
           nativeControls={false}
+          onFirstFrameRender={() => adapter?.renewKeepScreenOn()}
           style={StyleSheet.absoluteFill}
         />
       </TVFocusGuideView>
