@@ -1,4 +1,4 @@
-import type { NetworkState } from 'expo-network'
+import { NetworkStateType, type NetworkState } from 'expo-network'
 import { createExpoConnectivity } from './expoConnectivity'
 
 function createNetworkModule(state: NetworkState) {
@@ -14,7 +14,8 @@ function createNetworkModule(state: NetworkState) {
 }
 
 it.each([
-  ['no network', { isConnected: false }, false],
+  ['no network', { isConnected: false, type: NetworkStateType.NONE }, false],
+  ['an unknown transport', { isConnected: false, type: NetworkStateType.UNKNOWN }, true],
   ['a local network without internet', { isConnected: true, isInternetReachable: false }, true],
   ['an unknown state', {}, true],
 ])('classifies %s', async (_description, state, expected) => {
