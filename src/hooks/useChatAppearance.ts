@@ -17,7 +17,8 @@ export type ChatAppearance = {
 }
 
 // A message is one text with inline images. It has no lineHeight, under which Android lets an
-// inline view overflow. A cell stands on the baseline, and its image extends below it.
+// inline view overflow. A cell stands on the baseline, and its image extends below it, where a native
+// Text clips by default.
 function createLineStyles(fontSize: number, scale: number, hasShadow: boolean) {
   const em = fontSize * scale
   const shadow = {
@@ -28,7 +29,7 @@ function createLineStyles(fontSize: number, scale: number, hasShadow: boolean) {
   const font = { fontFamily: fonts.regular, textAlign: 'left', ...(hasShadow && shadow) } as const
   return StyleSheet.create({
     padding: { paddingHorizontal: LINE_PADDING_X * scale, paddingVertical: LINE_PADDING_Y * scale },
-    text: { ...font, fontSize: em, color: textColors.dark.primary },
+    text: { ...font, fontSize: em, color: textColors.dark.primary, overflow: 'visible' },
     caption: { ...font, flex: 1, fontSize: 0.86 * em, color: textColors.dark.muted },
     captionRow: { flexDirection: 'row', gap: 0.45 * em, paddingVertical: 0.2 * em },
     timestamp: { fontSize: 0.86 * em, color: textColors.dark.muted },

@@ -29,6 +29,8 @@ export function InlineEmote({
           source={getEmoteUrl(emote, animateEmotes)}
           accessibilityLabel={emote.code}
           autoplay={animateEmotes}
+          // Apple's codec plays animated WebP at the wrong frame rate and with wrong blending.
+          useAppleWebpCodec={false}
           cachePolicy="memory-disk"
           contentFit="contain"
           onError={onError}
