@@ -78,8 +78,8 @@ func (p *Platform) resolveClip(slug string) any {
 		return nil
 	}
 	formatQuality := func(height, file string) gin.H {
-		sourceURL := p.URL + "/media/clips/" + c.art.scene + "/" + slug + "/" + url.PathEscape(file)
-		return gin.H{"quality": height, "frameRate": 30.0067, "codecs": "", "sourceURL": lo.Ternary(file == "", "", sourceURL)}
+		sourceURL := lo.Ternary(file == "", "", p.URL+"/media/clips/"+c.art.scene+"/"+slug+"/"+url.PathEscape(file))
+		return gin.H{"quality": height, "frameRate": 30.0067, "codecs": "", "sourceURL": sourceURL}
 	}
 	return gin.H{
 		"playbackAccessToken": issuePlaybackToken(tokenSubject{ClipSlug: slug}, recordingTokenLifetime),

@@ -34,10 +34,3 @@ func (p *Platform) SetPageOverlap(hasOverlap bool) {
 	defer p.mutex.Unlock()
 	p.settings.HasPageOverlap = hasOverlap
 }
-
-// SetSevenTVEmbedding makes 7TV's user reply include the emote set, in place of null.
-func (p *Platform) SetSevenTVEmbedding(embedsSet bool) {
-	p.mutex.Lock()
-	defer p.mutex.Unlock()
-	p.settings.EmbedsSevenTVSet = embedsSet
-}

@@ -56,7 +56,7 @@ func New(ctx context.Context, cfg config.Config, logger *slog.Logger) (*App, err
 			Config:   cfg,
 			Logger:   logger,
 			Database: pool,
-			Sockets:  socket.NewUpgrader(append([]string{cfg.PublicURL}, cfg.AllowedOrigins...)),
+			Sockets:  socket.NewUpgrader(append([]string{cfg.PublicURL}, cfg.AllowedOrigins...), logger),
 		},
 	}
 	a.addAuth(cfg)

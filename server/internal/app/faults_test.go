@@ -1,3 +1,4 @@
+//nolint:thelper // The functions passed to runForEachFault are test bodies, not helpers.
 package app_test
 
 import (

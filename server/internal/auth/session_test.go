@@ -90,7 +90,7 @@ func TestSecuredOperationsRefuseInvalidTokens(t *testing.T) {
 	secured, _ := listOperations(t)
 	require.NotEmpty(t, secured)
 
-	for name, testCase := range map[string]struct {
+	for name, test := range map[string]struct {
 		accessToken string
 		expected    api.ErrorCode
 	}{
@@ -103,9 +103,9 @@ func TestSecuredOperationsRefuseInvalidTokens(t *testing.T) {
 	} {
 		for _, operation := range secured {
 			t.Run(name+" "+operation.method+" "+operation.path, func(t *testing.T) {
-				client := server.WithToken(testCase.accessToken)
+				client := server.WithToken(test.accessToken)
 				actual := client.Do(t, client.NewRequest(t, operation.method, operation.path, nil))
-				actual.RequireError(t, http.StatusUnauthorized, testCase.expected)
+				actual.RequireError(t, http.StatusUnauthorized, test.expected)
 			})
 		}
 	}

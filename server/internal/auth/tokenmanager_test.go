@@ -174,7 +174,7 @@ func TestFailedRefreshIsNotAnExpiredSignIn(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 
-	for name, testCase := range map[string]struct {
+	for name, test := range map[string]struct {
 		status   int
 		body     string
 		expected int
@@ -189,10 +189,10 @@ func TestFailedRefreshIsNotAnExpiredSignIn(t *testing.T) {
 	} {
 		t.Run(name, func(t *testing.T) {
 			session := signInWithExpiredToken(t, server)
-			override := fakeplatform.Override{PathPrefix: tokenPath, Status: testCase.status, Body: testCase.body, Count: 1}
+			override := fakeplatform.Override{PathPrefix: tokenPath, Status: test.status, Body: test.body, Count: 1}
 			server.Fake.AddOverride(override)
 
-			session.Get(t, sessionPath).RequireStatus(t, testCase.expected)
+			session.Get(t, sessionPath).RequireStatus(t, test.expected)
 
 			requireRefreshable(t, server, session)
 		})

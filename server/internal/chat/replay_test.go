@@ -79,9 +79,8 @@ func TestReplayContinuesPastASecondThatExceedsAPage(t *testing.T) {
 }
 
 func TestReplayKeepsUnderAHundredRequestsInTenSeconds(t *testing.T) {
-	// The cache's goroutine outlives the test, so it must start outside the bubble.
-	replay := chat.NewReplay(commentOffsets{})
 	synctest.Test(t, func(t *testing.T) {
+		replay := chat.NewReplay(commentOffsets{})
 		start := time.Now()
 
 		for fromSec := range 100 {

@@ -38,25 +38,25 @@ func (s *Service) FollowGame(ctx context.Context, accountID, gameID string) erro
 		if _, err := s.twitch.GetGame(ctx, gameID); err != nil {
 			return err
 		}
-		return s.store.SaveGame(ctx, accountID, gameID, maxStoredIDs)
+		return s.store.Games.SaveID(ctx, accountID, gameID, maxStoredIDs)
 	})
 }
 
 // UnfollowGame unfollows a game.
 func (s *Service) UnfollowGame(ctx context.Context, accountID, gameID string) error {
-	return storeID("gameId", gameID, func() error { return s.store.DeleteGame(ctx, accountID, gameID) })
+	return storeID("gameId", gameID, func() error { return s.store.Games.DeleteID(ctx, accountID, gameID) })
 }
 
 // MuteChannel turns a channel's notifications off on all of an account's devices.
 func (s *Service) MuteChannel(ctx context.Context, accountID, channelID string) error {
 	return storeID("channelId", channelID, func() error {
-		return s.store.SaveMute(ctx, accountID, channelID, maxStoredIDs)
+		return s.store.Mutes.SaveID(ctx, accountID, channelID, maxStoredIDs)
 	})
 }
 
 // UnmuteChannel turns a channel's notifications on again.
 func (s *Service) UnmuteChannel(ctx context.Context, accountID, channelID string) error {
-	return storeID("channelId", channelID, func() error { return s.store.DeleteMute(ctx, accountID, channelID) })
+	return storeID("channelId", channelID, func() error { return s.store.Mutes.DeleteID(ctx, accountID, channelID) })
 }
 
 // storeID runs write if id is well-formed, and converts both refusals to errors for the app.

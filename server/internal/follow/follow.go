@@ -53,11 +53,11 @@ func (s *Service) GetIDs(ctx context.Context, accountID string) (api.FollowIds, 
 	if err != nil {
 		return api.FollowIds{}, err
 	}
-	gameIDs, err := s.store.ListGameIDs(ctx, accountID)
+	gameIDs, err := s.store.Games.ListIDs(ctx, accountID)
 	if err != nil {
 		return api.FollowIds{}, err
 	}
-	mutedIDs, err := s.store.ListMutedChannelIDs(ctx, accountID)
+	mutedIDs, err := s.store.Mutes.ListIDs(ctx, accountID)
 	return api.FollowIds{ChannelIds: getChannelIDs(follows.list()), GameIds: gameIDs, MutedChannelIds: mutedIDs}, err
 }
 

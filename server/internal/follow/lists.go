@@ -95,7 +95,7 @@ func (s *Service) buildChannelPage(
 }
 
 func (s *Service) listGames(ctx context.Context, accountID string) (*api.GamePage, error) {
-	gameIDs, err := s.store.ListGameIDs(ctx, accountID)
+	gameIDs, err := s.store.Games.ListIDs(ctx, accountID)
 	if err != nil {
 		return nil, err
 	}

@@ -1,6 +1,7 @@
 package mailer_test
 
 import (
+	"context"
 	"net"
 	"net/http"
 	"net/textproto"
@@ -36,6 +37,8 @@ func startSMTPServer(t *testing.T) *smtpServer {
 	var acceptor sync.WaitGroup
 	acceptor.Go(func() {
 		for conn, err := listener.Accept(); err == nil; conn, err = listener.Accept() {
+			// go-mail leaves a connection open when it finds that STARTTLS is missing.
+			context.AfterFunc(t.Context(), func() { conn.Close() })
 			server.serveConnection(textproto.NewConn(conn))
 		}
 	})

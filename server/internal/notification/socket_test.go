@@ -50,7 +50,8 @@ func TestSocketOpenedBeforeTheRegistrationReceivesNotifications(t *testing.T) {
 func TestEachDeviceReceivesOnlyItsOwnKinds(t *testing.T) {
 	t.Parallel()
 	server, allKindsDevice := startWithBaseline(t)
-	liveOnlyDevice := registerDevice(t, server, fakeplatform.CouchPilot, api.Registration{NotifyLive: true, PollMinutes: 2})
+	liveOnly := api.Registration{NotifyLive: true, PollMinutes: 2}
+	liveOnlyDevice := registerDevice(t, server, fakeplatform.CouchPilot, liveOnly)
 	socket, _ := connectDevice(t, liveOnlyDevice)
 
 	updateAndPoll(t, server, liveID, changeGame)

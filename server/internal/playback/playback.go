@@ -141,7 +141,11 @@ func (s *Service) GetLiveEdge(ctx context.Context, playbackID string) (api.LiveE
 	if playlist.EndTime.IsZero() {
 		return api.LiveEdge{}, fmt.Errorf("%w: media playlist has no program date-time", upstream.ErrUnavailable)
 	}
-	return api.LiveEdge{ServerTime: getServerTime(), LiveEdgeTime: playlist.EndTime, IsAdBreak: playlist.IsInAdBreak()}, nil
+	return api.LiveEdge{
+		ServerTime:   getServerTime(),
+		LiveEdgeTime: playlist.EndTime,
+		IsAdBreak:    playlist.IsInAdBreak(),
+	}, nil
 }
 
 // GetClipURL returns the address of the best clip file that matches selection.

@@ -69,7 +69,8 @@ variants/0/media.m3u8?lowLatency=true
 func TestQualityAndLatencyChangesReuseOneUsherReply(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
-	require.NoError(t, server.Fake.UpdateChannel(testserver.StreamRequest.ContentID, fakeplatform.ChannelPatch{HasPreRoll: new(true)}))
+	addPreRoll := fakeplatform.ChannelPatch{HasPreRoll: new(true)}
+	require.NoError(t, server.Fake.UpdateChannel(fakeplatform.LiveChannelID, addPreRoll))
 	playback := server.CreatePlayback(t, testserver.StreamRequest)
 
 	for _, query := range []string{"", "?quality=480p30", "?maxHeight=720&lowLatency=true"} {
@@ -192,7 +193,9 @@ func TestUpstreamFailuresOnOpening(t *testing.T) {
 		{"/usher", 200, "<html>", 502, api.ErrorCodeUpstreamUnavailable},
 		{"/usher", 429, "", 429, api.ErrorCodeRateLimited},
 	} {
-		server.Fake.AddOverride(fakeplatform.Override{PathPrefix: test.pathPrefix, Status: test.status, Body: test.body, Count: 1})
+		server.Fake.AddOverride(fakeplatform.Override{
+			PathPrefix: test.pathPrefix, Status: test.status, Body: test.body, Count: 1,
+		})
 
 		server.Post(t, "/playback", testserver.StreamRequest).RequireError(t, test.expectedStatus, test.expectedCode)
 	}
@@ -221,7 +224,8 @@ func TestMediaPlaylistFailureIsReportedAndThenForgotten(t *testing.T) {
 func TestBadPlaylistRequestsAreRefused(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
-	stream, video := server.CreatePlayback(t, testserver.StreamRequest).ID, server.CreatePlayback(t, testserver.VideoRequest).ID
+	stream := server.CreatePlayback(t, testserver.StreamRequest).ID
+	video := server.CreatePlayback(t, testserver.VideoRequest).ID
 
 	for _, path := range []string{
 		stream + "/multivariant.m3u8?quality=best",
@@ -231,7 +235,9 @@ func TestBadPlaylistRequestsAreRefused(t *testing.T) {
 	} {
 		server.Get(t, "/playback/"+path).RequireError(t, http.StatusBadRequest, api.ErrorCodeInvalidRequest)
 	}
-	for _, path := range []string{"unknown", "%00", stream + "/variants/3/media.m3u8", stream + "/variants/-1/media.m3u8"} {
+	for _, path := range []string{
+		"unknown", "%00", stream + "/variants/3/media.m3u8", stream + "/variants/-1/media.m3u8",
+	} {
 		server.Get(t, "/playback/"+path).RequireError(t, http.StatusNotFound, api.ErrorCodeNotFound)
 	}
 }
@@ -253,7 +259,8 @@ func TestWatchingRenewsThePlayback(t *testing.T) {
 func TestOnlyAnExpiredPlaybackIsRefusedAndDeleted(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
-	expired, current := server.CreatePlayback(t, testserver.StreamRequest), server.CreatePlayback(t, testserver.VideoRequest)
+	expired := server.CreatePlayback(t, testserver.StreamRequest)
+	current := server.CreatePlayback(t, testserver.VideoRequest)
 	setExpiry(t, server, expired.ID, 0)
 	pool := server.OpenDatabase(t)
 

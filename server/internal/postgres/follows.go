@@ -3,6 +3,7 @@ package postgres
 import (
 	"context"
 	"errors"
+	"fmt"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -22,12 +23,19 @@ type ChannelOverride struct {
 
 // FollowStore holds each account's channel overrides, followed games and muted channels.
 type FollowStore struct {
+	Games IDList
+	Mutes IDList
+
 	pool *pgxpool.Pool
 }
 
 // NewFollowStore returns a FollowStore on pool.
 func NewFollowStore(pool *pgxpool.Pool) *FollowStore {
-	return &FollowStore{pool: pool}
+	return &FollowStore{
+		Games: IDList{pool: pool, table: "game_follows", column: "game_id"},
+		Mutes: IDList{pool: pool, table: "channel_mutes", column: "channel_id"},
+		pool:  pool,
+	}
 }
 
 // ListOverrides returns an account's overrides.
@@ -39,7 +47,7 @@ func (s *FollowStore) ListOverrides(ctx context.Context, accountID string) ([]Ch
 
 // SaveOverride creates or replaces an override. limit applies to follows and to unfollows separately.
 func (s *FollowStore) SaveOverride(ctx context.Context, accountID, channelID string, isFollowed bool, limit int) error {
-	return s.upsertWithinLimit(ctx, accountID, `
+	return upsertWithinLimit(ctx, s.pool, accountID, `
 		INSERT INTO channel_overrides (account_id, channel_id, is_followed) SELECT $1, $2, $3
 		WHERE (SELECT count(*) FROM channel_overrides WHERE account_id = $1 AND channel_id <> $2 AND is_followed = $3) < $4
 		ON CONFLICT (account_id, channel_id) DO UPDATE SET is_followed = $3, changed_at = DEFAULT`,
@@ -56,53 +64,39 @@ func (s *FollowStore) DeleteOverrides(ctx context.Context, accountID string, ove
 	return s.pool.SendBatch(ctx, &batch).Close()
 }
 
-// ListGameIDs returns the ids of an account's followed games, newest first.
-func (s *FollowStore) ListGameIDs(ctx context.Context, accountID string) ([]string, error) {
-	rows, _ := s.pool.Query(ctx,
-		`SELECT game_id FROM game_follows WHERE account_id = $1 ORDER BY created_at DESC`, accountID)
+// IDList is a table that holds one list of ids for each account.
+type IDList struct {
+	pool          *pgxpool.Pool
+	table, column string
+}
+
+// ListIDs returns an account's ids, newest first.
+func (l IDList) ListIDs(ctx context.Context, accountID string) ([]string, error) {
+	query := fmt.Sprintf(`SELECT %s FROM %s WHERE account_id = $1 ORDER BY created_at DESC`, l.column, l.table)
+	rows, _ := l.pool.Query(ctx, query, accountID)
 	return pgx.CollectRows(rows, pgx.RowTo[string])
 }
 
-// SaveGame adds a followed game.
-func (s *FollowStore) SaveGame(ctx context.Context, accountID, gameID string, limit int) error {
-	return s.upsertWithinLimit(ctx, accountID, `
-		INSERT INTO game_follows (account_id, game_id) SELECT $1, $2
-		WHERE (SELECT count(*) FROM game_follows WHERE account_id = $1 AND game_id <> $2) < $3
-		ON CONFLICT (account_id, game_id) DO UPDATE SET created_at = DEFAULT`,
-		gameID, limit)
+// SaveID adds id, or makes it the newest.
+func (l IDList) SaveID(ctx context.Context, accountID, id string, limit int) error {
+	statement := fmt.Sprintf(`
+		INSERT INTO %[1]s (account_id, %[2]s) SELECT $1, $2
+		WHERE (SELECT count(*) FROM %[1]s WHERE account_id = $1 AND %[2]s <> $2) < $3
+		ON CONFLICT (account_id, %[2]s) DO UPDATE SET created_at = DEFAULT`,
+		l.table, l.column)
+	return upsertWithinLimit(ctx, l.pool, accountID, statement, id, limit)
 }
 
-// DeleteGame removes a followed game.
-func (s *FollowStore) DeleteGame(ctx context.Context, accountID, gameID string) error {
-	_, err := s.pool.Exec(ctx, `DELETE FROM game_follows WHERE account_id = $1 AND game_id = $2`, accountID, gameID)
-	return err
-}
-
-// ListMutedChannelIDs returns the ids of an account's muted channels, newest first.
-func (s *FollowStore) ListMutedChannelIDs(ctx context.Context, accountID string) ([]string, error) {
-	rows, _ := s.pool.Query(ctx,
-		`SELECT channel_id FROM channel_mutes WHERE account_id = $1 ORDER BY created_at DESC`, accountID)
-	return pgx.CollectRows(rows, pgx.RowTo[string])
-}
-
-// SaveMute mutes a channel.
-func (s *FollowStore) SaveMute(ctx context.Context, accountID, channelID string, limit int) error {
-	return s.upsertWithinLimit(ctx, accountID, `
-		INSERT INTO channel_mutes (account_id, channel_id) SELECT $1, $2
-		WHERE (SELECT count(*) FROM channel_mutes WHERE account_id = $1 AND channel_id <> $2) < $3
-		ON CONFLICT (account_id, channel_id) DO UPDATE SET created_at = DEFAULT`,
-		channelID, limit)
-}
-
-// DeleteMute unmutes a channel.
-func (s *FollowStore) DeleteMute(ctx context.Context, accountID, channelID string) error {
-	_, err := s.pool.Exec(ctx, `DELETE FROM channel_mutes WHERE account_id = $1 AND channel_id = $2`, accountID, channelID)
+// DeleteID removes id.
+func (l IDList) DeleteID(ctx context.Context, accountID, id string) error {
+	statement := fmt.Sprintf(`DELETE FROM %s WHERE account_id = $1 AND %s = $2`, l.table, l.column)
+	_, err := l.pool.Exec(ctx, statement, accountID, id)
 	return err
 }
 
 // upsertWithinLimit runs statement, whose $1 is accountID, and returns ErrLimitReached if it writes no
 // row. The account's lock keeps concurrent statements from counting the same free row.
-func (s *FollowStore) upsertWithinLimit(ctx context.Context, accountID, statement string, arguments ...any) error {
+func upsertWithinLimit(ctx context.Context, pool *pgxpool.Pool, accountID, statement string, arguments ...any) error {
 	var batch pgx.Batch
 	batch.Queue(lockAccountStatement, accountID)
 	batch.Queue(statement, append([]any{accountID}, arguments...)...).Exec(func(tag pgconn.CommandTag) error {
@@ -111,5 +105,5 @@ func (s *FollowStore) upsertWithinLimit(ctx context.Context, accountID, statemen
 		}
 		return nil
 	})
-	return s.pool.SendBatch(ctx, &batch).Close()
+	return pool.SendBatch(ctx, &batch).Close()
 }

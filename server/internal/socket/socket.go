@@ -7,11 +7,11 @@ import (
 	"context"
 	"encoding/json"
 	"fmt"
-	"slices"
 	"sync"
 	"time"
 
 	"github.com/gorilla/websocket"
+	"github.com/samber/lo"
 )
 
 const (
@@ -27,7 +27,10 @@ const (
 	idleTimeout = 60 * time.Second
 )
 
-var pongEvent = []byte(`{"type":"pong"}`)
+var (
+	pongEvent = []byte(`{"type":"pong"}`)
+	framePool = sync.Pool{New: func() any { return new(bytes.Buffer) }}
+)
 
 // Event is a message from the client.
 type Event struct {
@@ -49,10 +52,10 @@ type Conn struct {
 	queue [][]byte
 }
 
-func openConn(ctx context.Context, ws *websocket.Conn, shutdown <-chan struct{}) *Conn {
+func openConn(ws *websocket.Conn, shutdown <-chan struct{}) *Conn {
 	ws.SetReadLimit(maxMessageBytes)
 	conn := &Conn{ws: ws, hasEvents: make(chan struct{}, 1), hasFullFrame: make(chan struct{}, 1)}
-	conn.ctx, conn.cancel = context.WithCancel(ctx)
+	conn.ctx, conn.cancel = context.WithCancel(context.Background())
 	conn.writer.Go(func() { conn.writeFrames(shutdown) })
 	return conn
 }
@@ -165,6 +168,13 @@ func (c *Conn) flushQueue() error {
 	if err := c.ws.SetWriteDeadline(time.Now().Add(writeTimeout)); err != nil {
 		return err
 	}
-	frame := slices.Concat([]byte("["), bytes.Join(events, []byte(",")), []byte("]"))
-	return c.ws.WriteMessage(websocket.TextMessage, frame)
+	frame := framePool.Get().(*bytes.Buffer)
+	defer framePool.Put(frame)
+	frame.Reset()
+	for index, event := range events {
+		frame.WriteString(lo.Ternary(index == 0, "[", ","))
+		frame.Write(event)
+	}
+	frame.WriteString("]")
+	return c.ws.WriteMessage(websocket.TextMessage, frame.Bytes())
 }

@@ -1,8 +1,9 @@
 package socket
 
 import (
-	"context"
+	"log/slog"
 	"net/http"
+	"runtime/debug"
 	"slices"
 	"sync"
 
@@ -11,18 +12,24 @@ import (
 	"tallylight/server/api"
 )
 
+// readBufferBytes holds a usual event. A longer one takes several reads.
+const readBufferBytes = 512
+
 // Upgrader turns requests into connections.
 type Upgrader struct {
+	logger   *slog.Logger
 	upgrader websocket.Upgrader
 	shutdown chan struct{}
 	handlers sync.WaitGroup
 }
 
 // NewUpgrader returns an Upgrader that accepts allowedOrigins and requests without an origin.
-func NewUpgrader(allowedOrigins []string) *Upgrader {
+func NewUpgrader(allowedOrigins []string, logger *slog.Logger) *Upgrader {
 	return &Upgrader{
+		logger:   logger,
 		shutdown: make(chan struct{}),
 		upgrader: websocket.Upgrader{
+			ReadBufferSize:  readBufferBytes,
 			WriteBufferPool: &sync.Pool{},
 			Error:           writeHandshakeError,
 			CheckOrigin: func(request *http.Request) bool {
@@ -35,18 +42,25 @@ func NewUpgrader(allowedOrigins []string) *Upgrader {
 	}
 }
 
-// Serve upgrades request, runs handle and closes the connection. It replies to a refused handshake itself.
+// Serve upgrades request and starts handle, at whose end the connection closes. It replies to a
+// refused handshake itself.
 func (u *Upgrader) Serve(writer http.ResponseWriter, request *http.Request, handle func(*Conn)) {
 	// Counted before the hijack, after which http.Server.Shutdown no longer waits for the request.
 	u.handlers.Add(1)
 	defer u.handlers.Done()
-	ws, err := u.upgrader.Upgrade(writer, request, nil)
-	if err != nil {
-		return
+	if ws, err := u.upgrader.Upgrade(writer, request, nil); err == nil {
+		// A new goroutine frees the request's buffers and stack.
+		u.handlers.Go(func() { u.runHandler(openConn(ws, u.shutdown), handle) })
 	}
-	// A connection outlives the timeout of its request.
-	conn := openConn(context.WithoutCancel(request.Context()), ws, u.shutdown)
+}
+
+func (u *Upgrader) runHandler(conn *Conn, handle func(*Conn)) {
 	defer conn.Close()
+	defer func() {
+		if recovered := recover(); recovered != nil {
+			u.logger.Error("socket handler panicked", "error", recovered, "stack", string(debug.Stack()))
+		}
+	}()
 	handle(conn)
 }
 

@@ -23,11 +23,15 @@ const (
 	DefaultPoolSize        = 4
 )
 
-// acquireProcessLock waits for an advisory lock, which the process then holds until it exits.
+// acquireProcessLock waits for a free advisory lock, which the process then holds until it exits.
 var acquireProcessLock = sync.OnceValues(func() (*pgx.Conn, error) {
 	conn, err := connectForMaintenance(context.Background())
 	if err == nil {
-		_, err = conn.Exec(context.Background(), `SELECT pg_advisory_lock($1)`, os.Getpid()%maxConcurrentProcesses)
+		_, err = conn.Exec(context.Background(), fmt.Sprintf(`DO $$ BEGIN
+			WHILE NOT EXISTS (SELECT FROM generate_series(1, %d) id WHERE pg_try_advisory_lock(id)) LOOP
+				PERFORM pg_sleep(0.05);
+			END LOOP;
+		END $$`, maxConcurrentProcesses))
 	}
 	return conn, err
 })

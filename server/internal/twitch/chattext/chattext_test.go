@@ -22,7 +22,7 @@ func TestEmoteRanges(t *testing.T) {
 	}{
 		"count code points":           {"😀😀 Kappa", "25:3-7", []string{"Kappa 3-7"}},
 		"stay text past the end":      {"Så här går det Kappa", "25:16-20", nil},
-		"are sorted by position":      {"Kappa LUL Kappa", "25:0-4,10-14/9:6-8", []string{"Kappa 0-4", "LUL 6-8", "Kappa 10-14"}},
+		"are sorted by position":      {"LUL Kappa LUL", "9:0-2,10-12/25:4-8", []string{"LUL 0-2", "Kappa 4-8", "LUL 10-12"}},
 		"do not overlap":              {"Kappa LUL", "25:0-4/9:4-8/25:0-4", []string{"Kappa 0-4"}},
 		"skip a reversed range":       {"Kappa", "25:4-0", nil},
 		"skip a malformed one alone":  {"Kappa LUL", "25:0-x,-1-2,/:0-4/9:6-8", []string{"LUL 6-8"}},
