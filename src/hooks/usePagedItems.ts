@@ -1,5 +1,5 @@
 import { skipToken, useInfiniteQuery } from '@tanstack/react-query'
-import { useCallback, useEffect, useMemo, useState } from 'react'
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react'
 import { getRetryDelay } from '@/api/client'
 import type { CatalogItem, PagedList } from '@/lib/catalogItem'
 import { removeDuplicates } from '@/lib/itemOrder'
