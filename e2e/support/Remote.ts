@@ -61,6 +61,12 @@ export class Remote {
     await expect(target).toBeFocused()
   }
 
+  /** Like `moveTo`, for a card in a lower row, which mounts only as focus nears it. */
+  async moveDownTo(target: Locator): Promise<void> {
+    await expect.poll(() => this.press('down').then(() => target.count())).toBeGreaterThan(0)
+    await this.moveTo(target)
+  }
+
   async select(target: Locator): Promise<void> {
     await this.moveTo(target)
     await this.press('ok')
