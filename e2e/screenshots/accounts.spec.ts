@@ -112,6 +112,20 @@ test('Following', async ({ page, remote, platform }) => {
   await saveScreenshot(page, 'following-empty-channels')
 })
 
+test('followed games', async ({ page, remote, platform, request }) => {
+  const games = (await (await request.get(`${API_URL}/games`)).json()) as object
+  await page.route(`${API_URL}/follows`, async (route) => {
+    const follows = (await (await route.fetch()).json()) as object
+    await route.fulfill({ json: { ...follows, games } })
+  })
+  await launchApp(page)
+  await signIn({ page, remote, platform })
+  await remote.selectMenuItem('Following')
+  await expect(getButton(page, 'pinkplanner')).toBeFocused()
+  await remote.moveTo(getButton(page, /^Ember Trail/))
+  await saveScreenshot(page, 'following-games')
+})
+
 test('Notifications settings with the permission denied', async ({ page, remote, platform }) => {
   await page.goto(`${APP_URL}&notifications=denied`)
   await expect(page.getByTestId('focus-ring')).toBeVisible()

@@ -27,7 +27,8 @@ export function HeroLayout({ initialItem, children }: Props) {
     <>
       <HeroHeader item={focusedItem} isLiveCardFocused={liveFocusCount > 0} />
       <CardFocusContext value={trackCardFocus}>{children}</CardFocusContext>
-      <View style={styles.nextRowScrim} />
+      {/* A row of games is tall enough to reach under the scrim. */}
+      {focusedItem.kind !== 'game' && <View style={styles.nextRowScrim} />}
     </>
   )
 }
