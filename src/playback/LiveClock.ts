@@ -54,14 +54,21 @@ export class LiveClock {
   }
 
   private scheduleReading(playbackId: string, readingIndex: number, signal: AbortSignal): void {
-    this.timer = setTimeout(async () => {
-      try {
-        await this.readLiveEdge(playbackId, signal)
-      } catch (error) {
-        // The earlier readings stay in use, and the player itself detects an outage.
-        if (!(error instanceof ApiError) && !signal.aborted) throw error
-      }
-      if (!signal.aborted) this.scheduleReading(playbackId, readingIndex + 1, signal)
-    }, INITIAL_READING_DELAYS_MS[readingIndex] ?? READING_INTERVAL_MS)
+    const delayMs = INITIAL_READING_DELAYS_MS[readingIndex] ?? READING_INTERVAL_MS
+    this.timer = setTimeout(() => void this.takeReading(playbackId, readingIndex, signal), delayMs)
+  }
+
+  private async takeReading(
+    playbackId: string,
+    readingIndex: number,
+    signal: AbortSignal,
+  ): Promise<void> {
+    try {
+      await this.readLiveEdge(playbackId, signal)
+    } catch (error) {
+      // The earlier readings stay in use, and the player itself detects an outage.
+      if (!(error instanceof ApiError) && !signal.aborted) throw error
+    }
+    if (!signal.aborted) this.scheduleReading(playbackId, readingIndex + 1, signal)
   }
 }

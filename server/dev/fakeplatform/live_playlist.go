@@ -87,7 +87,8 @@ func (v liveVariant) getSegmentPath(index int) string {
 	if v.isAd(index) {
 		scene = lo.Ternary(scene == "racing", "space", "racing")
 	}
-	return fmt.Sprintf("/media/live/%s/%s/%d.ts", scene, v.rendition.filePrefix, index)
+	publishedAt := v.broadcast.getSegmentTime(index + 1).Add(publishDelay)
+	return fmt.Sprintf("/media/live/%s/%s/%d.ts?published_at=%d", scene, v.rendition.filePrefix, index, publishedAt.UnixMilli())
 }
 
 func convertToSeconds(segmentCount int) float64 {

@@ -1,11 +1,14 @@
 package fakeplatform
 
 import (
+	"net/http"
+	"net/http/httptest"
 	"strings"
 	"testing"
 	"testing/synctest"
 	"time"
 
+	"github.com/gin-gonic/gin"
 	"github.com/stretchr/testify/assert"
 )
 
@@ -31,6 +34,20 @@ func TestLiveWindowSlidesWithTheClock(t *testing.T) {
 		assert.Contains(t, actual, "MEDIA-SEQUENCE:37\n#EXT-X-DISCONTINUITY-SEQUENCE:9\n")
 		assert.Equal(t, 15, strings.Count(actual, "#EXTINF:2.000,live"))
 		assert.Equal(t, 2, strings.Count(actual, "#EXT-X-TWITCH-PREFETCH:"))
+	})
+}
+
+func TestPrefetchSegmentArrivesOncePublished(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		variant := openVariant(false)
+		router := gin.New()
+		router.GET("/media/live/:scene/:rendition/:file", serveLiveSegment)
+		recorder := httptest.NewRecorder()
+
+		router.ServeHTTP(recorder, httptest.NewRequestWithContext(t.Context(), http.MethodGet, variant.getSegmentPath(49), nil))
+
+		assert.Equal(t, http.StatusOK, recorder.Code)
+		assert.Equal(t, 50, variant.broadcast.countSegments())
 	})
 }
 

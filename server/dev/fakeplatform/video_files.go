@@ -5,6 +5,7 @@ import (
 	"net/http"
 	"strconv"
 	"strings"
+	"time"
 
 	"github.com/gin-gonic/gin"
 	"github.com/samber/lo"
@@ -48,13 +49,19 @@ func (p *Platform) getVideoPlaylist(c *gin.Context) reply {
 	return newOKReply(lines.build())
 }
 
+// serveLiveSegment holds a prefetch segment until it is published: Twitch cannot finish one sooner.
 func serveLiveSegment(c *gin.Context) {
-	index, err := strconv.Atoi(strings.TrimSuffix(c.Param("file"), ".ts"))
-	if err != nil {
+	index, indexErr := strconv.Atoi(strings.TrimSuffix(c.Param("file"), ".ts"))
+	publishedAtMs, timeErr := strconv.ParseInt(c.Query("published_at"), 10, 64)
+	if indexErr != nil || timeErr != nil {
 		c.Status(http.StatusNotFound)
 		return
 	}
-	serveSegmentFiles(c, index%segmentsPerLoop)
+	select {
+	case <-time.After(time.Until(time.UnixMilli(publishedAtMs))):
+		serveSegmentFiles(c, index%segmentsPerLoop)
+	case <-c.Request.Context().Done():
+	}
 }
 
 func serveVideoSegment(c *gin.Context) {

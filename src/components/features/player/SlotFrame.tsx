@@ -8,10 +8,16 @@ import { colors, fill, layout, motion, spacing } from '@/tokens/theme'
 const RING_WIDTH = 4
 const TRANSITION = { transitionProperty: 'opacity', transitionDuration: motion.layerMs } as const
 
-type Props = { showsFocus: boolean; isCompact: boolean; isDimmed: boolean; children?: ReactNode }
+type Props = {
+  showsFocus: boolean
+  isCompact: boolean
+  isDimmed: boolean
+  side?: 'left' | 'right'
+  children?: ReactNode
+}
 
-/** The focus ring of a slot, with `children` in its lower left corner. */
-export function SlotFrame({ showsFocus, isCompact, isDimmed, children }: Props) {
+/** The focus ring of a slot, with `children` in the lower corner of `side`. */
+export function SlotFrame({ showsFocus, isCompact, isDimmed, side = 'left', children }: Props) {
   const styles = useStyles()
   const hasRing = useHasFocus() && showsFocus
   return (
@@ -19,6 +25,7 @@ export function SlotFrame({ showsFocus, isCompact, isDimmed, children }: Props) 
       testID="slot-frame"
       style={[
         styles.frame,
+        styles[side],
         isCompact && styles.compact,
         hasRing && styles.ring,
         { opacity: isDimmed ? 0.4 : 1 },
@@ -33,7 +40,6 @@ export function SlotFrame({ showsFocus, isCompact, isDimmed, children }: Props) 
 const useStyles = createStyles({
   frame: {
     ...fill,
-    alignItems: 'flex-start',
     justifyContent: 'flex-end',
     paddingHorizontal: layout.overscanX - RING_WIDTH,
     paddingBottom: layout.overscanY - RING_WIDTH,
@@ -41,6 +47,8 @@ const useStyles = createStyles({
     borderColor: 'transparent',
     pointerEvents: 'none',
   },
+  left: { alignItems: 'flex-start' },
+  right: { alignItems: 'flex-end' },
   compact: { paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
   ring: { borderColor: colors.accent },
 })

@@ -13,6 +13,7 @@ import { isSingleStreamMode, isSmallSlot } from '@/lib/player/session'
 import { isFinished } from '@/playback/status'
 import { findPlayback, type SlotPlayback } from '@/playback/syncPlaybacks'
 import type { Player } from '@/stores/playerStore'
+import { useSettings } from '@/stores/settingsStore'
 import { useScale } from '@/tokens/styles'
 import { fill } from '@/tokens/theme'
 import { GridSlotMessage } from './GridSlotMessage'
@@ -69,6 +70,8 @@ function FilledSlot({ player, playback, isCompact, isDimmed, onFocus }: FilledSl
   const { mode, focusedSlotIndex } = player.session
   const isAudible = slotIndex === focusedSlotIndex
   const isInGrid = mode === 'multi'
+  const pipCorner = useSettings((settings) => settings.pipCorner)
+  const labelSide = mode === 'pip' && pipCorner === 'bottomLeft' ? 'right' : 'left'
 
   if (useStore(controller.store, isFinished)) {
     return isInGrid ? (
@@ -98,7 +101,7 @@ function FilledSlot({ player, playback, isCompact, isDimmed, onFocus }: FilledSl
       style={fill}
     >
       {!isSingleStreamMode(mode) && (
-        <SlotFrame showsFocus={isInGrid} isCompact={isCompact} isDimmed={isDimmed}>
+        <SlotFrame showsFocus={isInGrid} side={labelSide} isCompact={isCompact} isDimmed={isDimmed}>
           <SlotLabel playback={playback} isHighlighted={isInGrid && isAudible} />
         </SlotFrame>
       )}
