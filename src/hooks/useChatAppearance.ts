@@ -21,13 +21,16 @@ export type ChatAppearance = {
 // Text clips by default.
 function createLineStyles(fontSize: number, scale: number, hasShadow: boolean) {
   const em = fontSize * scale
-  const shadow = {
-    textShadowColor: colors.videoBackground,
-    textShadowOffset: { width: 0, height: scale },
-    textShadowRadius: 3 * scale,
-  }
-  const font = { fontFamily: fonts.regular, textAlign: 'left', ...(hasShadow && shadow) } as const
+  const shadow = hasShadow
+    ? {
+        textShadowColor: colors.videoBackground,
+        textShadowOffset: { width: 0, height: scale },
+        textShadowRadius: 3 * scale,
+      }
+    : {}
+  const font = { fontFamily: fonts.regular, textAlign: 'left', ...shadow } as const
   return StyleSheet.create({
+    shadow,
     padding: { paddingHorizontal: LINE_PADDING_X * scale, paddingVertical: LINE_PADDING_Y * scale },
     text: { ...font, fontSize: em, color: textColors.dark.primary, overflow: 'visible' },
     caption: { ...font, flex: 1, fontSize: 0.86 * em, color: textColors.dark.muted },

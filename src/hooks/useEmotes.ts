@@ -1,6 +1,6 @@
 import { useMemo } from 'react'
 import type { BadgeImages, Emote } from '@/api/schema.gen'
-import { EMOTE_TTL_MS, loadEmotes } from '@/chat/emoteCache'
+import { EMOTE_TTL_MS, loadEmotes, type LoadedEmotes } from '@/chat/emoteCache'
 import { createEmoteIndex, type EmoteIndex } from '@/lib/chat/emotes'
 import { createMessageParser, type MessageParser } from '@/lib/chat/messageParts'
 import { useServices } from '@/services/services'
@@ -18,6 +18,12 @@ export type ChannelEmotes = {
   isLoading: boolean
 }
 
+// A list from the device's cache has already used a part of its lifetime.
+function getRefetchInterval(emotes: LoadedEmotes | undefined, loadedAt: number): number {
+  const remainingMs = emotes ? emotes.fetchedAt + EMOTE_TTL_MS - loadedAt : 0
+  return Math.max(RETRY_INTERVAL_MS, remainingMs)
+}
+
 /** Returns the emotes of a channel, or of `GLOBAL_SCOPE`. Until they load, there are none. */
 export function useEmotes(channelId: string): ChannelEmotes {
   const { storage } = useServices()
@@ -27,11 +33,7 @@ export function useEmotes(channelId: string): ChannelEmotes {
     queryFn: () => loadEmotes(storage, channelId),
     networkMode: 'offlineFirst',
     staleTime: EMOTE_TTL_MS,
-    refetchInterval: ({ state }) =>
-      Math.max(
-        RETRY_INTERVAL_MS,
-        (state.data?.fetchedAt ?? -Infinity) + EMOTE_TTL_MS - state.dataUpdatedAt,
-      ),
+    refetchInterval: ({ state }) => getRefetchInterval(state.data, state.dataUpdatedAt),
     // A failed source is skipped until the app has been in the background.
     refetchOnWindowFocus: ({ state }) => (state.data?.failedSources.length ? 'always' : true),
   })

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import type { ChatRoomState } from '@/api/schema.gen'
 import { Text } from '@/components/primitives/Text'
+import { useChatAppearance } from '@/hooks/useChatAppearance'
 import { LINE_PADDING_X } from '@/lib/chat/lineLayout'
 import { listRoomModes } from '@/lib/chat/roomModes'
-import type { ChatRoomState } from '@/api/schema.gen'
 import { joinDetails } from '@/lib/format'
 import { createStyles } from '@/tokens/styles'
 import { colors, layout, spacing } from '@/tokens/theme'
@@ -13,13 +14,14 @@ type Props = { title: string; roomState: ChatRoomState | null }
 export function ChatHeader({ title, roomState }: Props) {
   const { t } = useTranslation()
   const styles = useStyles()
+  const { shadow } = useChatAppearance().styles
   const modes = roomState ? listRoomModes(roomState) : []
   return (
     <View style={styles.header}>
-      <Text variant="label" role="heading">
+      <Text variant="label" role="heading" style={shadow}>
         {title}
       </Text>
-      <Text variant="label" tone="muted" style={styles.modes}>
+      <Text variant="label" tone="muted" style={[styles.modes, shadow]}>
         {joinDetails(...modes.map((mode) => t(`chat.modes.${mode}`)))}
       </Text>
     </View>
