@@ -21,11 +21,10 @@ type PagedItems<Item> = {
 }
 
 /** Joins a list's first page with the later pages that `loadUpTo` requests, less hidden items. */
-export function usePagedItems<Item extends CatalogItem>({
-  key,
-  firstPage,
-  fetchPage,
-}: PagedList<Item>): PagedItems<Item> {
+export function usePagedItems<Item extends CatalogItem>(
+  { key, firstPage, fetchPage }: PagedList<Item>,
+  itemsPerLine = 1,
+): PagedItems<Item> {
   const { data, hasNextPage, isFetching, fetchNextPage } = useInfiniteQuery({
     queryKey: ['laterPages', ...key],
     queryFn: fetchPage ? ({ pageParam }) => fetchPage(pageParam) : skipToken,
@@ -71,5 +70,12 @@ export function usePagedItems<Item extends CatalogItem>({
     if (itemCount > itemCountRef.current) setMinItemCount(itemCount)
   }, [])
 
-  return { items, isEmpty: items.length === 0 && !hasMore, loadUpTo }
+  // Down into an incomplete line of a grid would change the column, so it waits for the next page.
+  const withheldCount = hasMore && items.length > itemsPerLine ? items.length % itemsPerLine : 0
+  const shownItems = useMemo(
+    () => items.slice(0, items.length - withheldCount),
+    [items, withheldCount],
+  )
+
+  return { items: shownItems, isEmpty: items.length === 0 && !hasMore, loadUpTo }
 }

@@ -5,7 +5,7 @@ import type { PlayerMode } from '@/lib/settings'
 export const MAIN_SLOT_INDEX = 0
 export const SMALL_SLOT_INDEX = 1
 
-const SLOT_COUNTS: Record<PlayerMode, number> = { single: 1, chatSide: 1, pip: 2, multi: 4 }
+export const SLOT_COUNTS: Record<PlayerMode, number> = { single: 1, chatSide: 1, pip: 2, multi: 4 }
 const GRID_MAX_HEIGHT = 720
 const SMALL_SLOT_MAX_HEIGHT = 480
 

@@ -99,6 +99,23 @@ describe('paging', () => {
     expect(listCardTitles('Game')).toEqual(['Game 1', 'Game 2', 'Game 3'])
   })
 
+  it('withholds an incomplete line while more pages follow', async () => {
+    setPages(createNumbers(8), [9])
+
+    await openGames()
+
+    expect(listCardTitles('Game')).toHaveLength(6)
+  })
+
+  it('continues after a page that adds less than a line', async () => {
+    setPages(createNumbers(7), [8], [9])
+    await openGames()
+
+    await scrollList(getCard('Game 1'), 0, LINE_HEIGHT)
+
+    expect(listCardTitles('Game')).toHaveLength(9)
+  })
+
   it('continues after an empty first page', async () => {
     setPages([], [7])
 

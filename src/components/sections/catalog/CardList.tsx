@@ -56,7 +56,7 @@ export function CardList({
   const cardsPerLine = columnCount ?? 1
   const visibleLineCount = VISIBLE_LINE_COUNTS[isRow ? 'row' : 'grid']
 
-  const { items, isEmpty, loadUpTo } = usePagedItems(list)
+  const { items, isEmpty, loadUpTo } = usePagedItems(list, cardsPerLine)
   const cardSize = getCardSize(items[0]?.kind ?? 'live', cardWidth)
   const lineLength = ((isRow ? cardSize.width : cardSize.height) + CARD_GAP) * scale
   const { listRef, orderedItems, indexShift, mount, recordFocus } = useStableOrder(items, {
@@ -110,7 +110,8 @@ export function CardList({
           initialScrollIndex={initialLineIndex < visibleLineCount ? undefined : initialLineIndex}
           initialNumToRender={visibleLineCount}
           windowSize={3}
-          onEndReached={() => loadUpTo(items.length + 1)}
+          // FlatList reports its end again only after it has grown by a line.
+          onEndReached={() => loadUpTo(items.length + cardsPerLine)}
           onEndReachedThreshold={2}
           // The focus engine cannot move to a clipped view.
           removeClippedSubviews={false}

@@ -8,12 +8,11 @@ import { Text } from '@/components/primitives/Text'
 import { SubjectArt } from '@/components/sections/subject/SubjectArt'
 import type { GameItem, LiveItem } from '@/lib/catalogItem'
 import { listSubjects } from '@/lib/hiddenSubjects'
+import { SLOT_COUNTS } from '@/lib/player/session'
 import { openPlayer } from '@/navigation/actions'
 import { useSettings } from '@/stores/settingsStore'
 import { createStyles } from '@/tokens/styles'
 import { spacing } from '@/tokens/theme'
-
-const MAX_SLOT_COUNT = 4
 
 type Props = {
   game: GameItem
@@ -26,7 +25,7 @@ export function GameHeader({ game, streams }: Props) {
   const styles = useStyles()
   const hasLanguageFilter = useSettings((settings) => settings.streamLanguages.length > 0)
   const [subject] = listSubjects(game)
-  const topStreams = streams?.slice(0, MAX_SLOT_COUNT) ?? []
+  const topStreams = streams?.slice(0, SLOT_COUNTS.multi) ?? []
   return (
     <>
       <SubjectArt kind="game" url={game.boxArtUrl} />
