@@ -4,6 +4,7 @@ import { expect, getButton, launchApp, saveScreenshot, test } from '../support/f
 import { typeText } from '../support/keyboard'
 import {
   expectVideosToAdvance,
+  expireSleepTimer,
   openFirstStream,
   openPastBroadcast,
   readReadout,
@@ -100,6 +101,29 @@ test('ended', async ({ page, remote, platform }) => {
   await platform.sendControl('PATCH', '/channels/1001', { isLive: false })
   await expect(getButton(page, 'Watch the broadcast')).toBeVisible({ timeout: 60_000 })
   await saveScreenshot(page, 'player-ended')
+})
+
+test('sleep timer', async ({ page, remote }) => {
+  await page.clock.install()
+  await openFirstStream(page, remote)
+  await expireSleepTimer(page, remote)
+  await expect(page.getByText('Good night')).toBeVisible()
+  await saveScreenshot(page, 'player-sleep')
+})
+
+test('dropped frames, with a long title', async ({ page, remote, platform }) => {
+  await platform.sendControl('PATCH', '/channels/1001', {
+    title: '星空の下で山頂まで歩く'.repeat(8),
+  })
+  await page.addInitScript(() => {
+    Object.defineProperty(VideoPlaybackQuality.prototype, 'droppedVideoFrames', {
+      get: () => Math.round(performance.now() / 100),
+    })
+  })
+  await openFirstStream(page, remote)
+  await expect(page.getByText('The video is stuttering')).toBeVisible({ timeout: 60_000 })
+  await remote.press('ok', 'up')
+  await saveScreenshot(page, 'player-dropped-frames')
 })
 
 test.describe('German', () => {

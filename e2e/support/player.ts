@@ -45,3 +45,13 @@ export async function readReadout(page: Page, remote: Remote, label: string): Pr
   const readout = page.getByRole('group', { name: new RegExp(`^${label}: `) })
   return parseFloat((await readout.getAttribute('aria-label'))?.split(': ')[1] ?? '')
 }
+
+/** Sets the shortest sleep timer and skips to its end. The page's clock must be installed. */
+export async function expireSleepTimer(page: Page, remote: Remote): Promise<void> {
+  await remote.holdOk()
+  await remote.moveTo(page.getByRole('slider', { name: 'Sleep timer' }))
+  await remote.press('right')
+  await expect(page.getByText(/^Playback stops at/)).toBeVisible()
+  await remote.press('back')
+  await page.clock.fastForward('15:00')
+}

@@ -1,6 +1,12 @@
 import type { Page } from '@playwright/test'
 import { expect, getButton, launchApp, test } from '../support/fixtures'
-import { openFirstStream, openPastBroadcast, readReadout, selectControl } from '../support/player'
+import {
+  expireSleepTimer,
+  openFirstStream,
+  openPastBroadcast,
+  readReadout,
+  selectControl,
+} from '../support/player'
 import type { Remote } from '../support/Remote'
 import { expectVideoToAdvance, getVideoState, waitForPlayback } from '../support/video'
 
@@ -78,7 +84,7 @@ test('latency is 6 s, then 2 s in low latency, and 2 s again after a stall', asy
   await selectControl(page, remote, 'Low latency: Off')
   await expectLatency(page, remote, 2)
 
-  await platform.addOverride({ pathPrefix: '/media/live', delayMs: 5000, count: 1 })
+  await platform.addOverride({ pathPrefix: '/media/live', delayMs: 6000, count: 1 })
   await expect
     .poll(() => readReadout(page, remote, 'Latency'))
     .toBeGreaterThan(2 + LATENCY_TOLERANCE_SEC)
@@ -125,13 +131,8 @@ test('a tap on the timeline seeks', async ({ page, remote }) => {
 test('the sleep timer stops playback', async ({ page, remote }) => {
   await page.clock.install()
   await openFirstStream(page, remote)
-  await remote.holdOk()
-  await remote.moveTo(page.getByRole('slider', { name: 'Sleep timer' }))
-  await remote.press('right')
-  await expect(page.getByText(/^Playback stops at/)).toBeVisible()
-  await remote.press('back')
 
-  await page.clock.fastForward('15:00')
+  await expireSleepTimer(page, remote)
 
   await expect(getButton(page, 'Keep watching')).toBeFocused()
   await expect(page.locator('video')).toHaveCount(0)

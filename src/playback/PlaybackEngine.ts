@@ -139,10 +139,13 @@ export class PlaybackEngine {
     if (this.phase !== 'ready') return
     if (!this.isPaused) this.meter.startBuffering()
     this.setPhase('buffering')
-    if (this.store.getState().lowLatency && this.meter.hasRepeatedStalls()) {
-      this.store.setState({ lowLatency: false, notice: 'lowLatencyFallback' })
-      this.applySourceOptions()
-    }
+    if (this.store.getState().lowLatency && this.meter.hasRepeatedStalls()) this.leaveLowLatency()
+  }
+
+  /** Restores the larger buffer and adaptive switching, which a weak network needs. */
+  private leaveLowLatency(): void {
+    this.store.setState({ lowLatency: false, notice: 'lowLatencyFallback' })
+    this.applySourceOptions()
   }
 
   private handleProgress(progress: VideoProgress): void {
@@ -158,8 +161,9 @@ export class PlaybackEngine {
     if (!this.source || this.store.getState().status === 'playing') return
     this.bufferingSec = this.isPaused ? 0 : this.bufferingSec + 1
     const timeoutSec = this.isLive ? LIVE_BUFFERING_TIMEOUT_SEC : RECORDING_BUFFERING_TIMEOUT_SEC
-    if (this.bufferingSec > timeoutSec) this.handleError('source')
-    else this.publishState()
+    if (this.bufferingSec <= timeoutSec) this.publishState()
+    else if (this.store.getState().lowLatency) this.leaveLowLatency()
+    else this.handleError('source')
   }
 
   private handleEnd(): void {

@@ -66,6 +66,16 @@ it('falls back to the normal playlist after a fourth stall', async () => {
   expect(getState()).toMatchObject({ notice: 'lowLatencyFallback', edgeLatencySec: 6 })
 })
 
+it('falls back to the normal playlist after one stall of over 10 s', async () => {
+  const { getState, player } = await watchStream(true)
+
+  player.stallFor(60_000)
+  await advanceSeconds(12)
+
+  expect(player.url).toMatch(/\?quality=auto$/)
+  expect(getState()).toMatchObject({ notice: 'lowLatencyFallback', status: 'playing' })
+})
+
 it('does not catch up during an ad', async () => {
   const { api, getState, player } = await watchStream()
   api.setReply('GET /playback/1/live-edge', () => createLiveEdgeReply({ isAdBreak: true }))

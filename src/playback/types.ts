@@ -54,7 +54,7 @@ export type PlaybackLatency = {
   broadcasterLatencySec: number | null
 }
 
-/** `lowLatency` is false for a video or clip, and turns false after repeated stalls. */
+/** `lowLatency` is false for a video or clip, and turns false after repeated or long stalls. */
 export type PlaybackState = PlaybackOptions &
   PlaybackReadouts &
   PlaybackLatency & {

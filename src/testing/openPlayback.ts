@@ -1,6 +1,11 @@
 import { configureHttpClient } from '@/api/client'
 import { createPlaybackController } from '@/playback/createPlaybackController'
-import type { PlaybackContent, PlaybackController, PlaybackOptions, PlaybackStatus } from '@/playback/types'
+import type {
+  PlaybackContent,
+  PlaybackController,
+  PlaybackOptions,
+  PlaybackStatus,
+} from '@/playback/types'
 import { createTestServices } from './testServices'
 
 export const STREAM: PlaybackContent = { kind: 'live', contentId: '1' }

@@ -38,6 +38,7 @@ export const player: Messages['player'] = {
   networkHealth: { good: 'Gut', fair: 'Mittel', poor: 'Schlecht' },
   status: { loading: 'Video wird geladen', reconnecting: 'Verbinde neu', paused: 'Pausiert' },
   qualityAuto: 'Auto richtet sich nach deiner Verbindung.',
+  qualityPinned: 'Bei geringer Latenz bleibt Auto auf der besten Qualität.',
   qualityCapped: 'Im Multistream läuft jeder Stream mit bis zu {{maxHeight}}p.',
   liveSpeed: 'Zurück auf 1×, sobald du live oder zu weit zurück bist.',
   mode: {

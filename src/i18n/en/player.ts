@@ -36,6 +36,7 @@ export const player = {
   networkHealth: { good: 'Good', fair: 'Fair', poor: 'Poor' },
   status: { loading: 'Loading video', reconnecting: 'Reconnecting', paused: 'Paused' },
   qualityAuto: 'Auto follows your connection.',
+  qualityPinned: 'With low latency on, Auto stays at the best quality.',
   qualityCapped: 'In multistream, each stream plays at up to {{maxHeight}}p.',
   liveSpeed: 'Returns to 1× when you reach live or fall too far behind.',
   mode: {

@@ -38,6 +38,7 @@ export const player: Messages['player'] = {
   networkHealth: { good: 'Buena', fair: 'Regular', poor: 'Mala' },
   status: { loading: 'Cargando el vídeo', reconnecting: 'Reconectando', paused: 'En pausa' },
   qualityAuto: 'Auto se adapta a tu conexión.',
+  qualityPinned: 'Con baja latencia, Auto mantiene la mejor calidad.',
   qualityCapped: 'En multistream, cada directo llega hasta {{maxHeight}}p.',
   liveSpeed: 'Vuelve a 1× al alcanzar el directo o con demasiado retraso.',
   mode: {

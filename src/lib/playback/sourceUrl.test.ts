@@ -3,7 +3,9 @@ import { buildSourceUrl } from './sourceUrl'
 
 it.each([
   [{}, 'quality=auto'],
-  [{ lowLatency: true }, 'quality=auto&lowLatency=true'],
+  [{ lowLatency: true }, 'quality=1080p60&lowLatency=true'],
+  [{ lowLatency: true, quality: '480p30' }, 'quality=480p30&lowLatency=true'],
+  [{ lowLatency: true, maxHeight: 720 }, 'quality=720p60&maxHeight=720&lowLatency=true'],
   [{ maxHeight: 720 }, 'quality=auto&maxHeight=720'],
   [{ maxHeight: 1080 }, 'quality=auto'],
   [{ quality: '480p30', maxHeight: 720 }, 'quality=480p30'],

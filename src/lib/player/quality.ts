@@ -10,7 +10,10 @@ type QualityState = {
 }
 
 /** Returns the qualities within the cap, or the lowest when all of them exceed it. */
-export function listAllowedQualities({ qualities, maxHeight }: QualityState): Quality[] {
+export function listAllowedQualities({
+  qualities,
+  maxHeight,
+}: Pick<QualityState, 'qualities' | 'maxHeight'>): Quality[] {
   const allowed = qualities.filter(({ height }) => height <= (maxHeight ?? Infinity))
   return allowed.length > 0 ? allowed : qualities.slice(-1)
 }

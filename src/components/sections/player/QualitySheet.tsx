@@ -10,10 +10,12 @@ export function QualitySheet({ player, focused: { controller } }: PlayerSectionP
   const { t } = useTranslation()
   const qualities = useStore(controller.store, useShallow(listAllowedQualities))
   const maxHeight = useStore(controller.store, (state) => state.maxHeight)
+  const lowLatency = useStore(controller.store, (state) => state.lowLatency)
+  const autoNote = t(lowLatency ? 'player.qualityPinned' : 'player.qualityAuto')
   return (
     <ChoiceSheet
       title={t('settings.quality.label')}
-      subtitle={maxHeight ? t('player.qualityCapped', { maxHeight }) : t('player.qualityAuto')}
+      subtitle={maxHeight ? t('player.qualityCapped', { maxHeight }) : autoNote}
       options={['auto', ...qualities.map(({ name }) => name)]}
       value={useStore(controller.store, getEffectiveQuality)}
       formatValue={formatQuality}
