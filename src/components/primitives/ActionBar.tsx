@@ -8,12 +8,13 @@ type Props = {
   actions: Action[]
   /** Applies to the first action. */
   focusPriority?: FocusPriority
+  isCentered?: boolean
 }
 
-export function ActionBar({ actions, focusPriority = 'default' }: Props) {
+export function ActionBar({ actions, focusPriority = 'default', isCentered = false }: Props) {
   const styles = useStyles()
   return (
-    <FocusGroup style={styles.bar}>
+    <FocusGroup style={[styles.bar, isCentered && styles.centered]}>
       {actions.map((action, index) => (
         <Button
           key={action.label}
@@ -27,4 +28,6 @@ export function ActionBar({ actions, focusPriority = 'default' }: Props) {
 
 const useStyles = createStyles({
   bar: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.lg },
+  // The group keeps the full width, because tvOS moves focus only along a straight line.
+  centered: { alignSelf: 'stretch', justifyContent: 'center' },
 })

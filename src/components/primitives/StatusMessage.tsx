@@ -31,7 +31,7 @@ export function StatusMessage({ icon, title, body, actions, focusPriority }: Pro
       <Text tone="muted" align="center" style={styles.body}>
         {body}
       </Text>
-      {actions && <ActionBar actions={actions} focusPriority={focusPriority} />}
+      {actions && <ActionBar actions={actions} focusPriority={focusPriority} isCentered />}
     </View>
   )
 }

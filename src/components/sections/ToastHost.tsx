@@ -2,6 +2,7 @@ import { useEffect } from 'react'
 import { View } from 'react-native'
 import Animated from 'react-native-reanimated'
 import { Avatar } from '@/components/primitives/Avatar'
+import { FocusTransparentView } from '@/components/primitives/FocusTransparentView'
 import { Icon } from '@/components/primitives/Icon'
 import { Text } from '@/components/primitives/Text'
 import { useMotion } from '@/hooks/useMotion'
@@ -24,38 +25,43 @@ export function ToastHost() {
 
   if (!toast) return null
   return (
-    <Animated.View
-      key={toast.title}
-      accessible
-      role="alert"
-      aria-live="polite"
-      style={[styles.toast, animation]}
-    >
-      {toast.imageUrl ? (
-        <Avatar url={toast.imageUrl} size={36} />
-      ) : (
-        <Icon name={toast.icon ?? 'info'} size={20} />
-      )}
-      <View style={styles.text}>
-        <Text variant="bodyMedium" numberOfLines={2}>
-          {toast.title}
-        </Text>
-        {toast.body ? (
-          <Text variant="caption" tone="muted" numberOfLines={3}>
-            {toast.body}
+    <FocusTransparentView style={styles.corner}>
+      <Animated.View
+        key={toast.title}
+        accessible
+        role="alert"
+        aria-live="polite"
+        style={[styles.toast, animation]}
+      >
+        {toast.imageUrl ? (
+          <Avatar url={toast.imageUrl} size={36} />
+        ) : (
+          <Icon name={toast.icon ?? 'info'} size={20} />
+        )}
+        <View style={styles.text}>
+          <Text variant="bodyMedium" numberOfLines={2}>
+            {toast.title}
           </Text>
-        ) : null}
-      </View>
-    </Animated.View>
+          {toast.body ? (
+            <Text variant="caption" tone="muted" numberOfLines={3}>
+              {toast.body}
+            </Text>
+          ) : null}
+        </View>
+      </Animated.View>
+    </FocusTransparentView>
   )
 }
 
 const useStyles = createStyles({
-  toast: {
+  corner: {
     position: 'absolute',
     top: layout.overscanY,
     right: layout.overscanX,
     width: 330,
+    pointerEvents: 'none',
+  },
+  toast: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -64,7 +70,6 @@ const useStyles = createStyles({
     borderRadius: radius.sm,
     borderColor: colors.outline,
     backgroundColor: colors.raised,
-    pointerEvents: 'none',
   },
   text: { flex: 1 },
 })

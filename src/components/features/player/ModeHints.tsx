@@ -1,6 +1,7 @@
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { FocusTransparentView } from '@/components/primitives/FocusTransparentView'
 import { KeyHints, type KeyHint } from '@/components/primitives/KeyHints'
 import { scaleRect, type Rect } from '@/lib/player/layout'
 import { isSingleStreamMode } from '@/lib/player/session'
@@ -49,11 +50,11 @@ export function ModeHints({ mode, isSeekable, area }: Props) {
   // The seek indicator and the labels of several streams take the bottom edge.
   const isAtTop = isSeekable || !isSingleStreamMode(mode)
   return (
-    <View style={[styles.area, isAtTop && styles.top, scaleRect(area, scale)]}>
+    <FocusTransparentView style={[styles.area, isAtTop && styles.top, scaleRect(area, scale)]}>
       <View style={styles.line}>
         <KeyHints hints={listHints()} />
       </View>
-    </View>
+    </FocusTransparentView>
   )
 }
 

@@ -1,9 +1,10 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View, type GestureResponderEvent } from 'react-native'
+import type { GestureResponderEvent } from 'react-native'
 import { useStore } from 'zustand'
 import { Focusable } from '@/components/primitives/Focusable'
 import { FocusGroup } from '@/components/primitives/FocusGroup'
+import { FocusTransparentView } from '@/components/primitives/FocusTransparentView'
 import { useSeekKeys } from '@/hooks/useSeekKeys'
 import type { ClipItem, VideoItem } from '@/lib/catalogItem'
 import type { FocusPriority } from '@/lib/FocusTracker'
@@ -66,7 +67,7 @@ export function RecordingTimeline({ item, controller, focusPriority, onPress, on
         >
           <TimelineTrack fraction={positionSec / (durationSec || 1)} hasThumb={isFocused} />
         </Focusable>
-        <View
+        <FocusTransparentView
           testID="timeline-touch-area"
           style={fill}
           onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}

@@ -65,7 +65,7 @@ export function EmotePicker({ emotes, area, onPickCode, onPickMessage, onClose }
         aria-label={t('chat.composer.allEmotes')}
         style={[styles.picker, scaleRect(area, scale)]}
       >
-        <View style={styles.header}>
+        <FocusGroup style={styles.header}>
           <TabBar
             tabs={TAB_IDS.map((id) => ({ id, label: t(`chat.composer.tabs.${id}`) }))}
             selectedId={tabId}
@@ -80,7 +80,7 @@ export function EmotePicker({ emotes, area, onPickCode, onPickMessage, onClose }
               onPress={cycleSkinTone}
             />
           )}
-        </View>
+        </FocusGroup>
         <FocusGroup
           key={tabId}
           role="tabpanel"

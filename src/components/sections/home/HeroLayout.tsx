@@ -1,6 +1,6 @@
 import { useCallback, useState, type ReactNode } from 'react'
-import { View } from 'react-native'
 import { CardFocusContext } from '@/components/features/catalog/CardFocusReporter'
+import { FocusTransparentView } from '@/components/primitives/FocusTransparentView'
 import type { CatalogItem, MediaItem } from '@/lib/catalogItem'
 import { createStyles } from '@/tokens/styles'
 import { colors } from '@/tokens/theme'
@@ -28,7 +28,7 @@ export function HeroLayout({ initialItem, children }: Props) {
       <HeroHeader item={focusedItem} isLiveCardFocused={liveFocusCount > 0} />
       <CardFocusContext value={trackCardFocus}>{children}</CardFocusContext>
       {/* A row of games is tall enough to reach under the scrim. */}
-      {focusedItem.kind !== 'game' && <View style={styles.nextRowScrim} />}
+      {focusedItem.kind !== 'game' && <FocusTransparentView style={styles.nextRowScrim} />}
     </>
   )
 }

@@ -6,6 +6,7 @@ import { AccountBadge } from '@/components/features/accounts/AccountBadge'
 import { MenuItem } from '@/components/features/menu/MenuItem'
 import type { FocusHandle } from '@/components/primitives/Focusable'
 import { FocusGroup } from '@/components/primitives/FocusGroup'
+import { FocusTransparentView } from '@/components/primitives/FocusTransparentView'
 import type { IconName } from '@/components/primitives/Icon'
 import { Logo } from '@/components/primitives/Logo'
 import { useFollows } from '@/hooks/useFollows'
@@ -32,9 +33,11 @@ export function SideMenu({ tabs, selectedTab }: Props) {
   return (
     <>
       {isExpanded && (
-        <Animated.View style={[styles.scrim, animation]}>
-          <View style={styles.panel} />
-        </Animated.View>
+        <FocusTransparentView style={styles.overlay}>
+          <Animated.View style={[styles.scrim, animation]}>
+            <View style={styles.panel} />
+          </Animated.View>
+        </FocusTransparentView>
       )}
       <View style={styles.logo}>
         <Logo hasName={isExpanded} />
@@ -73,7 +76,8 @@ export function SideMenu({ tabs, selectedTab }: Props) {
 }
 
 const useStyles = createStyles({
-  scrim: { ...fill, backgroundColor: colors.lightScrim, pointerEvents: 'none' },
+  overlay: { ...fill, pointerEvents: 'none' },
+  scrim: { ...fill, backgroundColor: colors.lightScrim },
   panel: {
     width: layout.expandedMenuWidth,
     height: '100%',

@@ -75,5 +75,6 @@ const useStyles = createStyles({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  wide: { flexGrow: 2, flexBasis: KEY_GAP, minWidth: 72 },
+  // No minWidth: Yoga would use it as the flex basis, and narrow the other keys of the row.
+  wide: { flexGrow: 2, flexBasis: KEY_GAP },
 })

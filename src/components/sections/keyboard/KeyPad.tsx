@@ -66,7 +66,11 @@ export const KeyPad = memo(function KeyPad({
         <View style={styles.button}>
           <Button label={t('keyboard.system.open')} icon="mic" onPress={onOpenSystemKeyboard} />
         </View>
-        {layout === 'qwerty' && <KeyButton keyboardKey={SPACE_KEY} onPress={handlePress} />}
+        {layout === 'qwerty' && (
+          <View style={styles.space}>
+            <KeyButton keyboardKey={SPACE_KEY} onPress={handlePress} />
+          </View>
+        )}
         <View style={styles.button}>
           <Button
             label={t(isPhoneConnected ? 'keyboard.phone.connected.title' : 'keyboard.phone.open')}
@@ -85,4 +89,5 @@ const useStyles = createStyles({
   buttonColumn: { gap: 6, marginTop: 10 },
   buttonRow: { flexDirection: 'row', gap: spacing.sm, marginTop: 2 },
   button: { flexShrink: 1 },
+  space: { flexDirection: 'row', flexGrow: 1, flexBasis: 72 },
 })
