@@ -17,6 +17,7 @@ export function ToastHost() {
   const styles = useStyles()
   const animation = useMotion(fadeIn)
   const toast = useToastStore((state) => state.queue[0])
+  const isLowered = useToastStore((state) => state.isLowered)
   useEffect(() => {
     if (!toast) return
     const timer = setTimeout(dismissToast, TOAST_DURATION_MS)
@@ -31,7 +32,7 @@ export function ToastHost() {
         accessible
         role="alert"
         aria-live="polite"
-        style={[styles.toast, animation]}
+        style={[styles.toast, isLowered && styles.lowered, animation]}
       >
         {toast.imageUrl ? (
           <Avatar url={toast.imageUrl} size={36} />
@@ -71,5 +72,6 @@ const useStyles = createStyles({
     borderColor: colors.outline,
     backgroundColor: colors.raised,
   },
+  lowered: { marginTop: layout.buttonHeight + spacing.lg },
   text: { flex: 1 },
 })

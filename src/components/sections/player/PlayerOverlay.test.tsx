@@ -294,6 +294,14 @@ describe('dropped frames', () => {
     expect(getFocusedLabel()).toBe('Video: Channel1')
   })
 
+  it('moves the hint clear of the links while the overlay is open', async () => {
+    await renderStutteringPlayer()
+
+    await pressOk()
+
+    expect(screen.getByRole('alert')).toHaveStyle({ marginTop: 52 })
+  })
+
   it('offers the next lower quality once', async () => {
     const { video } = await renderStutteringPlayer()
 

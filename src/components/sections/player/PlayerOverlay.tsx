@@ -1,3 +1,4 @@
+import { useEffect } from 'react'
 import { View } from 'react-native'
 import Animated from 'react-native-reanimated'
 import { useStore } from 'zustand'
@@ -9,6 +10,7 @@ import { Layer } from '@/components/primitives/Layer'
 import { useIdleTimeout } from '@/hooks/useIdleTimeout'
 import { useMotion } from '@/hooks/useMotion'
 import { useLayerStore } from '@/stores/layerStore'
+import { lowerToasts } from '@/stores/toastStore'
 import { createStyles } from '@/tokens/styles'
 import { colors, fadeIn, fill, layout } from '@/tokens/theme'
 import { ControlBar } from './ControlBar'
@@ -37,6 +39,7 @@ function OverlayContent({ player, focused }: PlayerSectionProps) {
     isPaused || isCovered ? undefined : player.closeOverlay,
     HIDE_TIMEOUT_MS,
   )
+  useEffect(() => (isCovered ? undefined : lowerToasts()), [isCovered])
 
   const timelineProps = {
     controller,
