@@ -46,6 +46,7 @@ func (a *App) addAuth(cfg config.Config) {
 	a.jobs = append(a.jobs, job{name: "validate tokens", interval: time.Minute, run: func(ctx context.Context) error {
 		return tokens.ValidateTokens(ctx, time.Now().Add(-maxValidationAge))
 	}})
+	a.jobs = append(a.jobs, job{name: "delete idle sessions", interval: time.Hour, run: a.server.Auth.DeleteIdleSessions})
 
 	if cfg.SMTP.Host != "" {
 		a.server.Auth.Scopes = append(a.server.Auth.Scopes, twitch.ScopeReadEmail)

@@ -18,7 +18,8 @@ import (
 const (
 	maxDeviceCodeBytes = 512
 	// revocationTimeout is below the app's 10 s timeout, so that a deletion is always confirmed.
-	revocationTimeout = 6 * time.Second
+	revocationTimeout  = 6 * time.Second
+	maxSessionIdleTime = 180 * 24 * time.Hour
 )
 
 var errSignInExpired = apierror.New(api.ErrorCodeSignInExpired, "the session has ended; sign in again")
@@ -87,9 +88,9 @@ func (s *Service) RefreshAccessToken(ctx context.Context, refreshToken string) (
 	if refreshToken == "" {
 		return api.AccessToken{}, apierror.New(api.ErrorCodeInvalidRequest, "refreshToken is required")
 	}
-	session, found, err := s.Accounts.FindSession(ctx, hashRefreshToken(refreshToken))
+	session, found, err := s.Accounts.RenewSession(ctx, hashRefreshToken(refreshToken))
 	if err != nil {
-		return api.AccessToken{}, fmt.Errorf("find session: %w", err)
+		return api.AccessToken{}, fmt.Errorf("renew session: %w", err)
 	}
 	if !found {
 		return api.AccessToken{}, errSignInExpired
@@ -137,6 +138,12 @@ func (s *Service) GetUser(ctx context.Context, accountID string) (api.User, erro
 // DeleteSession signs one device out. The account's follows and mutes are kept.
 func (s *Service) DeleteSession(ctx context.Context, session Session) error {
 	return s.Accounts.DeleteSession(ctx, session)
+}
+
+// DeleteIdleSessions signs out the devices that have stopped refreshing their token, so that an
+// uninstalled app does not keep its account polled and its Twitch tokens stored.
+func (s *Service) DeleteIdleSessions(ctx context.Context) error {
+	return s.Accounts.DeleteIdleSessions(ctx, maxSessionIdleTime)
 }
 
 // DeleteAccount deletes an account's rows and revokes its Twitch token. A failed revocation is only

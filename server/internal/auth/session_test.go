@@ -16,6 +16,8 @@ import (
 	"tallylight/server/api"
 	"tallylight/server/dev/fakeplatform"
 	"tallylight/server/dev/testserver"
+	"tallylight/server/internal/auth"
+	"tallylight/server/internal/postgres"
 )
 
 const (
@@ -154,6 +156,20 @@ func TestDeletingLastSessionDiscardsTwitchTokensAndKeepsFollows(t *testing.T) {
 	session.Delete(t, sessionPath)
 
 	assert.Equal(t, map[string]int{"accounts": 1, "game_follows": 1}, countRowsByTable(t, server, session.User.ID))
+}
+
+func TestSessionEndsAfter180DaysWithoutARefresh(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	idle, active := server.SignIn(t, fakeplatform.CouchPilot), server.SignIn(t, fakeplatform.SecondScreen)
+	server.ExecuteSQL(t, `UPDATE sessions SET renewed_at = now() - interval '181 days'`)
+	refreshSession(t, active)
+	service := auth.Service{Accounts: postgres.NewAccountStore(server.OpenDatabase(t))}
+
+	require.NoError(t, service.DeleteIdleSessions(t.Context()))
+
+	assert.Equal(t, map[string]int{"accounts": 1}, countRowsByTable(t, server, idle.User.ID))
+	refreshSession(t, active).RequireStatus(t, http.StatusOK)
 }
 
 func TestDeleteAccountRemovesOnlyItsOwnRows(t *testing.T) {

@@ -2,6 +2,7 @@ package postgres
 
 import (
 	"context"
+	"time"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -58,10 +59,11 @@ func (s *AccountStore) HasSession(ctx context.Context, session Session) (found b
 	return found, err
 }
 
-// FindSession returns the session of a refresh token.
-func (s *AccountStore) FindSession(ctx context.Context, refreshTokenHash []byte) (Session, bool, error) {
+// RenewSession returns the session of a refresh token, and records that it is in use.
+func (s *AccountStore) RenewSession(ctx context.Context, refreshTokenHash []byte) (Session, bool, error) {
 	var session Session
-	row := s.pool.QueryRow(ctx, `SELECT id, account_id FROM sessions WHERE refresh_token_hash = $1`, refreshTokenHash)
+	row := s.pool.QueryRow(ctx,
+		`UPDATE sessions SET renewed_at = DEFAULT WHERE refresh_token_hash = $1 RETURNING id, account_id`, refreshTokenHash)
 	found, err := scanOptionalRow(row, &session.ID, &session.AccountID)
 	return session, found, err
 }
@@ -76,6 +78,22 @@ func (s *AccountStore) DeleteSession(ctx context.Context, session Session) error
 		DELETE FROM grants WHERE account_id = $1 AND NOT EXISTS (SELECT FROM sessions WHERE account_id = $1)`,
 		session.AccountID)
 	return s.pool.SendBatch(ctx, &batch).Close()
+}
+
+// DeleteIdleSessions calls DeleteSession for each session that has not been renewed for maxIdleTime.
+func (s *AccountStore) DeleteIdleSessions(ctx context.Context, maxIdleTime time.Duration) error {
+	rows, _ := s.pool.Query(ctx,
+		`SELECT id, account_id FROM sessions WHERE renewed_at < now() - $1::interval`, maxIdleTime)
+	sessions, err := pgx.CollectRows(rows, pgx.RowToStructByPos[Session])
+	if err != nil {
+		return err
+	}
+	for _, session := range sessions {
+		if err := s.DeleteSession(ctx, session); err != nil {
+			return err
+		}
+	}
+	return nil
 }
 
 // DeleteAccount deletes every row of the account.

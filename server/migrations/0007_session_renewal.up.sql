@@ -1,0 +1,1 @@
+ALTER TABLE sessions ADD COLUMN renewed_at timestamptz NOT NULL DEFAULT now();
