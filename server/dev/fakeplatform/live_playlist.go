@@ -88,7 +88,8 @@ func (v liveVariant) getSegmentPath(index int) string {
 		scene = lo.Ternary(scene == "racing", "space", "racing")
 	}
 	publishedAt := v.broadcast.getSegmentTime(index + 1).Add(publishDelay)
-	return fmt.Sprintf("/media/live/%s/%s/%d.ts?published_at=%d", scene, v.rendition.filePrefix, index, publishedAt.UnixMilli())
+	return fmt.Sprintf("/media/live/%s/%s/%d.ts?published_at=%d",
+		scene, v.rendition.filePrefix, index, publishedAt.UnixMilli())
 }
 
 func convertToSeconds(segmentCount int) float64 {

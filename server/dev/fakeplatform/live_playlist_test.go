@@ -44,7 +44,8 @@ func TestPrefetchSegmentArrivesOncePublished(t *testing.T) {
 		router.GET("/media/live/:scene/:rendition/:file", serveLiveSegment)
 		recorder := httptest.NewRecorder()
 
-		router.ServeHTTP(recorder, httptest.NewRequestWithContext(t.Context(), http.MethodGet, variant.getSegmentPath(49), nil))
+		request := httptest.NewRequestWithContext(t.Context(), http.MethodGet, variant.getSegmentPath(49), nil)
+		router.ServeHTTP(recorder, request)
 
 		assert.Equal(t, http.StatusOK, recorder.Code)
 		assert.Equal(t, 50, variant.broadcast.countSegments())
