@@ -7,6 +7,7 @@ type Override = {
   headers?: Record<string, string>
   body?: string
   delayMs?: number
+  truncateBody?: boolean
   count?: number
 }
 
