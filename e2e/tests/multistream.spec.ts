@@ -98,7 +98,7 @@ test.describe('by touch', () => {
     await expect.poll(() => listMutedStates(page)).toEqual([false, true])
 
     await page.getByTestId('small-slot').tap()
-    await tapButtons(page, 'Video: apex_yuna', 'More', 'Close small')
+    await tapButtons(page, 'Video: apex_yuna', 'More', 'Close small stream')
     await expectVideosToAdvance(page, 1)
     expect(await listSlotLabels(page)).toEqual(['Video: apex_yuna'])
   })

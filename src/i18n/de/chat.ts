@@ -43,7 +43,10 @@ export const chat: Messages['chat'] = {
       label: 'Emotes animieren',
       description: 'Unbewegte Emotes schonen ein langsames Gerät.',
     },
-    sources: { label: 'Emote-Quellen', description: 'Wenn aus, erscheinen diese Emotes als Text.' },
+    sources: {
+      label: 'Emote-Quellen',
+      description: 'Ausgeschaltet erscheinen diese Emotes als Text.',
+    },
   },
   composer: {
     title: 'Nachricht senden',

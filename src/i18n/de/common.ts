@@ -38,16 +38,16 @@ export const common: Messages['common'] = {
   noLiveStreams: {
     title: 'Gerade ist niemand live',
     body: 'Streams erscheinen hier, sobald sie beginnen.',
-    filteredBody: 'Wähle in den Einstellungen unter Sprache mehr Sprachen aus.',
+    filteredBody: 'Wähle in den Einstellungen unter „Sprache“ mehr Sprachen aus.',
   },
   noConnection: {
     title: 'Keine Verbindung',
     offlineBody: 'Es geht von selbst weiter, sobald du wieder online bist.',
-    unreachableBody: 'Tallylight antwortet nicht. Prüfe dein Netzwerk und versuche es erneut.',
+    unreachableBody: 'Tallylight antwortet nicht. Prüfe dein Netzwerk und versuch es noch einmal.',
   },
   loadFailed: {
     title: 'Das Laden hat nicht geklappt',
-    body: 'Twitch oder Tallylight hat gerade Probleme. Versuche es gleich noch einmal.',
+    body: 'Twitch oder Tallylight hat gerade Probleme. Versuch es gleich noch einmal.',
   },
   rateLimited: {
     title: 'Twitch ist ausgelastet',

@@ -10,7 +10,7 @@ export const follows: Messages['follows'] = {
   rows: {
     live: 'Live-Kanäle',
     games: 'Deine Spiele',
-    archive: 'Neue Aufzeichnungen',
+    archive: 'Letzte Übertragungen',
     highlight: 'Neue Highlights',
     channels: 'Alle deine Kanäle',
   },
@@ -29,8 +29,8 @@ export const follows: Messages['follows'] = {
     confirm: 'Verstanden',
   },
   failure: {
-    follow: '{{name}} zu folgen hat nicht geklappt',
-    unfollow: '{{name}} zu entfolgen hat nicht geklappt',
+    follow: 'Du folgst {{name}} noch nicht',
+    unfollow: 'Du folgst {{name}} noch immer',
     notifications: 'Benachrichtigungen für {{name}} wurden nicht geändert',
     tryAgain: 'Versuch es gleich noch einmal.',
     limitReached: 'Die Liste ist voll. Entferne zuerst etwas daraus.',

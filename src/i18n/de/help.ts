@@ -69,31 +69,31 @@ export const help: Messages['help'] = {
   setup: {
     signIn: {
       label: 'Anmelden und gefolgte Kanäle sehen',
-      description:
-        'Öffne Nutzer im Menü, wähle Konto hinzufügen und scanne den Code mit dem Handy.',
+      description: 'Öffne „Nutzer“, wähle „Konto hinzufügen“ und scanne den Code mit dem Handy.',
     },
     household: {
       label: 'Den Fernseher teilen',
       description:
-        'Lege pro Person ein Konto an. Jedes hat eigene Kanäle, Verlauf und Einstellungen.',
+        'Füge pro Person ein Konto hinzu. Kanäle, Verlauf und Einstellungen bleiben getrennt.',
     },
     chat: {
       label: 'Den Chat platzieren',
       description:
-        'Drücke beim Zuschauen OK und stelle unter Modus Seite, Breite und Deckkraft ein.',
+        'Drücke beim Zuschauen OK und stelle unter „Modus“ Seite, Breite und Deckkraft ein.',
     },
     multistream: {
       label: 'Bis zu vier Streams sehen',
-      description: 'Öffne Modus, wähle Multistream und drücke OK auf einem leeren Feld.',
+      description: 'Öffne „Modus“, wähle „Multistream“ und drücke OK auf einem leeren Feld.',
     },
     notifications: {
       label: 'Erfahren, wer live geht',
-      description: 'Nach der Anmeldung wählst du unter Benachrichtigungen, was du erfahren willst.',
+      description:
+        'Nach der Anmeldung wählst du unter „Benachrichtigungen“, was du erfahren willst.',
     },
     stutter: {
       label: 'Wenn das Video ruckelt',
       description:
-        'Schalte unter Player die geringe Latenz aus oder wähle eine niedrigere Qualität.',
+        'Schalte unter „Player“ die geringe Latenz aus oder wähle eine niedrigere Qualität.',
     },
   },
 }

@@ -19,10 +19,12 @@ export const keyboard: Messages['keyboard'] = {
   },
   system: {
     open: 'Diktat oder TV-Tastatur',
+    openShort: 'Diktat',
     tooLong: 'Das ist zu lang. Es passen {{maxLength}} Zeichen.',
   },
   phone: {
     open: 'Am Handy tippen',
+    openShort: 'Handy',
     replace: 'Neuen Code holen',
     ready: {
       title: 'Mit der Handykamera scannen',

@@ -25,7 +25,7 @@ export const notifications: Messages['notifications'] = {
     },
     note: 'Einzelne Kanäle schaltest du mit der Glocke auf ihrer Seite stumm.',
     interval: {
-      label: 'Prüfen alle',
+      label: 'Prüfintervall',
       hint: 'Wie oft Tallylight nachsieht, auch wenn es geschlossen ist.',
       value: '{{value}} Min.',
     },

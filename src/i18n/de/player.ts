@@ -8,7 +8,7 @@ export const player: Messages['player'] = {
   keepWatching: 'Weiterschauen',
   kinds: { archive: 'Frühere Übertragung', highlight: 'Highlight', clip: 'Clip' },
   controls: {
-    play: 'Weiter',
+    play: 'Abspielen',
     pause: 'Pause',
     speed: 'Tempo',
     chat: 'Chat',
@@ -36,7 +36,7 @@ export const player: Messages['player'] = {
     megabits: '{{value}} Mbit/s',
   },
   networkHealth: { good: 'Gut', fair: 'Mittel', poor: 'Schlecht' },
-  status: { loading: 'Video wird geladen', reconnecting: 'Verbinde neu', paused: 'Pausiert' },
+  status: { loading: 'Video wird geladen', reconnecting: 'Verbindet neu', paused: 'Pausiert' },
   qualityAuto: 'Auto richtet sich nach deiner Verbindung.',
   qualityPinned: 'Bei geringer Latenz bleibt Auto auf der besten Qualität.',
   qualityCapped: 'Im Multistream läuft jeder Stream mit bis zu {{maxHeight}}p.',
@@ -53,9 +53,9 @@ export const player: Messages['player'] = {
   actions: {
     readChat: 'Chat lesen',
     swap: 'Tauschen',
-    retrySmall: 'Kleinen neu laden',
-    replaceSmall: 'Kleinen ersetzen',
-    closeSmall: 'Kleinen schließen',
+    retrySmall: 'Kleinen Stream neu laden',
+    replaceSmall: 'Kleinen Stream ersetzen',
+    closeSmall: 'Kleinen Stream schließen',
     replace: 'Ersetzen',
     remove: 'Entfernen',
   },
@@ -88,7 +88,7 @@ export const player: Messages['player'] = {
   },
   sleep: {
     label: 'Sleeptimer',
-    minutes: '{{minutes}} min',
+    minutes: '{{minutes}} Min.',
     endsAt: 'Die Wiedergabe endet um {{time}}.',
     warningTitle: 'Die Wiedergabe endet in einer Minute',
     warningBody: 'Zum Weiterschauen ändere den Sleeptimer unter „Mehr“.',
@@ -97,7 +97,7 @@ export const player: Messages['player'] = {
   },
   droppedFrames: {
     title: 'Das Video ruckelt',
-    body: 'Eine niedrigere Qualität sollte helfen. Öffne dazu die Steuerung.',
+    body: 'Senke die Qualität in der Steuerung.',
     lowestBody: 'Blende den Chat aus oder schließe einen Stream.',
     action: 'Qualität senken',
   },
@@ -126,7 +126,7 @@ export const player: Messages['player'] = {
     clip: 'Der Clip ist zu Ende',
     recordingBody: 'Schau noch einmal oder such dir etwas anderes aus.',
     watchAgain: 'Noch einmal',
-    watchBroadcast: 'Aufzeichnung ansehen',
+    watchBroadcast: 'Übertragung ansehen',
   },
   waiting: {
     start: 'Warten',
@@ -143,6 +143,6 @@ export const player: Messages['player'] = {
     refused: 'Twitch erlaubt die Wiedergabe in dieser App nicht.',
     notFound: 'Es wurde entfernt oder ist abgelaufen.',
     noDecoder: 'Dieses Gerät schafft gerade kein weiteres Video. Schließe einen Stream.',
-    unplayable: 'Es lädt nicht. Versuche es gleich noch einmal.',
+    unplayable: 'Es lädt nicht. Versuch es gleich noch einmal.',
   },
 }

@@ -14,7 +14,7 @@ export const search: Messages['search'] = {
   recent: { title: 'Letzte Suchen', clear: 'Letzte Suchen löschen' },
   noMatches: {
     title: 'Keine Treffer',
-    body: 'Prüf die Schreibweise oder nimm weniger Buchstaben.',
+    body: 'Prüfe die Schreibweise oder nimm weniger Buchstaben.',
     streams: 'Unter diesem Namen läuft gerade kein Stream.',
     channels: 'Es gibt keinen Kanal mit diesem Namen.',
     games: 'Es gibt kein Spiel mit diesem Namen.',

@@ -89,7 +89,7 @@ export const settings: Messages['settings'] = {
     },
     checking: 'Sucht …',
     upToDate: 'Alles aktuell',
-    checkFailed: 'Versuche es später',
+    checkFailed: 'Versuch es später',
     trademarks:
       'Twitch ist eine Marke von Twitch Interactive, Inc. 7TV, FrankerFaceZ und BetterTTV gehören ihren Inhabern.',
   },

@@ -17,10 +17,12 @@ export const keyboard = {
   },
   system: {
     open: 'Voice or TV keyboard',
+    openShort: 'Voice',
     tooLong: 'That’s too long. Keep it to {{maxLength}} characters.',
   },
   phone: {
     open: 'Type on your phone',
+    openShort: 'Phone',
     replace: 'Get a new code',
     ready: {
       title: 'Scan with your phone’s camera',

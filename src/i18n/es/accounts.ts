@@ -5,12 +5,12 @@ export const accounts: Messages['accounts'] = {
   default: 'Predeterminada',
   add: 'Añadir cuenta',
   switchUser: 'Cambiar de usuario',
-  select: { title: '¿Quién está viendo?', guest: 'Continuar sin cuenta' },
+  select: { title: '¿Quién eres?', guest: 'Continuar sin cuenta' },
   signIn: {
     title: 'Añade tu cuenta de Twitch',
     openStep: 'Escanea el código QR con el móvil o abre',
     enterStep: 'Inicia sesión e introduce el código.',
-    waitStep: 'Esta pantalla avanza sola.',
+    waitStep: 'Listo: la tele continuará automáticamente.',
     code: 'Tu código',
     expiresIn: 'Caduca en {{time}}',
     retrying: 'Sin respuesta. Seguimos intentándolo…',
@@ -30,7 +30,7 @@ export const accounts: Messages['accounts'] = {
   settings: {
     accountsHeading: 'Cuentas en este dispositivo',
     startOnSelect: 'Empezar eligiendo usuario',
-    startOnSelectHint: 'Pregunta quién está viendo cada vez que se abre Tallylight.',
+    startOnSelectHint: 'Pregunta quién eres cada vez que se abre Tallylight.',
     addHint: 'Cada persona tiene sus seguidos, su historial y sus ajustes.',
     active: 'Viendo ahora',
     signedIn: 'Sesión iniciada',

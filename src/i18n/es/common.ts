@@ -2,7 +2,7 @@ import type { Messages } from '../en'
 
 export const common: Messages['common'] = {
   appName: 'Tallylight',
-  live: 'En vivo',
+  live: 'En directo',
   offline: 'Desconectado',
   loading: 'Cargando',
   retry: 'Reintentar',
@@ -16,7 +16,7 @@ export const common: Messages['common'] = {
   keys: { ok: 'OK', holdOk: 'Mantén OK', back: 'Atrás' },
   menu: {
     title: 'Menú principal',
-    live: 'En vivo',
+    live: 'En directo',
     featured: 'Destacados',
     games: 'Juegos',
     following: 'Siguiendo',
@@ -31,14 +31,14 @@ export const common: Messages['common'] = {
   minutes: '{{minutes}} min',
   today: 'Hoy',
   yesterday: 'Ayer',
-  watching: '{{value}} viendo',
-  views_one: '{{value}} vista',
-  views_other: '{{value}} vistas',
+  watching: '{{value}} espectadores',
+  views_one: '{{value}} visita',
+  views_other: '{{value}} visitas',
   mostWatched: 'Lo más visto ahora',
   noLiveStreams: {
-    title: 'Nadie está en vivo ahora',
-    body: 'Las transmisiones aparecen aquí en cuanto empiezan.',
-    filteredBody: 'Prueba con más idiomas en Ajustes, en Idioma.',
+    title: 'No hay nadie en directo ahora',
+    body: 'Los directos aparecen aquí en cuanto empiezan.',
+    filteredBody: 'Añade más idiomas en la sección Idioma de Ajustes.',
   },
   noConnection: {
     title: 'Sin conexión',
@@ -46,7 +46,7 @@ export const common: Messages['common'] = {
     unreachableBody: 'Tallylight no responde. Revisa tu red e inténtalo de nuevo.',
   },
   loadFailed: {
-    title: 'No se pudo cargar',
+    title: 'No se ha podido cargar',
     body: 'Twitch o Tallylight tiene problemas. Inténtalo de nuevo en un momento.',
   },
   rateLimited: {
@@ -54,14 +54,14 @@ export const common: Messages['common'] = {
     body_one: 'Nuevo intento en {{count}} segundo.',
     body_other: 'Nuevo intento en {{count}} segundos.',
   },
-  rowFailed: 'No se pudo cargar esta fila.',
-  crashed: { title: 'Algo salió mal', body: 'Tus cuentas, ajustes e historial están a salvo.' },
+  rowFailed: 'No se ha podido cargar esta fila.',
+  crashed: { title: 'Algo ha salido mal', body: 'Tus cuentas, ajustes e historial están a salvo.' },
   saveFailed: {
-    title: 'No se guardó tu último cambio',
+    title: 'No se ha guardado tu último cambio',
     body: 'Puede que no quede espacio en este dispositivo.',
   },
   readFailed: {
-    title: 'No se cargaron algunos datos',
+    title: 'No se han cargado algunos datos',
     body: 'Los cambios no se guardarán hasta que reinicies Tallylight.',
   },
 }

@@ -4,7 +4,7 @@ export const help: Messages['help'] = {
   topics: { remote: 'Mando', readouts: 'Indicadores', setup: 'Primeros pasos' },
   keys: {
     ok: 'OK',
-    holdOk: 'Mantener OK',
+    holdOk: 'Mantén OK',
     leftRight: 'Izq., Der.',
     up: 'Arriba',
     down: 'Abajo',
@@ -25,7 +25,7 @@ export const help: Messages['help'] = {
     single: {
       title: 'Un directo',
       ok: 'Muestra u oculta los controles',
-      holdOk: 'Más: leer el chat, opciones del chat, apagado',
+      holdOk: 'Más: leer el chat, opciones del chat, temporizador',
       leftRight: 'En un vídeo, salta 10 segundos. Mantén para ir más rápido',
       up: 'Elige otro directo sin parar este',
       down: 'Muestra los controles, empezando en Pausa',
@@ -59,7 +59,7 @@ export const help: Messages['help'] = {
     resolution: 'El tamaño de la imagen que se reproduce, en píxeles.',
     bitrate: 'Cuántos datos necesita esta calidad cada segundo.',
     droppedFrames:
-      'Fotogramas que este dispositivo se saltó. Si no paran de subir, baja la calidad.',
+      'Fotogramas que este dispositivo se ha saltado. Si no paran de subir, baja la calidad.',
     buffer: 'Segundos de vídeo ya cargados: unos 6 en directo, o 2 con baja latencia.',
     network:
       'Buena: más de 4 s de búfer. Regular: de 1 a 4 s. Mala: menos de 1 s, o un corte en los últimos 30 s. La baja latencia usa poco búfer a propósito, así que marca Regular.',

@@ -22,7 +22,7 @@ export const history: Messages['history'] = {
     },
     vod: {
       title: 'Aún no has visto vídeos',
-      body: 'Mira una emisión anterior o un destacado durante 30 segundos y podrás retomarlo aquí.',
+      body: 'Mira una emisión anterior o un momento destacado durante 30 segundos y podrás retomarlo aquí.',
     },
     clip: {
       title: 'Aún no has visto clips',

@@ -19,18 +19,20 @@ export const keyboard: Messages['keyboard'] = {
   },
   system: {
     open: 'Voz o teclado de la TV',
+    openShort: 'Voz',
     tooLong: 'Es demasiado largo. Caben {{maxLength}} caracteres.',
   },
   phone: {
-    open: 'Escribe con tu teléfono',
+    open: 'Escribir con el móvil',
+    openShort: 'Móvil',
     replace: 'Obtener otro código',
     ready: {
-      title: 'Escanéalo con tu teléfono',
-      body: 'Lo que escribas allí aparece en esta TV. No hay que instalar nada, y el código sirve para un teléfono hasta que salgas de esta pantalla.',
+      title: 'Escanéalo con el móvil',
+      body: 'Lo que escribas allí aparece en esta TV. No hay que instalar nada, y el código sirve para un móvil hasta que salgas de esta pantalla.',
     },
     connected: {
-      title: 'Teléfono conectado',
-      body: 'Puede escribir aquí hasta que salgas de esta pantalla. Para desconectarlo o usar otro teléfono, obtén otro código.',
+      title: 'Móvil conectado',
+      body: 'Puede escribir aquí hasta que salgas de esta pantalla. Para desconectarlo o usar otro móvil, obtén otro código.',
     },
     unavailable: {
       title: 'Sin conexión',

@@ -4,7 +4,7 @@ export const notifications: Messages['notifications'] = {
   live: '{{name}} está en directo: {{title}}',
   liveUntitled: '{{name}} está en directo',
   game: '{{name}} ahora juega a {{game}}',
-  title: '{{name}} cambió el título',
+  title: '{{name}} ha cambiado el título',
   justNow: 'ahora mismo',
   whileAway: 'mientras no estabas',
   summary: {
@@ -26,7 +26,7 @@ export const notifications: Messages['notifications'] = {
     note: 'Para silenciar un solo canal, usa la campana de su página.',
     interval: {
       label: 'Comprobar cada',
-      hint: 'Cada cuánto mira Tallylight, incluso estando cerrado.',
+      hint: 'Tallylight lo comprueba incluso con la app cerrada.',
       value: '{{value}} min',
     },
   },

@@ -8,7 +8,7 @@ export const player: Messages['player'] = {
   keepWatching: 'Seguir viendo',
   kinds: { archive: 'Emisión anterior', highlight: 'Momento destacado', clip: 'Clip' },
   controls: {
-    play: 'Seguir',
+    play: 'Reanudar',
     pause: 'Pausa',
     speed: 'Velocidad',
     chat: 'Chat',
@@ -63,7 +63,7 @@ export const player: Messages['player'] = {
   picker: {
     tabs: {
       following: 'Siguiendo',
-      live: 'En vivo',
+      live: 'En directo',
       sameGame: 'Mismo juego',
       recent: 'Recientes',
       search: 'Buscar',
@@ -72,7 +72,7 @@ export const player: Messages['player'] = {
     add: 'Añadir',
     addBeside: 'Añadir junto a este directo',
     empty: {
-      following: 'Ningún canal que sigues está en vivo',
+      following: 'Ningún canal que sigues está en directo',
       sameGame: 'Nadie más emite este juego',
       recent: 'Lo que veas durante 30 segundos aparece aquí',
     },
@@ -87,17 +87,17 @@ export const player: Messages['player'] = {
     body: 'Se cerrarán todos los directos de la cuadrícula.',
   },
   sleep: {
-    label: 'Apagado',
+    label: 'Temporizador',
     minutes: '{{minutes}} min',
     endsAt: 'Se detendrá a las {{time}}.',
     warningTitle: 'La reproducción se detendrá en un minuto',
-    warningBody: 'Para seguir viendo, cambia el apagado en Más.',
+    warningBody: 'Para seguir viendo, cambia el temporizador en Más.',
     expiredTitle: 'Buenas noches',
-    expiredBody: 'El apagado programado ha detenido la reproducción.',
+    expiredBody: 'El temporizador ha detenido la reproducción.',
   },
   droppedFrames: {
     title: 'El vídeo va a tirones',
-    body: 'Una calidad menor debería ayudar. Abre los controles para cambiarla.',
+    body: 'Prueba a bajar la calidad en los controles.',
     lowestBody: 'Ocultar el chat o cerrar un directo puede ayudar.',
     action: 'Bajar la calidad',
   },
@@ -116,12 +116,12 @@ export const player: Messages['player'] = {
     },
   },
   offline: {
-    live: 'El directo está en pausa. Continuará solo en cuanto vuelva la conexión.',
-    video: 'El vídeo está en pausa. Continuará solo en cuanto vuelva la conexión.',
+    live: 'El directo está en pausa. Se reanudará en cuanto vuelva la conexión.',
+    video: 'El vídeo está en pausa. Se reanudará en cuanto vuelva la conexión.',
   },
   ended: {
     live: 'El directo ha terminado',
-    liveBody: '{{name}} ya no está en vivo.',
+    liveBody: '{{name}} ya no está en directo.',
     vod: 'Este vídeo ha terminado',
     clip: 'Este clip ha terminado',
     recordingBody: 'Vuelve a verlo o busca otra cosa.',
@@ -132,13 +132,13 @@ export const player: Messages['player'] = {
     start: 'Esperar',
     stop: 'Dejar de esperar',
     title: 'Esperando a {{name}}',
-    body: 'Si vuelve, el directo empezará aquí solo.',
+    body: 'Si vuelve, el directo empezará automáticamente.',
   },
   channelOffline: {
-    title: 'Este canal no está en vivo',
+    title: 'Este canal no está en directo',
     body: '{{name}} no está emitiendo ahora.',
   },
-  rateLimitedBody: 'Se reintentará solo en un momento.',
+  rateLimitedBody: 'Volveremos a intentarlo en un momento.',
   unplayable: 'No se puede reproducir este vídeo',
   causes: {
     subscriberOnly: 'Es solo para los suscriptores del canal en Twitch.',

@@ -57,7 +57,7 @@ export const settings: Messages['settings'] = {
     data: { label: 'Datos', description: 'Ajustes, historial y listas guardadas.' },
     usage: '{{used}} de {{budget}}',
     measuring: 'Calculando…',
-    unknown: 'No se pudo calcular',
+    unknown: 'Sin calcular',
     clean: {
       label: 'Limpiar ahora',
       description: 'Borra emotes antiguos y lo que supere los límites.',
@@ -65,7 +65,7 @@ export const settings: Messages['settings'] = {
     cleaning: 'Limpiando…',
     freed: '{{size}} liberados',
     nothingToClean: 'Nada que limpiar',
-    cleanFailed: 'No se pudo terminar',
+    cleanFailed: 'No se ha completado',
     note: 'Tallylight también limpia al abrirse y una vez al día, empezando por lo más antiguo. Tus cuentas, ajustes e historial nunca se borran.',
   },
   update: {

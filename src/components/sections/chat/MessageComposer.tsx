@@ -20,6 +20,7 @@ import { EmoteSuggestions } from './EmoteSuggestions'
 
 const TOP_PADDING = 18
 const FIELD_ROW_HEIGHT = 48
+const MIN_FULL_KEYBOARD_WIDTH = 500
 
 type Props = {
   item: LiveItem
@@ -104,6 +105,7 @@ export function MessageComposer({ item: { channelId }, area, onClose }: Props) {
         <OnScreenKeyboard
           field="chat"
           layout="qwerty"
+          isNarrow={formArea.width < MIN_FULL_KEYBOARD_WIDTH}
           text={draft}
           focusPriority="default"
           onEdit={editDraft}

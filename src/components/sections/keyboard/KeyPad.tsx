@@ -22,6 +22,7 @@ type Props = {
   layout: KeyboardLayout
   /** Applies to the first key. */
   focusPriority?: FocusPriority
+  isNarrow?: boolean
   isPhoneConnected: boolean
   onKeyPress: (key: KeyboardKey) => void
   onOpenSystemKeyboard: () => void
@@ -31,6 +32,7 @@ type Props = {
 export const KeyPad = memo(function KeyPad({
   layout,
   focusPriority,
+  isNarrow = false,
   isPhoneConnected,
   onKeyPress,
   onOpenSystemKeyboard,
@@ -46,6 +48,8 @@ export const KeyPad = memo(function KeyPad({
     },
     [onKeyPress],
   )
+
+  const labelKey = isNarrow ? 'openShort' : 'open'
 
   // One focus group for all rows, so that Up and Down keep the column.
   return (
@@ -64,7 +68,11 @@ export const KeyPad = memo(function KeyPad({
       ))}
       <View style={layout === 'grid' ? styles.buttonColumn : styles.buttonRow}>
         <View style={styles.button}>
-          <Button label={t('keyboard.system.open')} icon="mic" onPress={onOpenSystemKeyboard} />
+          <Button
+            label={t(`keyboard.system.${labelKey}`)}
+            icon="mic"
+            onPress={onOpenSystemKeyboard}
+          />
         </View>
         {layout === 'qwerty' && (
           <View style={styles.space}>
@@ -73,7 +81,11 @@ export const KeyPad = memo(function KeyPad({
         )}
         <View style={styles.button}>
           <Button
-            label={t(isPhoneConnected ? 'keyboard.phone.connected.title' : 'keyboard.phone.open')}
+            label={t(
+              isPhoneConnected && !isNarrow
+                ? 'keyboard.phone.connected.title'
+                : `keyboard.phone.${labelKey}`,
+            )}
             icon={isPhoneConnected ? 'check-circle' : 'smartphone'}
             onPress={onOpenPhoneDialog}
           />

@@ -13,6 +13,8 @@ export type TextUpdate = (text: string) => string
 type Props = {
   field: FieldKind
   layout: KeyboardLayout
+  /** Shortens the labels of the buttons beside the space key. */
+  isNarrow?: boolean
   text: string
   /** Applies to the first key. */
   focusPriority?: FocusPriority
@@ -23,7 +25,15 @@ type Props = {
 }
 
 /** The three ways to type into a `TextField`: keys, the TV's own keyboard and a phone. */
-export function OnScreenKeyboard({ field, layout, text, focusPriority, onEdit, onSubmit }: Props) {
+export function OnScreenKeyboard({
+  field,
+  layout,
+  isNarrow,
+  text,
+  focusPriority,
+  onEdit,
+  onSubmit,
+}: Props) {
   const [openLayer, setOpenLayer] = useState<'systemKeyboard' | 'phoneDialog' | null>(null)
   const closeLayer = () => setOpenLayer(null)
   const replaceText = (newText: string) => onEdit(() => newText)
@@ -48,6 +58,7 @@ export function OnScreenKeyboard({ field, layout, text, focusPriority, onEdit, o
     <>
       <KeyPad
         layout={layout}
+        isNarrow={isNarrow}
         focusPriority={focusPriority}
         isPhoneConnected={link.status === 'connected'}
         onKeyPress={handleKeyPress}

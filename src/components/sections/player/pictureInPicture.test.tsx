@@ -55,7 +55,7 @@ it.each([
 
 it.each([
   ['Back', pressBack],
-  ['the More sheet', () => pressInMoreSheet('Close small')],
+  ['the More sheet', () => pressInMoreSheet('Close small stream')],
 ])('closes the small stream with %s', async (_name, close) => {
   const services = await renderPictureInPicture()
 
@@ -68,7 +68,7 @@ it.each([
 
 it('replaces the small stream', async () => {
   const services = await renderPictureInPicture()
-  await pressInMoreSheet('Replace small')
+  await pressInMoreSheet('Replace small stream')
 
   await pressButton(/^Stream 3 /)
 
@@ -89,7 +89,7 @@ it('retries a small stream that has failed', async () => {
   const services = await renderPictureInPicture()
   await runAction(() => findNativePlayer(services, '2').failWith('Decoder init failed'))
 
-  await pressInMoreSheet('Retry small')
+  await pressInMoreSheet('Retry small stream')
 
   expect(listPlayingIds(services)).toEqual(['1', '2'])
 })
