@@ -4,13 +4,13 @@ import Animated from 'react-native-reanimated'
 import { useMotion } from '@/hooks/useMotion'
 import { colors, fadeIn, fill } from '@/tokens/theme'
 
-type Props = { children: ReactNode }
+type Props = { isOpaque?: boolean; children: ReactNode }
 
 /** Darkens what is behind it and centres `children`. A tap outside them passes through. */
-export function Scrim({ children }: Props) {
+export function Scrim({ isOpaque = false, children }: Props) {
   return (
     <View style={styles.container}>
-      <Animated.View style={[styles.background, useMotion(fadeIn)]} />
+      <Animated.View style={[styles.background, isOpaque && styles.opaque, useMotion(fadeIn)]} />
       {children}
     </View>
   )
@@ -19,4 +19,5 @@ export function Scrim({ children }: Props) {
 const styles = StyleSheet.create({
   container: { ...fill, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
   background: { ...fill, backgroundColor: colors.scrim, pointerEvents: 'none' },
+  opaque: { backgroundColor: colors.canvas },
 })

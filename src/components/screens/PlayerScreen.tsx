@@ -40,7 +40,10 @@ export function PlayerScreen({ route }: ScreenProps<'Player'>) {
       <PlayerStage player={player} focused={focused} layout={layout} />
       <PlayerOverlay player={player} focused={focused} />
       <PlayerPanel player={player} focused={focused} layout={layout} />
-      <OfflineLayer body={t(`player.offline.${focused.item.kind === 'live' ? 'live' : 'video'}`)} />
+      <OfflineLayer
+        isTranslucent
+        body={t(`player.offline.${focused.item.kind === 'live' ? 'live' : 'video'}`)}
+      />
     </View>
   )
 }

@@ -1,11 +1,12 @@
 import { Image } from 'expo-image'
 import { memo } from 'react'
-import { Focusable } from '@/components/primitives/Focusable'
+import { View } from 'react-native'
+import { Focusable, useHasFocus } from '@/components/primitives/Focusable'
 import { Text } from '@/components/primitives/Text'
 import { useImageRetry } from '@/hooks/useImageRetry'
 import { getEmoteUrl, type EmoteImage } from '@/lib/chat/emotes'
 import { createStyles } from '@/tokens/styles'
-import { layout, spacing } from '@/tokens/theme'
+import { colors, fill, layout, radius, spacing } from '@/tokens/theme'
 
 const KEY_WIDTH = 56
 
@@ -26,11 +27,13 @@ export const EmoteKey = memo(function EmoteKey({ code, emote, onPress, onFocus }
   const { hasFailed, onError } = useImageRetry()
   return (
     <Focusable
+      variant="bare"
       label={code}
       onPress={() => onPress(code)}
       onFocus={() => onFocus?.(code)}
       style={styles.key}
     >
+      <FocusHighlight />
       {emote && !hasFailed ? (
         <Image
           source={getEmoteUrl(emote, false)}
@@ -49,12 +52,25 @@ export const EmoteKey = memo(function EmoteKey({ code, emote, onPress, onFocus }
   )
 })
 
+/** A ring, because emotes are drawn for dark chat and white ones vanish on the inverse surface. */
+function FocusHighlight() {
+  const styles = useStyles()
+  return useHasFocus() && <View testID="focus-ring" style={styles.highlight} />
+}
+
 const useStyles = createStyles({
   key: {
     width: KEY_WIDTH,
     height: layout.buttonHeight,
     alignItems: 'center',
     justifyContent: 'center',
+  },
+  highlight: {
+    ...fill,
+    borderWidth: 3,
+    borderRadius: radius.sm,
+    borderColor: colors.accent,
+    backgroundColor: colors.panel,
   },
   image: { width: KEY_WIDTH - spacing.sm, height: 26 },
 })

@@ -7,10 +7,14 @@ import { useIsOnline } from '@/hooks/useIsOnline'
 import { openHomeTab } from '@/navigation/actions'
 import { useServices } from '@/services/services'
 
-type Props = { body?: string }
+type Props = {
+  body?: string
+  /** Lets a paused video show through. Cards and text would compete with the message. */
+  isTranslucent?: boolean
+}
 
 /** Covers the screen while the device is offline. The screen keeps its scroll position and focus. */
-export function OfflineLayer({ body }: Props) {
+export function OfflineLayer({ body, isTranslucent = false }: Props) {
   const { t } = useTranslation()
   const { connectivity } = useServices()
   if (useIsOnline()) return null
@@ -21,7 +25,7 @@ export function OfflineLayer({ body }: Props) {
 
   return (
     <Layer>
-      <Scrim>
+      <Scrim isOpaque={!isTranslucent}>
         <StatusMessage
           icon="wifi-off"
           title={t('common.noConnection.title')}
