@@ -5,7 +5,7 @@ import { ChatLog, type ChatEntry } from '@/lib/chat/ChatLog'
 /** `closed` is final: the channel is suspended or no longer exists. */
 export type ChatStatus = 'connecting' | 'connected' | 'reconnecting' | 'closed'
 
-export type ChatFeedState = {
+type ChatFeedState = {
   /** Oldest first. */
   entries: readonly ChatEntry[]
   status: ChatStatus
@@ -13,6 +13,8 @@ export type ChatFeedState = {
   roomState: ChatRoomState | null
   /** Whether a moderator has cleared the room since it was joined. */
   wasCleared: boolean
+  /** Whether the join brought messages, which may all still be waiting for the video. */
+  hasRecentMessages: boolean
 }
 
 /** Collects messages outside React, and publishes those that the video has reached to `store`. */
@@ -25,6 +27,7 @@ export abstract class ChatFeed {
     status: 'connecting',
     roomState: null,
     wasCleared: false,
+    hasRecentMessages: false,
   }))
 
   /** Starts receiving, and returns the function that stops it. A feed can be started again. */

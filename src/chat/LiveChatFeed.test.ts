@@ -85,12 +85,16 @@ describe('delay', () => {
     expect(listTexts()).toEqual(['text 1'])
   })
 
-  test('shows messages while the video has no latency yet', async () => {
+  test.each([
+    [9.5, []],
+    [10.5, ['text 1']],
+  ])('before the latency is known, after %d s shows %j', async (elapsedSec, expected) => {
     const { emitJoined, listTexts } = await startFeed(null)
 
     emitJoined(createMessage(1))
+    await advanceSeconds(elapsedSec)
 
-    expect(listTexts()).toEqual(['text 1'])
+    expect(listTexts()).toEqual(expected)
   })
 
   test.each<[ChatServerEvent, string[]]>([
@@ -109,6 +113,25 @@ describe('delay', () => {
 })
 
 describe('connection', () => {
+  test('leaves the room when it stops', async () => {
+    const socket = (await startFeed()).sockets.getOpenSocket('/chat')
+
+    stopFeed()
+
+    expect(socket.receivedEvents).toEqual([JOIN_EVENT, { type: 'leave' }])
+  })
+
+  test('applies the deletions that it missed while disconnected', async () => {
+    const createTimedMessage = (number: number) =>
+      createMessage(number, { sentAt: new Date(number * 1000).toISOString() })
+    const { emitJoined, listTexts } = await startFeed()
+    emitJoined(...[1, 2, 3, 4].map(createTimedMessage))
+
+    emitJoined(...[2, 4, 5].map(createTimedMessage))
+
+    expect(listTexts()).toEqual(['text 1', 'text 2', '', 'text 4', 'text 5'])
+  })
+
   test('joins again after a temporary refusal', async () => {
     const { emitEvents, sockets } = await startFeed()
 

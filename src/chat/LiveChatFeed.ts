@@ -8,6 +8,8 @@ const BATCH_INTERVAL_MS = 250
 /** A large batch replaces much of the panel, so it stays longer: easier to read, half the work. */
 const LARGE_BATCH_INTERVAL_MS = 500
 const LARGE_BATCH_SIZE = 6
+/** Applies until the video's latency is known. It is above the usual latency. */
+const INITIAL_DELAY_MS = 10_000
 
 type Options = {
   network: NetworkService
@@ -19,7 +21,7 @@ type Options = {
 
 /** A channel's live chat, delayed by the video's latency. */
 export class LiveChatFeed extends ChatFeed {
-  private delayMs = 0
+  private delayMs = INITIAL_DELAY_MS
   private batchTimer: ReturnType<typeof setTimeout> | undefined
 
   constructor(private readonly options: Options) {
@@ -43,6 +45,7 @@ export class LiveChatFeed extends ChatFeed {
   private handleEvent(event: ChatServerEvent): void {
     switch (event.type) {
       case 'joined':
+        this.applyMissedDeletions(event.messages)
         return this.addRecentMessages(event.messages)
       case 'message':
         return this.addMessage(event.message)
@@ -62,13 +65,27 @@ export class LiveChatFeed extends ChatFeed {
     else this.log.enqueueMessage(message, performance.now())
   }
 
+  /** The server omits deleted messages, so a gap in `recentMessages` is a deletion. */
+  private applyMissedDeletions(recentMessages: ChatMessage[]): void {
+    const recentIds = new Set(recentMessages.map(({ id }) => id))
+    const oldestTimeMs = Math.min(...recentMessages.map(getSentTimeMs))
+    const deletedIds = new Set(
+      this.log
+        .listMessages()
+        .filter((message) => getSentTimeMs(message) > oldestTimeMs && !recentIds.has(message.id))
+        .map(({ id }) => id),
+    )
+    this.log.markDeleted(({ id }) => deletedIds.has(id))
+  }
+
   // The device's date may be wrong, so an age is measured from the newest message.
   private addRecentMessages(messages: ChatMessage[]): void {
-    const newestSentAt = Math.max(...messages.map(({ sentAt }) => Date.parse(sentAt)))
+    const newestTimeMs = Math.max(...messages.map(getSentTimeMs))
     for (const message of messages) {
-      const ageMs = newestSentAt - Date.parse(message.sentAt)
+      const ageMs = newestTimeMs - getSentTimeMs(message)
       this.log.enqueueMessage(message, performance.now() - ageMs)
     }
+    this.store.setState({ hasRecentMessages: messages.length > 0 })
     this.publishBatch()
   }
 
@@ -89,4 +106,8 @@ export class LiveChatFeed extends ChatFeed {
     const intervalMs = batchSize < LARGE_BATCH_SIZE ? BATCH_INTERVAL_MS : LARGE_BATCH_INTERVAL_MS
     this.batchTimer = setTimeout(() => this.publishBatch(), intervalMs)
   }
+}
+
+function getSentTimeMs({ sentAt }: ChatMessage): number {
+  return Date.parse(sentAt)
 }

@@ -52,6 +52,7 @@ export function openChatRoom({
     send: socket.send,
     close() {
       clearTimeout(retryTimer)
+      socket.send({ type: 'leave' })
       socket.close()
     },
   }

@@ -48,6 +48,16 @@ test('bounds the pending messages and keeps both ends of their range', () => {
   expect([firstText, listTexts(log).at(-1)]).toEqual(['text 1', `text ${messageCount}`])
 })
 
+test('removes the quote of a deleted message from a reply', () => {
+  const log = new ChatLog()
+  const replyParent = { id: 'parent', userId: 'ben-id', userName: 'Ben', text: 'why?' }
+  log.appendMessage(createMessage(1, { replyParent }))
+
+  log.markDeleted(({ id }) => id === 'parent')
+
+  expect(log.getEntries()).toEqual([createMessage(1)])
+})
+
 test('returns the same entries while nothing is released or deleted', () => {
   const log = createLog(2)
   log.releaseMessages(1)

@@ -6,6 +6,8 @@ export const MAX_PENDING_COUNT = 8000
 
 export type ChatEntry = ChatMessage & { isDeleted?: boolean }
 
+type MessagePredicate = (message: Pick<ChatMessage, 'id' | 'userId'>) => boolean
+
 /**
  * Holds each message until the video reaches its time, then keeps the newest ones. Both buffers
  * are bounded and in arrival order. The caller chooses the unit of time.
@@ -19,6 +21,11 @@ export class ChatLog {
   getEntries(): readonly ChatEntry[] {
     this.snapshot ??= [...this.released.values()]
     return this.snapshot
+  }
+
+  /** Returns both the released and the pending messages. */
+  listMessages(): ChatMessage[] {
+    return [...this.released.values(), ...[...this.pending.values()].map(({ entry }) => entry)]
   }
 
   enqueueMessage(message: ChatMessage, time: number): void {
@@ -46,12 +53,12 @@ export class ChatLog {
     return previousCount - this.pending.size
   }
 
-  markDeleted(isMatch: (message: ChatMessage) => boolean): void {
-    for (const queued of this.pending.values()) {
-      if (isMatch(queued.entry)) queued.entry = createDeletedEntry(queued.entry)
-    }
+  /** Removes the text of each matching message, also where a reply quotes it. */
+  markDeleted(isMatch: MessagePredicate): void {
+    for (const queued of this.pending.values()) queued.entry = redactEntry(queued.entry, isMatch)
     for (const entry of this.released.values()) {
-      if (!entry.isDeleted && isMatch(entry)) this.storeEntry(createDeletedEntry(entry))
+      const redactedEntry = redactEntry(entry, isMatch)
+      if (redactedEntry !== entry) this.storeEntry(redactedEntry)
     }
   }
 
@@ -86,6 +93,11 @@ export class ChatLog {
   }
 }
 
-function createDeletedEntry(message: ChatMessage): ChatEntry {
-  return { ...message, text: '', emotes: [], replyParent: undefined, isDeleted: true }
+/** Returns `entry` itself when nothing in it matches. */
+function redactEntry(entry: ChatEntry, isMatch: MessagePredicate): ChatEntry {
+  if (!entry.isDeleted && isMatch(entry)) {
+    return { ...entry, text: '', emotes: [], replyParent: undefined, isDeleted: true }
+  }
+  const quotesMatch = entry.replyParent !== undefined && isMatch(entry.replyParent)
+  return quotesMatch ? { ...entry, replyParent: undefined } : entry
 }

@@ -26,15 +26,17 @@ export function ChatFeedView({ item, ...listProps }: Props) {
   const status = useStore(feed.store, (state) => state.status)
   const roomState = useStore(feed.store, (state) => state.roomState)
   const isEmpty = useStore(feed.store, (state) => state.entries.length === 0 && !state.wasCleared)
+  const hasRecentMessages = useStore(feed.store, (state) => state.hasRecentMessages)
   useEffect(() => feed.setPaused(isReading), [feed, isReading])
 
+  const isLoading = status === 'connecting' || (status === 'connected' && hasRecentMessages)
   const kind = item.kind === 'live' ? 'live' : 'replay'
   return (
     <>
       <ChatHeader title={t(`chat.${isReading ? 'reading' : kind}.title`)} roomState={roomState} />
       <ChatMessageList {...listProps} emotes={emotes}>
-        {status === 'connecting' && isEmpty && <ChatSkeleton />}
-        {status === 'connected' && isEmpty && (
+        {isEmpty && isLoading && <ChatSkeleton />}
+        {isEmpty && !isLoading && status === 'connected' && (
           <ChatPlaceholder
             icon="message-square"
             title={t('chat.empty')}

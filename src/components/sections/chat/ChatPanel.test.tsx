@@ -137,6 +137,14 @@ describe('states', () => {
     expect(screen.getByRole('progressbar', { name: 'Loading chat' })).toBeOnTheScreen()
   })
 
+  test('shows a skeleton while the recent messages wait for the video', async () => {
+    const event: ChatServerEvent = { type: 'joined', channelId: '1', messages: createMessages(2) }
+
+    await emitChatEvents(await renderChat(), event)
+
+    expect(screen.getByRole('progressbar', { name: 'Loading chat' })).toBeOnTheScreen()
+  })
+
   test.each<[string, ChatServerEvent]>([
     ['No messages yet', JOINED],
     ['Followers only · Slow mode', { type: 'roomState', state }],
