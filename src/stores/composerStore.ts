@@ -6,11 +6,8 @@ import { createPersistedStore } from './persistedStore'
 const MAX_RECENT_COUNT = 12
 
 const composerSchema = v.object({
-  draft: v.fallback(v.object({ channelId: v.string(), text: v.string() }), {
-    channelId: '',
-    text: '',
-  }),
-  /** Newest first, as are `recentCodes`. */
+  /** One for each channel. Every list is newest first. */
+  drafts: createListSchema(v.object({ channelId: v.string(), text: v.string() })),
   recentMessages: createListSchema(v.string()),
   /** Picked emote codes and emoji. */
   recentCodes: createListSchema(v.string()),
@@ -22,14 +19,18 @@ type ComposerState = v.InferOutput<typeof composerSchema>
 /** What the active profile has typed and picked in the message composer. */
 export const useComposerStore = createPersistedStore('composer', composerSchema)
 
-export function getDraft({ draft }: ComposerState, channelId: string): string {
-  return draft.channelId === channelId ? draft.text : ''
+export function getDraft({ drafts }: ComposerState, channelId: string): string {
+  return drafts.find((draft) => draft.channelId === channelId)?.text ?? ''
 }
 
 export function updateDraft(channelId: string, update: (text: string) => string): void {
-  const text = getDraft(useComposerStore.getState(), channelId)
-  const newText = update(text)
-  if (newText !== text) useComposerStore.setState({ draft: { channelId, text: newText } })
+  const state = useComposerStore.getState()
+  const previousText = getDraft(state, channelId)
+  const text = update(previousText)
+  if (text === previousText) return
+  const otherDrafts = state.drafts.filter((draft) => draft.channelId !== channelId)
+  const drafts = text === '' ? otherDrafts : [{ channelId, text }, ...otherDrafts]
+  useComposerStore.setState({ drafts: drafts.slice(0, MAX_RECENT_COUNT) })
 }
 
 function moveToFront(values: string[], value: string): string[] {

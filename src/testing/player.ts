@@ -33,6 +33,10 @@ export function pressButton(name: string | RegExp): Promise<void> {
   return pressOk(screen.getByRole('button', { name }))
 }
 
+export function openStream(number: number): Promise<void> {
+  return runAction(() => openPlayer({ items: createLiveItems(number) }))
+}
+
 /** Opens the overlay with Down, which does nothing if it is open, and presses one of its controls. */
 export async function pressControl(name: string | RegExp): Promise<void> {
   await pressKey('down')

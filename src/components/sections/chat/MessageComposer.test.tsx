@@ -6,7 +6,7 @@ import { GUEST_PROFILE_ID, loadProfile } from '@/stores/profileStore'
 import { createSignedInServices } from '@/testing/accounts'
 import { emitChatEvents, INCLUDE_HIDDEN, readContent, renderChat } from '@/testing/chat'
 import { connectPhone, pressKeyboardKeys, typeText } from '@/testing/keyboard'
-import { pressControl } from '@/testing/player'
+import { openStream, pressControl } from '@/testing/player'
 import { advanceTime, getFocusedLabel, pressBack, pressOk, runAction } from '@/testing/remote'
 import type { TestServices } from '@/testing/testServices'
 
@@ -183,6 +183,19 @@ describe('draft', () => {
     expect(readDraft()).toBe('hi')
   })
 
+  test('survives typing in another channel', async () => {
+    await openComposer()
+    await typeText('hi')
+
+    await openStream(2)
+    await pressControl('Write')
+    await typeText('yo')
+    await openStream(1)
+    await pressControl('Write')
+
+    expect(readDraft()).toBe('hi')
+  })
+
   test('is not shared with another profile, nor are sent messages', async () => {
     const { services } = await sendGreeting()
     await acceptSend(services)
@@ -190,7 +203,7 @@ describe('draft', () => {
 
     await runAction(() => loadProfile(services.storage, GUEST_PROFILE_ID))
 
-    expect(useComposerStore.getState()).toMatchObject({ draft: { text: '' }, recentMessages: [] })
+    expect(useComposerStore.getState()).toMatchObject({ drafts: [], recentMessages: [] })
   })
 
   test('takes a suggested emote in place of the word that it completes', async () => {
