@@ -29,6 +29,7 @@ type ConnectionListener = {
 export class PlaybackConnection {
   private playback: Playback | null = null
   private connectedAtMs: number | null = null
+  private rateLimitEndsAtMs = 0
   private retryCount = 0
   private mediaFailureCount = 0
   private abortController: AbortController | null = null
@@ -42,6 +43,7 @@ export class PlaybackConnection {
 
   connect(): void {
     this.cancel()
+    if (Date.now() < this.rateLimitEndsAtMs) return this.waitForRateLimit()
     this.abortController = new AbortController()
     void this.attemptConnection(this.abortController.signal)
   }
@@ -107,8 +109,8 @@ export class PlaybackConnection {
     if (refusal) {
       this.listener.onFailure(refusal)
     } else if (error.retryAt !== undefined) {
-      this.retryTimer = setTimeout(() => this.connect(), error.retryAt - Date.now())
-      this.listener.onFailure({ cause: 'rateLimited', retryAt: error.retryAt })
+      this.rateLimitEndsAtMs = error.retryAt
+      this.waitForRateLimit()
     } else if (this.connectedAtMs === null) {
       const cause = error.code === 'channel_offline' ? 'channelOffline' : 'unreachable'
       this.listener.onFailure({ cause })
@@ -124,6 +126,11 @@ export class PlaybackConnection {
     if (this.content.kind !== 'live') return false
     // A request that fails confirms nothing.
     return !(await isChannelLive(this.content.contentId, signal).catch(() => true))
+  }
+
+  private waitForRateLimit(): void {
+    this.retryTimer = setTimeout(() => this.connect(), this.rateLimitEndsAtMs - Date.now())
+    this.listener.onFailure({ cause: 'rateLimited', retryAt: this.rateLimitEndsAtMs })
   }
 
   private scheduleRetry(): void {

@@ -1,4 +1,5 @@
 import type { Playback } from '@/api/schema.gen'
+import { isInLiveWindow } from '@/lib/playback/latency'
 import { buildSourceUrl } from '@/lib/playback/sourceUrl'
 import type { VideoPlayer, VideoProgress, VideoService } from '@/services/video/types'
 import { LiveClock } from './LiveClock'
@@ -54,22 +55,28 @@ export class PlaybackEngine {
   setInterruption(interruption: Interruption | null): void {
     if (interruption === this.interruption) return
     this.interruption = interruption
-    if (interruption === 'suspended') this.player.unload()
-    if (!isFinalPhase(this.phase, this.store.getState().failure)) this.restart()
+    if (interruption === 'suspended') {
+      this.player.unload()
+      // A viewer who returns to a stream expects it to play. A returning network ends no pause.
+      if (this.isLive) this.isPaused = false
+    }
+    if (isFinalPhase(this.phase, this.store.getState().failure)) return
+    if (this.isLive && this.isPaused) this.enterIdlePhase()
+    else this.restart()
   }
 
   /** Connects now, or after the interruption. A stream restarts at the edge, a video in place. */
   restart(): void {
     this.stopSource()
     if (this.isLive) this.isPaused = false
-    if (!this.interruption) this.connection.connect()
     this.setPhase('loading')
+    if (!this.interruption) this.connection.connect()
   }
 
   setPaused(isPaused: boolean): void {
     this.isPaused = isPaused
     if (isPaused && this.isLive) this.store.setState({ isBehindLive: true })
-    if (!isPaused && this.phase === 'idle') {
+    if (!isPaused && this.hasLostPosition()) {
       if (this.isLive) this.store.setState({ notice: 'jumpedToLive' })
       return this.restart()
     }
@@ -121,6 +128,17 @@ export class PlaybackEngine {
     this.connection.cancel()
     this.clock.stopPolling()
     if (this.isLive) this.speedControl.resumeCatchUp()
+  }
+
+  private enterIdlePhase(): void {
+    this.stopSource()
+    this.setPhase('idle', { isBehindLive: this.isLive })
+  }
+
+  /** Whether the paused player cannot continue without a reload. */
+  private hasLostPosition(): boolean {
+    const { status, edgeLatencySec } = this.store.getState()
+    return this.phase === 'idle' || (status === 'paused' && !isInLiveWindow(edgeLatencySec ?? 0))
   }
 
   private applyPausedState(): void {
@@ -182,7 +200,7 @@ export class PlaybackEngine {
     if (!this.source) return
     this.stopSource()
     if (cause === 'decoder') this.setPhase('failed', { failure: { cause: 'noDecoder' } })
-    else if (this.isPaused) this.setPhase('idle', { isBehindLive: this.isLive })
+    else if (this.isPaused) this.enterIdlePhase()
     else this.connection.reconnect(this.isLive && this.store.getState().playedSec > 0)
   }
 

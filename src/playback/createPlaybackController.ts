@@ -2,8 +2,10 @@ import { focusManager, onlineManager } from '@tanstack/react-query'
 import { createStore } from 'zustand/vanilla'
 import { isInLiveWindow } from '@/lib/playback/latency'
 import type { SourceOptions } from '@/lib/playback/sourceUrl'
+import { clampPosition } from '@/lib/player/seek'
 import type { VideoService } from '@/services/video/types'
 import { PlaybackEngine } from './PlaybackEngine'
+import { isFinished, isStopped } from './status'
 import type { PlaybackContent, PlaybackController, PlaybackOptions, PlaybackState } from './types'
 
 /** Starts playing at once. The caller must `release` the controller. */
@@ -29,18 +31,20 @@ export function createPlaybackController(
   }
 
   function play(): void {
-    const { status, edgeLatencySec } = store.getState()
-    if (status === 'paused' && edgeLatencySec !== null && !isInLiveWindow(edgeLatencySec)) {
-      store.setState({ notice: 'jumpedToLive' })
-      return engine.restart()
-    }
-    if (status === 'ended') seekTo(0)
+    const state = store.getState()
+    if (state.status === 'ended') store.setState({ positionSec: 0 })
+    if (isFinished(state)) engine.restart()
     engine.setPaused(false)
+  }
+
+  // A pause behind a message would show only later, as a playback that does not resume.
+  function pause(): void {
+    if (!isStopped(store.getState())) engine.setPaused(true)
   }
 
   function seekTo(positionSec: number): void {
     if (isLive) return
-    engine.seekTo(Math.max(0, Math.min(positionSec, store.getState().durationSec ?? Infinity)))
+    engine.seekTo(clampPosition(positionSec, store.getState().durationSec ?? Infinity))
   }
 
   function goLive(): void {
@@ -65,7 +69,8 @@ export function createPlaybackController(
   function setOptions(changes: Partial<SourceOptions>): void {
     const previous = store.getState()
     const lowLatency = isLive && (changes.lowLatency ?? previous.lowLatency)
-    if (lowLatency !== previous.lowLatency) engine.speedControl.resumeCatchUp()
+    const hasNewTarget = lowLatency !== previous.lowLatency
+    if (hasNewTarget && previous.status !== 'paused') engine.speedControl.resumeCatchUp()
     store.setState({ ...changes, lowLatency })
     engine.applySourceOptions()
   }
@@ -86,7 +91,7 @@ export function createPlaybackController(
     player: engine.player,
     store,
     play: ignoreAfterRelease(play),
-    pause: ignoreAfterRelease(() => engine.setPaused(true)),
+    pause: ignoreAfterRelease(pause),
     seekTo: ignoreAfterRelease(seekTo),
     goLive: ignoreAfterRelease(goLive),
     setSpeed: ignoreAfterRelease(setSpeed),

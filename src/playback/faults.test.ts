@@ -54,6 +54,64 @@ describe('on opening', () => {
     await advanceSeconds(2)
     expect(getState().status).toBe('playing')
   })
+
+  it('a 429 is not retried on request before its reset time', async () => {
+    const { api, controller, getState } = await openWithError(429, 'rate_limited', {
+      'retry-after': '20',
+    })
+
+    controller.retry()
+    await advanceSeconds(19)
+
+    expect(api.requests).toHaveLength(1)
+    expect(getState().failure).toEqual({ cause: 'rateLimited', retryAt: Date.now() + 1000 })
+  })
+
+  it('a failure is retried by play', async () => {
+    const { api, controller, getState } = await openWithError(502, 'upstream_unavailable')
+    setPlaybackReplies(api)
+
+    controller.play()
+    await advanceSeconds(0)
+
+    expect(getState().status).toBe('playing')
+  })
+})
+
+describe.each([STREAM, VIDEO])('when the connection returns, $kind content', (content) => {
+  it('stays paused after a deliberate pause', async () => {
+    const { controller, getState, player } = await openPlayback(content)
+    controller.pause()
+
+    onlineManager.setOnline(false)
+    onlineManager.setOnline(true)
+    await advanceSeconds(5)
+
+    expect([getState().status, player.playing]).toEqual(['paused', false])
+  })
+
+  it('plays on request after a deliberate pause', async () => {
+    const { controller, player } = await openPlayback(content)
+    controller.pause()
+    onlineManager.setOnline(false)
+    onlineManager.setOnline(true)
+
+    controller.play()
+    await advanceSeconds(1)
+
+    expect(player.playing).toBe(true)
+  })
+
+  it('resumes although Pause was pressed while offline', async () => {
+    const { controller, player } = await openPlayback(content)
+    onlineManager.setOnline(false)
+    controller.pause()
+
+    onlineManager.setOnline(true)
+    await advanceSeconds(1)
+
+    expect(player.playing).toBe(true)
+  })
 })
 
 describe('a stream', () => {
@@ -165,16 +223,5 @@ describe('a video', () => {
     await advanceSeconds(30)
 
     expect(getState()).toMatchObject({ failure: { cause: 'unplayable' }, positionSec: 100 })
-  })
-
-  it('stays paused when the connection returns', async () => {
-    const { controller, getState, player } = await openPlayback(VIDEO)
-    controller.pause()
-
-    onlineManager.setOnline(false)
-    onlineManager.setOnline(true)
-    await advanceSeconds(5)
-
-    expect([getState().status, player.playing]).toEqual(['paused', false])
   })
 })

@@ -121,6 +121,15 @@ describe('after a pause', () => {
     expect(getState().edgeLatencySec).toBeLessThanOrEqual(17)
   })
 
+  it('still offers Go live once low latency is turned on', async () => {
+    const { controller, getState } = await pauseStream(10)
+
+    controller.setOptions({ lowLatency: true })
+    await advanceSeconds(5)
+
+    expect(getState()).toMatchObject({ status: 'paused', isBehindLive: true })
+  })
+
   it('goes live without a reload', async () => {
     const { controller, getState, player } = await pauseStream(10)
 

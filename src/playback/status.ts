@@ -1,6 +1,6 @@
 import type { PlaybackFailure, PlaybackState, PlaybackStatus } from './types'
 
-/** `idle`: the player failed during a pause, as it does once its position leaves the live window. */
+/** `idle`: the player or the network failed during a pause, so playing needs a reload. */
 export type Phase = 'loading' | 'ready' | 'buffering' | 'reconnecting' | 'idle' | 'ended' | 'failed'
 
 export type Interruption = 'suspended' | 'offline'
@@ -22,9 +22,9 @@ export function isFinalPhase(phase: Phase, failure: PlaybackFailure | null): boo
   return phase === 'ended'
 }
 
-/** Whether the Play/Pause control should offer Play. */
-export function isStopped({ status }: PlaybackState): boolean {
-  return status === 'paused' || status === 'ended'
+/** Whether there is nothing to pause. */
+export function isStopped(state: PlaybackState): boolean {
+  return state.status === 'paused' || state.status === 'offline' || isFinished(state)
 }
 
 /** Whether a message with its own actions replaces the video. */

@@ -34,7 +34,7 @@ export type PlaybackFailure =
   /** Retries by itself at `retryAt`, on the scale of `Date.now()`. */
   | { cause: 'rateLimited'; retryAt: number }
 
-export type PlaybackNotice = 'droppedFrames' | 'jumpedToLive' | 'lowLatencyFallback' | 'speedReset'
+type PlaybackNotice = 'droppedFrames' | 'jumpedToLive' | 'lowLatencyFallback' | 'speedReset'
 
 /** A readout that is not known is null. */
 export type PlaybackReadouts = {
@@ -87,7 +87,7 @@ export type PlaybackController = {
   readonly player: VideoPlayer
   /** Read it with zustand's `useStore(store, selector)`. It changes once a second while playing. */
   readonly store: Omit<PlaybackStore, 'setState'>
-  /** Restarts a video or clip that has ended. */
+  /** Also restarts content that has ended, and retries content that has failed. */
   play: () => void
   pause: () => void
   /** Does nothing in a live stream. */
