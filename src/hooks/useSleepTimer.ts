@@ -1,7 +1,9 @@
-import { useEffect, useState } from 'react'
+import { focusManager } from '@tanstack/react-query'
+import { useEffect, useState, useSyncExternalStore } from 'react'
 import { i18n } from '@/i18n'
 import { setSleepTimer, useSleepTimerStore } from '@/stores/sleepTimerStore'
 import { showToast } from '@/stores/toastStore'
+import { useIsScreenVisible } from './useIsScreenVisible'
 
 const WARNING_LEAD_MS = 60_000
 
@@ -18,11 +20,16 @@ function showWarning(): void {
 export function useSleepTimer(): SleepTimerState {
   const endsAtMs = useSleepTimerStore((state) => state.endsAtMs)
   const [hasExpired, setHasExpired] = useState(false)
+  const isVisible = useIsScreenVisible()
+  // Timers stand still during standby, so they are set again on waking.
+  const isInForeground = useSyncExternalStore(focusManager.subscribe, () =>
+    focusManager.isFocused(),
+  )
 
   useEffect(() => {
-    if (endsAtMs === null) return
+    if (endsAtMs === null || !isVisible || !isInForeground) return
     const remainingMs = endsAtMs - Date.now()
-    // The timer ran out while no Player was open.
+    // The timer ran out while nothing was playing.
     if (remainingMs <= 0) return setSleepTimer(0)
     const warningTimer = setTimeout(showWarning, remainingMs - WARNING_LEAD_MS)
     const expiryTimer = setTimeout(() => {
@@ -33,7 +40,7 @@ export function useSleepTimer(): SleepTimerState {
       clearTimeout(warningTimer)
       clearTimeout(expiryTimer)
     }
-  }, [endsAtMs])
+  }, [endsAtMs, isVisible, isInForeground])
 
   return { hasExpired, clearExpiry: () => setHasExpired(false) }
 }
