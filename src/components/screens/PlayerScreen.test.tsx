@@ -2,13 +2,14 @@ import { focusManager } from '@tanstack/react-query'
 import { render, screen } from '@testing-library/react-native'
 import { Profiler } from 'react'
 import { App } from '@/App'
+import { PLAYER_MODES } from '@/lib/settings'
 import { navigationRef, openPlayer } from '@/navigation/actions'
-import { setSleepTimer } from '@/stores/sleepTimerStore'
 import { createPage, createStream, createVideo } from '@/testing/fixtures'
 import { createPlaybackReply, setPlaybackReplies } from '@/testing/playbackReplies'
 import {
   createLiveItems,
   listAudibleIds,
+  openStream,
   pressButton,
   pressControl,
   renderPlayer,
@@ -18,7 +19,6 @@ import {
   advanceTime,
   getFocusedLabel,
   holdOk,
-  moveFocusTo,
   pressBack,
   pressKey,
   pressOk,
@@ -28,8 +28,6 @@ import { renderApp } from '@/testing/renderApp'
 import { createTestServices, type TestServices } from '@/testing/testServices'
 
 const listRouteNames = () => navigationRef.getRootState()?.routes.map(({ name }) => name)
-const openStream = (number: number) =>
-  runAction(() => openPlayer({ items: createLiveItems(number) }))
 
 describe('opening and leaving', () => {
   it('plays the chosen card beside its chat, for at most four requests', async () => {
@@ -197,11 +195,17 @@ describe('failures', () => {
     return renderPlayer(createLiveItems(1), { services })
   }
 
-  it('shows the channel in place of a stream that is offline', async () => {
-    await renderRefusal('POST /playback', 409, 'channel_offline')
+  it.each(PLAYER_MODES)(
+    'in mode %s shows the channel of a stream that is offline',
+    async (defaultMode) => {
+      const services = createTestServices()
+      services.api.setError('POST /playback', 409, 'channel_offline')
 
-    expect(listRouteNames()).toEqual(['Home', 'Channel'])
-  })
+      await renderPlayer(createLiveItems(1), { services, settings: { defaultMode } })
+
+      expect(listRouteNames()).toEqual(['Home', 'Channel'])
+    },
+  )
 
   it.each([
     ['subscriber_only', /subscribers/],
@@ -287,6 +291,15 @@ describe('endings', () => {
     expect(listAudibleIds(services)).toEqual(['video-1'])
   })
 
+  it.each(['left', 'right'])('leaves %s to the buttons of a finished video', async (key) => {
+    const { video } = await renderPlayer([VIDEO_ITEM])
+    await runAction(() => video.getNativePlayer().playToEnd())
+
+    await pressKey(key)
+
+    expect(screen.getByRole('button', { name: 'Watch again' })).toBeOnTheScreen()
+  })
+
   it('plays a finished video again from the start', async () => {
     const { video } = await renderPlayer([VIDEO_ITEM])
     await advanceTime(5000)
@@ -296,59 +309,5 @@ describe('endings', () => {
 
     expect(video.getNativePlayer().playing).toBe(true)
     expect(video.getNativePlayer().currentTime).toBeLessThan(1)
-  })
-})
-
-describe('sleep timer', () => {
-  const MINUTE_MS = 60_000
-
-  beforeEach(() => setSleepTimer(0))
-
-  async function renderWithSleepTimer(): Promise<TestServices> {
-    const services = await renderPlayer()
-    await holdOk()
-    await moveFocusTo(screen.getByRole('slider', { name: 'Sleep timer' }))
-    await pressKey('right')
-    await pressBack()
-    return services
-  }
-
-  it('warns a minute before the end', async () => {
-    await renderWithSleepTimer()
-
-    await advanceTime(14 * MINUTE_MS)
-
-    expect(screen.getByText('Playback stops in a minute')).toBeOnTheScreen()
-  })
-
-  it('unloads the video, also of a stream that was opened later', async () => {
-    const { video } = await renderWithSleepTimer()
-    await pressBack()
-    await openStream(2)
-
-    await advanceTime(15 * MINUTE_MS)
-
-    expect(video.getNativePlayer().url).toBeNull()
-    expect(getFocusedLabel()).toBe('Keep watching')
-  })
-
-  it('plays again with Keep watching', async () => {
-    const services = await renderWithSleepTimer()
-    await advanceTime(15 * MINUTE_MS)
-
-    await pressButton('Keep watching')
-
-    expect(listAudibleIds(services)).toEqual(['1'])
-  })
-
-  it('does not stop a stream that opens after its end', async () => {
-    const services = await renderWithSleepTimer()
-    await pressBack()
-    await advanceTime(16 * MINUTE_MS)
-
-    await openStream(2)
-    await advanceTime(1000)
-
-    expect(listAudibleIds(services)).toEqual(['2'])
   })
 })

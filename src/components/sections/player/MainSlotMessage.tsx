@@ -1,4 +1,3 @@
-import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 import { getStopText } from '@/components/features/player/stopText'
@@ -6,7 +5,7 @@ import { RateLimitMessage } from '@/components/features/status/RateLimitMessage'
 import type { Action } from '@/components/primitives/Button'
 import { Scrim } from '@/components/primitives/Scrim'
 import { StatusMessage } from '@/components/primitives/StatusMessage'
-import { goBack, replaceWithChannel } from '@/navigation/actions'
+import { goBack } from '@/navigation/actions'
 import type { PlayerSectionProps } from './props'
 import { StreamEndMessage } from './StreamEndMessage'
 
@@ -15,25 +14,20 @@ export function MainSlotMessage({ player, focused }: PlayerSectionProps) {
   const { t } = useTranslation()
   const { item, slotIndex, controller } = focused
   const failure = useStore(controller.store, (state) => state.failure)
-
-  const opensChannel = failure?.cause === 'channelOffline' && player.playbacks.length === 1
-  useEffect(() => {
-    if (opensChannel) replaceWithChannel(item.channelId)
-  }, [opensChannel, item.channelId])
+  const isOnlyStream = player.playbacks.length === 1
 
   const pickerAction: Action = {
     label: t('player.otherStreams'),
     icon: 'plus-square',
     onPress: () => player.openPicker(slotIndex),
   }
-  const closeAction: Action =
-    player.playbacks.length === 1
-      ? { label: t('common.goBack'), icon: 'arrow-left', onPress: goBack }
-      : {
-          label: t('player.actions.remove'),
-          icon: 'x',
-          onPress: () => player.removeSlot(slotIndex),
-        }
+  const closeAction: Action = isOnlyStream
+    ? { label: t('common.goBack'), icon: 'arrow-left', onPress: goBack }
+    : {
+        label: t('player.actions.remove'),
+        icon: 'x',
+        onPress: () => player.removeSlot(slotIndex),
+      }
 
   function renderMessage() {
     if (failure?.cause === 'rateLimited') return <RateLimitMessage retryAt={failure.retryAt} />
@@ -41,9 +35,7 @@ export function MainSlotMessage({ player, focused }: PlayerSectionProps) {
       return (
         <StreamEndMessage
           stream={item}
-          otherActions={
-            player.playbacks.length === 1 ? [pickerAction] : [pickerAction, closeAction]
-          }
+          otherActions={isOnlyStream ? [pickerAction] : [pickerAction, closeAction]}
           onStreamReturn={(stream) => {
             player.updateItem(stream)
             controller.retry()
@@ -63,5 +55,5 @@ export function MainSlotMessage({ player, focused }: PlayerSectionProps) {
     )
   }
 
-  return opensChannel ? null : <Scrim>{renderMessage()}</Scrim>
+  return <Scrim>{renderMessage()}</Scrim>
 }

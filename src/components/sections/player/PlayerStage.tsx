@@ -4,6 +4,7 @@ import { ModeHints } from '@/components/features/player/ModeHints'
 import { SeekIndicator } from '@/components/features/player/SeekIndicator'
 import { SlotVideo } from '@/components/features/player/SlotVideo'
 import { ChatPanel } from '@/components/sections/chat/ChatPanel'
+import { useOfflineChannelRedirect } from '@/hooks/useOfflineChannelRedirect'
 import { usePlayerKeys } from '@/hooks/usePlayerKeys'
 import { getItemKey } from '@/lib/catalogItem'
 import { scaleRect, type PlayerLayout } from '@/lib/player/layout'
@@ -18,11 +19,13 @@ import { SlotControls } from './SlotControls'
 type Props = PlayerSectionProps & { layout: PlayerLayout }
 
 /** Everything that shows while the overlay is hidden. */
-export function PlayerStage({ player, focused: { item, controller }, layout }: Props) {
+export function PlayerStage({ player, focused, layout }: Props) {
+  const { item, controller } = focused
   const scale = useScale()
   const chatOpacity = useSettings((settings) => settings.chatOpacity)
   const hasMessage = useStore(controller.store, isFinished)
   usePlayerKeys(player, controller)
+  useOfflineChannelRedirect(player, focused)
 
   const { mode } = player.session
   const chatTint = layout.isChatOverVideo ? colors.canvas : colors.raised
@@ -65,7 +68,7 @@ export function PlayerStage({ player, focused: { item, controller }, layout }: P
         <SeekIndicator
           item={item}
           controller={controller}
-          acceptsArrows={isSingleStreamMode(mode)}
+          acceptsArrows={isSingleStreamMode(mode) && !hasMessage}
         />
       )}
     </>
