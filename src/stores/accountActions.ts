@@ -27,18 +27,22 @@ export function loadLaunchProfile(storage: KeyValueStorage): Promise<void> {
     : loadProfile(storage, defaultAccount?.id ?? GUEST_PROFILE_ID)
 }
 
-/** Replaces every screen with the first screen of a profile. */
+let latestSwitchId = 0
+
+/** Replaces every screen with the first screen of a profile. A later call cancels a pending one. */
 export async function switchProfile(
   storage: KeyValueStorage,
   profileId: string,
   routeName: InitialRouteName = 'Home',
 ): Promise<void> {
+  const switchId = ++latestSwitchId
   if (profileId === useProfileStore.getState().profileId) {
     void queryClient.invalidateQueries()
     navigationRef.reset({ routes: [{ name: routeName }] })
     return
   }
   const applyProfile = await readProfile(storage, profileId, routeName)
+  if (switchId !== latestSwitchId) return
   queryClient.clear()
   clearToasts()
   closeFollowNotice()

@@ -8,7 +8,7 @@ import {
   createUser,
   selectUser,
 } from '@/testing/accounts'
-import { getFocusedLabel, pressBack, pressOk, runAction } from '@/testing/remote'
+import { advanceTime, getFocusedLabel, pressBack, pressOk, runAction } from '@/testing/remote'
 import { relaunchApp, renderApp } from '@/testing/renderApp'
 import type { TestServices } from '@/testing/testServices'
 
@@ -140,6 +140,44 @@ describe('switching', () => {
 
     expect(screen.queryByRole('menuitem', { name: 'Following' })).toBeNull()
     expect(services.api.requests).toMatchObject([{ route: 'GET /live', authorization: undefined }])
+  })
+})
+
+describe('a second press while the chosen profile is read', () => {
+  const READ_DURATION_MS = 200
+
+  beforeEach(async () => {
+    await renderApp(services)
+    jest.spyOn(services.storage, 'getItem').mockImplementation(async (key) => {
+      await new Promise((resolve) => setTimeout(resolve, READ_DURATION_MS))
+      return services.storage.items.get(key) ?? null
+    })
+    await selectUser('Viewer2')
+    await advanceTime(READ_DURATION_MS / 2)
+  })
+
+  it('opens the account that was chosen last', async () => {
+    await pressOk(screen.getByRole('button', { name: /^Viewer1/ }))
+
+    await advanceTime(READ_DURATION_MS)
+
+    expect(screen.getByLabelText('Signed in as Viewer1')).toBeOnTheScreen()
+  })
+
+  it('does not interrupt the loading of that profile’s follows', async () => {
+    services.api.setReply('GET /follows', async () => {
+      await new Promise((resolve) => setTimeout(resolve, READ_DURATION_MS))
+      return createFollowsPage([7])
+    })
+
+    await pressOk()
+
+    await advanceTime(READ_DURATION_MS / 2)
+    await advanceTime(READ_DURATION_MS / 2)
+    await selectMenuItem('Following')
+    await advanceTime(READ_DURATION_MS)
+    expect(getFocusedLabel()).toMatch(/^Stream 7/)
+    expect(services.api.getRequests('GET /follows')).toHaveLength(2)
   })
 })
 
