@@ -58,6 +58,14 @@ it('drops a damaged record alone', async () => {
   expect(await readAccountIds()).toEqual(['user-1', 'user-3'])
 })
 
+it('keeps the accounts after a record that the secure store has discarded', async () => {
+  await storeAccounts(3)
+
+  storage.items.delete('account.0')
+
+  expect(await readAccountIds()).toEqual(['user-2', 'user-3'])
+})
+
 it('neither loses nor repeats an account when a removal is interrupted', async () => {
   const { accounts, saveAccounts } = await storeAccounts(3)
   jest.spyOn(storage, 'removeItem').mockRejectedValue(new Error('process ended'))

@@ -18,16 +18,16 @@ function getRecordKey(index: number): string {
   return `account.${index}`
 }
 
-async function readRecords(storage: KeyValueStorage): Promise<string[]> {
-  const records: string[] = []
-  for (;;) {
-    const record = await storage.getItem(getRecordKey(records.length))
-    if (record === null) return records
-    records.push(record)
+/** Reads up to the first two missing keys, because Android deletes a record that it cannot decrypt. */
+async function readRecords(storage: KeyValueStorage): Promise<(string | null)[]> {
+  const records: (string | null)[] = []
+  while (records.at(-1) !== null || records.at(-2) !== null) {
+    records.push(await storage.getItem(getRecordKey(records.length)))
   }
+  return records.slice(0, -2)
 }
 
-function decodeAccounts(records: string[]): Account[] {
+function decodeAccounts(records: (string | null)[]): Account[] {
   const accounts = records.flatMap((record) => decodeRecord(recordSchema, record).account ?? [])
   // An interrupted removal leaves one account in two records, of which the first is the newer.
   return accounts.filter((account) => account === accounts.find(({ id }) => id === account.id))
