@@ -13,17 +13,20 @@ import { savedLivePageStore } from '@/stores/savedLivePageStore'
 import { useGlobalSettings } from '@/stores/settingsStore'
 import { useUpdateInfo } from '@/stores/updateStore'
 
+const FONTS = {
+  InterTight_400Regular,
+  InterTight_500Medium,
+  IBMPlexMono_500Medium,
+  ...Feather.font,
+}
+
 /** Does everything that must precede the first screen. It sends no request. */
 export async function initializeApp(services: Services): Promise<void> {
   configureHttpClient(services.network)
   connectQueryManagers(services.connectivity)
   await Promise.all([
-    loadFonts({
-      InterTight_400Regular,
-      InterTight_500Medium,
-      IBMPlexMono_500Medium,
-      ...Feather.font,
-    }),
+    // Text falls back to the system font, whereas without a profile nothing would be saved.
+    Promise.allSettled([loadFonts(FONTS)]),
     loadDeviceStore(services.storage, useGlobalSettings),
     loadDeviceStore(services.storage, useUpdateInfo),
     loadCacheStore(services.storage, savedLivePageStore),
