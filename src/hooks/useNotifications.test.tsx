@@ -3,6 +3,8 @@ import { screen } from '@testing-library/react-native'
 import { Linking } from 'react-native'
 import type { Notification, NotificationServerEvent } from '@/api/schema.gen'
 import { setSubjectHidden } from '@/stores/hiddenStore'
+import { updateSettings } from '@/stores/settingsStore'
+import { showToast } from '@/stores/toastStore'
 import {
   createAccount,
   createFollowsPage,
@@ -10,6 +12,7 @@ import {
   createSignedInServices,
   selectUser,
 } from '@/testing/accounts'
+import { createNumbers } from '@/testing/catalog'
 import { advanceTime, getFocusedLabel, pressBack, pressOk, runAction } from '@/testing/remote'
 import { relaunchApp, renderApp } from '@/testing/renderApp'
 import { openSettingsSection, stepSetting } from '@/testing/settings'
@@ -71,6 +74,23 @@ describe('toasts', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/Channel8 is live/)
   })
 
+  it('shows the reply to a viewer’s action before waiting notifications', async () => {
+    await emitNotification(createNotification(7))
+    await emitNotification(createNotification(8))
+
+    await runAction(() => showToast({ title: 'Remove a stream first' }))
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Remove a stream first/)
+  })
+
+  it('has shown a burst of 30 notifications, up to the newest, before the next poll', async () => {
+    for (const number of createNumbers(30)) await emitNotification(createNotification(number))
+
+    for (let count = 1; count < 20; count++) await advanceTime(TOAST_DURATION_MS)
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Channel30 is live/)
+  })
+
   it('authenticates, then acknowledges each event', async () => {
     await emitSummary(7)
     await emitNotification(createNotification(100))
@@ -123,6 +143,14 @@ describe('toasts', () => {
     )
 
     await emitNotification(createNotification(7))
+
+    expect(screen.queryByRole('alert')).toBeNull()
+  })
+
+  it('shows nothing for a stream of a hidden game', async () => {
+    await runAction(() => setSubjectHidden({ kind: 'game', id: '5', name: 'Game 5' }, true))
+
+    await emitNotification(createNotification(7, { gameName: 'Game 5' }))
 
     expect(screen.queryByRole('alert')).toBeNull()
   })
@@ -250,6 +278,19 @@ describe('registration', () => {
     await advanceTime(60_000)
 
     expect(services.api.getRequests(PUT_REGISTRATION)).toHaveLength(2)
+  })
+
+  it('does not overwrite a change with a retry from an earlier visit', async () => {
+    services.api.setError(PUT_REGISTRATION, 500, 'internal')
+    await renderApp(services)
+    services.api.setReply(PUT_REGISTRATION)
+    await selectUser('Viewer2')
+    await selectUser(/^Viewer1/)
+    await runAction(() => updateSettings({ pollMinutes: 10 }))
+
+    await advanceTime(60_000)
+
+    expect(getLastRegistration()).toMatchObject({ pollMinutes: 10 })
   })
 
   it('has no settings section for the guest', async () => {

@@ -15,6 +15,9 @@ const RETRY_DELAY_MS = 15_000
 /** `off` means that every toggle is off, and `denied` that the device refuses notifications. */
 type NotificationStatus = 'checking' | 'on' | 'off' | 'denied'
 
+/** A mutation retries even after its component unmounts, so `signal` withdraws an outdated change. */
+type RegistrationChange = { registration: Registration | null; signal: AbortSignal }
+
 function selectRegistration({
   notifyLive,
   notifyGame,
@@ -48,7 +51,9 @@ function useRegistration(accountId: string, status: NotificationStatus): void {
   const { mutate: saveRegistration } = useMutation({
     // Changes reach the server in order.
     scope: { id: 'registration' },
-    mutationFn: (registration: Registration | null) => notifier.register(accountId, registration),
+    async mutationFn({ registration, signal }: RegistrationChange) {
+      if (!signal.aborted) await notifier.register(accountId, registration)
+    },
     retry: (_failureCount, error) => !hasErrorCode(error, 'sign_in_expired'),
     retryDelay: (_failureCount, error) => getRetryDelay(error, RETRY_DELAY_MS),
   })
@@ -56,7 +61,10 @@ function useRegistration(accountId: string, status: NotificationStatus): void {
   const isChecking = status === 'checking'
   const registration = status === 'on' ? settings : null
   useEffect(() => {
-    if (!isChecking) saveRegistration(registration)
+    if (isChecking) return
+    const controller = new AbortController()
+    saveRegistration({ registration, signal: controller.signal })
+    return () => controller.abort()
   }, [isChecking, registration, saveRegistration])
 }
 

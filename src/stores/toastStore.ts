@@ -1,7 +1,17 @@
 import { create } from 'zustand'
 import type { IconName } from '@/components/primitives/Icon'
 
-export type Toast = { title: string; body?: string; icon?: IconName; imageUrl?: string }
+/** More would outlast the shortest poll interval, and the queue would grow with each poll. */
+const MAX_NOTIFICATION_COUNT = 20
+
+type Toast = {
+  title: string
+  body?: string
+  icon?: IconName
+  imageUrl?: string
+  /** A notification waits behind every other toast. */
+  isNotification?: boolean
+}
 
 type ToastState = { queue: Toast[]; isLowered: boolean }
 
@@ -16,8 +26,11 @@ export function lowerToasts(): () => void {
 
 export function showToast(toast: Toast): void {
   const { queue } = useToastStore.getState()
-  const isQueued = queue.some(({ title, body }) => title === toast.title && body === toast.body)
-  if (!isQueued) useToastStore.setState({ queue: [...queue, toast] })
+  if (queue.some(({ title, body }) => title === toast.title && body === toast.body)) return
+  const toasts = [...queue, toast]
+  const feedback = toasts.filter(({ isNotification }) => !isNotification)
+  const notifications = toasts.filter(({ isNotification }) => isNotification)
+  useToastStore.setState({ queue: [...feedback, ...notifications.slice(-MAX_NOTIFICATION_COUNT)] })
 }
 
 export function dismissToast(): void {
