@@ -1,5 +1,6 @@
+import { onlineManager } from '@tanstack/react-query'
 import { Image } from 'expo-image'
-import { useState, type ReactNode } from 'react'
+import { useEffect, useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { createStyles, useScale } from '@/tokens/styles'
 import { colors, fill, radius } from '@/tokens/theme'
@@ -10,7 +11,7 @@ type Props = {
   width: number
   height: number
   shape?: 'rectangle' | 'circle'
-  /** Shown when the image is missing or fails to load. */
+  /** Shown when the image is missing or fails to load. A reconnect loads it again. */
   fallbackIcon?: IconName
   /** Keeps an image that changes under one URL, such as a live thumbnail, off the disk. */
   isVolatile?: boolean
@@ -30,6 +31,9 @@ export function Artwork({
   const styles = useStyles()
   const scale = useScale()
   const [failedUrl, setFailedUrl] = useState('')
+  useEffect(() => {
+    if (failedUrl) return onlineManager.subscribe(() => setFailedUrl(''))
+  }, [failedUrl])
   return (
     <View style={[styles.surface, styles[shape], { width: width * scale, height: height * scale }]}>
       {url && url !== failedUrl ? (
