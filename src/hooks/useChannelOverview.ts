@@ -45,7 +45,7 @@ function createOverview(detail: ChannelDetail): ChannelOverview {
 export function useChannelOverview(channelId: string): UseQueryResult<ChannelOverview> {
   return useMultipartQuery({
     queryKey: ['channel', channelId],
-    fetchReply: () => fetchChannelDetail(channelId),
+    queryFn: () => fetchChannelDetail(channelId),
     select: createOverview,
     // A stream that has just ended leads here, so every visit checks the live state again.
     staleTime: 0,

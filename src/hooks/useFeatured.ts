@@ -34,7 +34,7 @@ export function useFeatured(): UseQueryResult<FeaturedRows> {
   const languages = useSettings((settings) => settings.streamLanguages)
   return useMultipartQuery({
     queryKey: ['featured', languages],
-    fetchReply: () => fetchFeatured(languages),
+    queryFn: () => fetchFeatured(languages),
     select: createFeaturedRows,
   })
 }

@@ -3,7 +3,9 @@ import { useCallback, useEffect } from 'react'
 import { fetchFollowedVideos } from '@/api/follows'
 import type { VideoType } from '@/api/schema.gen'
 import type { CatalogItem, Page, PagedList, VideoItem } from '@/lib/catalogItem'
+import { removeHiddenItems, type Subject } from '@/lib/hiddenSubjects'
 import { findItemIndex } from '@/lib/itemOrder'
+import { useHiddenStore } from '@/stores/hiddenStore'
 import { useProfileStore } from '@/stores/profileStore'
 import { getFollowsKey } from './useFollows'
 import { useIsScreenVisible } from './useIsScreenVisible'
@@ -12,6 +14,7 @@ const STALE_TIME_MS = 10 * 60_000
 /** The next page loads when focus is on one of this many last cards of a row. */
 const PREFETCH_CARD_COUNT = 8
 
+type VideoPages = InfiniteData<Page<VideoItem>>
 type VideoLists = Record<VideoType, PagedList<VideoItem>>
 
 type FollowedVideos = {
@@ -21,8 +24,11 @@ type FollowedVideos = {
   handleItemFocus: (item: CatalogItem) => void
 }
 
-function splitByType({ pages }: InfiniteData<Page<VideoItem>>): VideoLists {
-  const videos = pages.flatMap((page) => page.items)
+function splitByType({ pages }: VideoPages, hiddenSubjects: Subject[]): VideoLists {
+  const videos = removeHiddenItems(
+    pages.flatMap((page) => page.items),
+    hiddenSubjects,
+  )
   const createList = (type: VideoType) => ({
     key: ['followedVideos', type],
     firstPage: { items: videos.filter((video) => video.type === type), nextCursor: null },
@@ -36,6 +42,7 @@ function splitByType({ pages }: InfiniteData<Page<VideoItem>>): VideoLists {
  */
 export function useFollowedVideos(): FollowedVideos {
   const accountId = useProfileStore((state) => state.profileId)
+  const hiddenSubjects = useHiddenStore((state) => state.subjects)
   const {
     data: lists,
     isError,
@@ -48,7 +55,10 @@ export function useFollowedVideos(): FollowedVideos {
     queryFn: ({ pageParam }) => fetchFollowedVideos(accountId, pageParam || undefined),
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
-    select: splitByType,
+    select: useCallback(
+      (pages: VideoPages) => splitByType(pages, hiddenSubjects),
+      [hiddenSubjects],
+    ),
     staleTime: STALE_TIME_MS,
     subscribed: useIsScreenVisible(),
   })

@@ -11,7 +11,7 @@ import {
 } from '@/lib/catalogItem'
 import { useProfileStore } from '@/stores/profileStore'
 import { useActiveAccount } from './useActiveAccount'
-import { useScreenQuery } from './useScreenQuery'
+import { useMultipartQuery } from './useMultipartQuery'
 
 /** A list that failed to load is null. */
 export type Follows = {
@@ -42,7 +42,7 @@ function createFollows(page: FollowsPage, accountId: string): Follows {
 /** The query is disabled while nobody is signed in. */
 export function useFollows(): UseQueryResult<Follows> {
   const accountId = useProfileStore((state) => state.profileId)
-  return useScreenQuery({
+  return useMultipartQuery({
     queryKey: getFollowsKey(accountId),
     queryFn: () => fetchFollows(accountId),
     enabled: useActiveAccount() !== null,

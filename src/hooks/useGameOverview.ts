@@ -53,7 +53,7 @@ export function useGameOverview(gameId: string): UseQueryResult<GameOverview> {
   const languages = useSettings((settings) => settings.streamLanguages)
   return useMultipartQuery({
     queryKey: ['game', gameId, languages],
-    fetchReply: () => fetchGameDetail(gameId, languages),
+    queryFn: () => fetchGameDetail(gameId, languages),
     select: useCallback((detail: GameDetail) => createOverview(detail, languages), [languages]),
   })
 }

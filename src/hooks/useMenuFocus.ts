@@ -36,6 +36,6 @@ export function useMenuFocus(selectedTab: HomeTab): MenuFocus {
       onFocus: () => setFocus({ tab: selectedTab, isProvisional: tracker.isProvisional }),
       onBlur: () => setFocus(null),
     },
-    focusContent: () => tracker.releaseFocus(),
+    focusContent: () => tracker.restoreFocus(),
   }
 }

@@ -1,11 +1,12 @@
-import type { QueryKey, UseQueryResult } from '@tanstack/react-query'
+import type { QueryFunctionContext, QueryKey, UseQueryResult } from '@tanstack/react-query'
 import { fillFailedParts } from '@/lib/replyParts'
 import { useScreenQuery } from './useScreenQuery'
 
 type Options<Reply, Data> = {
   queryKey: QueryKey
   staleTime?: number
-  fetchReply: () => Promise<Reply>
+  enabled?: boolean
+  queryFn: (context: QueryFunctionContext) => Promise<Reply>
   /** Must keep its identity between renders. */
   select: (reply: Reply) => Data
 }
@@ -13,13 +14,13 @@ type Options<Reply, Data> = {
 /** A screen query whose rows can fail singly. A row that fails in a refresh keeps its cards. */
 export function useMultipartQuery<Reply extends object, Data>({
   queryKey,
-  fetchReply,
+  queryFn,
   ...options
 }: Options<Reply, Data>): UseQueryResult<Data> {
   return useScreenQuery<Reply, Data>({
     ...options,
     queryKey,
-    queryFn: async ({ client }) =>
-      fillFailedParts<Reply>(await fetchReply(), client.getQueryData<Reply>(queryKey)),
+    queryFn: async (context) =>
+      fillFailedParts<Reply>(await queryFn(context), context.client.getQueryData<Reply>(queryKey)),
   })
 }

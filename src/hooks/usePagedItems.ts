@@ -25,13 +25,15 @@ export function usePagedItems<Item extends CatalogItem>(
   { key, firstPage, fetchPage }: PagedList<Item>,
   itemsPerLine = 1,
 ): PagedItems<Item> {
+  const firstCursor = firstPage.nextCursor ?? ''
   const { data, hasNextPage, isFetching, fetchNextPage } = useInfiniteQuery({
     queryKey: ['laterPages', ...key],
-    queryFn: fetchPage ? ({ pageParam }) => fetchPage(pageParam) : skipToken,
-    initialPageParam: firstPage.nextCursor ?? '',
+    queryFn: fetchPage ? ({ pageParam }) => fetchPage(pageParam || firstCursor) : skipToken,
+    // A refresh reuses this parameter, and an outdated cursor would leave a gap after the first page.
+    initialPageParam: '',
     // A cursor that comes back a second time would page for ever.
     getNextPageParam: ({ nextCursor }, _pages, _cursor, cursors) =>
-      nextCursor === null || cursors.includes(nextCursor) ? null : nextCursor,
+      nextCursor === null || [firstCursor, ...cursors].includes(nextCursor) ? null : nextCursor,
     // Only fetchNextPage starts the query. From then on it refreshes like the first page.
     enabled: (query) => query.state.data !== undefined && firstPage.nextCursor !== null,
     subscribed: useIsScreenVisible(),

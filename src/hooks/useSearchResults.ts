@@ -1,4 +1,4 @@
-import { skipToken, type UseQueryResult } from '@tanstack/react-query'
+import type { UseQueryResult } from '@tanstack/react-query'
 import { useCallback } from 'react'
 import type { SearchResults } from '@/api/schema.gen'
 import { searchCatalog, searchChannels, searchGames, searchStreams } from '@/api/search'
@@ -11,7 +11,7 @@ import {
 } from '@/lib/catalogItem'
 import { parseSearchText } from '@/lib/search'
 import { useDebouncedValue } from './useDebouncedValue'
-import { useScreenQuery } from './useScreenQuery'
+import { useMultipartQuery } from './useMultipartQuery'
 
 const SEARCH_DELAY_MS = 400
 
@@ -51,9 +51,10 @@ function createLists({ streams, channels, games }: SearchResults, searchText: st
 export function useSearchResults(text: string, isSubmitted = false): Search | null {
   const validText = parseSearchText(text) ?? ''
   const searchText = useDebouncedValue(validText, validText && !isSubmitted ? SEARCH_DELAY_MS : 0)
-  const query = useScreenQuery({
+  const query = useMultipartQuery({
     queryKey: ['search', searchText],
-    queryFn: searchText ? ({ signal }) => searchCatalog(searchText, signal) : skipToken,
+    queryFn: ({ signal }) => searchCatalog(searchText, signal),
+    enabled: searchText !== '',
     select: useCallback((results: SearchResults) => createLists(results, searchText), [searchText]),
   })
   return searchText ? { searchText, query } : null

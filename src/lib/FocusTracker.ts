@@ -36,6 +36,8 @@ export class FocusTracker {
   private readonly targets = new Map<string, FocusTarget>()
   private readonly mountPendingIds = new Set<string>()
   private focusedId: string | null = null
+  /** The target from which focus entered the current group. */
+  private originId: string | null = null
   private removedTarget: FocusTarget | undefined
   private needsRequest = false
   private isUpdateScheduled = false
@@ -83,6 +85,12 @@ export class FocusTracker {
     this.scheduleUpdate()
   }
 
+  /** Returns focus to where it was before it entered the current group, else to the default target. */
+  restoreFocus(): void {
+    if (this.originId && this.targets.has(this.originId)) this.focusTarget(this.originId)
+    else this.releaseFocus()
+  }
+
   /** Records the platform's focus event. */
   recordFocus(id: string): void {
     if (id === this.focusedId) {
@@ -92,7 +100,7 @@ export class FocusTracker {
     // Android focuses an arbitrary view when the focused one is removed or blocked.
     const isViewerChoice = this.isActive && !this.isUpdateScheduled && !this.retryTimer
     if (isViewerChoice) {
-      this.focusedId = id
+      this.setFocusedId(id)
       this.isProvisional = false
     }
   }
@@ -120,8 +128,14 @@ export class FocusTracker {
 
   private selectTarget(id: string, isProvisional: boolean): void {
     this.needsRequest ||= id !== this.focusedId
-    this.focusedId = id
+    this.setFocusedId(id)
     this.isProvisional = isProvisional
+  }
+
+  private setFocusedId(id: string): void {
+    const previousGroupId = this.focusedId && this.targets.get(this.focusedId)?.groupId
+    if (previousGroupId !== this.targets.get(id)?.groupId) this.originId = this.focusedId
+    this.focusedId = id
   }
 
   private sendRequest(requestCount: number): void {

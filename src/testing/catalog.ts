@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import type { ChannelDetail, Featured, GameDetail } from '@/api/schema.gen'
+import { getChannelSubject } from '@/lib/hiddenSubjects'
+import { setSubjectHidden } from '@/stores/hiddenStore'
 import {
   createChannel,
   createClip,
@@ -66,6 +68,11 @@ export function addCatalogReplies(services = createTestServices()): TestServices
   services.api.setReply('GET /games/1', createGameDetail())
   services.api.setReply('GET /channels/1', createChannelDetail())
   return services
+}
+
+export function hideChannel(number: number): Promise<void> {
+  const subject = getChannelSubject({ ...createChannel(number), kind: 'channel' })
+  return runAction(() => setSubjectHidden(subject, true))
 }
 
 const matchTitle = (title: string) => ({ name: new RegExp(`^${title}( · |$)`) })

@@ -1,17 +1,17 @@
 import { screen } from '@testing-library/react-native'
 import { FlatList } from 'react-native'
 import type { Video } from '@/api/schema.gen'
-import { setSubjectHidden } from '@/stores/hiddenStore'
+import { REFRESH_INTERVAL_MS } from '@/hooks/useScreenQuery'
 import { createFollowsPage, createSignedInServices } from '@/testing/accounts'
-import { createNumbers, getCard } from '@/testing/catalog'
+import { createNumbers, getCard, hideChannel } from '@/testing/catalog'
 import { createChannel, createGame, createPage, createVideo } from '@/testing/fixtures'
 import {
   advanceTime,
   getFocusedLabel,
+  holdOk,
   moveFocusTo,
   pressBack,
   pressOk,
-  runAction,
 } from '@/testing/remote'
 import { renderApp } from '@/testing/renderApp'
 import type { TestServices } from '@/testing/testServices'
@@ -44,6 +44,15 @@ describe('rows', () => {
     expect(screen.getByText('2 live')).toBeOnTheScreen()
   })
 
+  it('leaves a hidden channel out of that count', async () => {
+    await openTab()
+    await hideChannel(8)
+
+    await pressBack()
+
+    expect(screen.getByText('1 live')).toBeOnTheScreen()
+  })
+
   it('has exactly 230 cards for 230 live channels, one of which is listed twice', async () => {
     services.api.setReply('GET /follows', createFollowsPage([...createNumbers(230), 100]))
 
@@ -73,6 +82,46 @@ describe('rows', () => {
 
     expect(screen.getByText('This row didn’t load.')).toBeOnTheScreen()
     expect(getFocusedLabel()).toMatch(/^Stream 7/)
+  })
+})
+
+it('keeps the card menu open when its row loses the last card', async () => {
+  const games = createPage([createGame(5)])
+  services.api.setReply('GET /follows', createFollowsPage([7], { games }))
+  await openTab()
+  await holdOk(getCard('Game 5'))
+  services.api.setReply('GET /follows', createFollowsPage([7]))
+
+  await advanceTime(REFRESH_INTERVAL_MS)
+
+  expect(getFocusedLabel()).toBe('Go to Game 5')
+})
+
+describe('a refresh', () => {
+  const games = createPage([createGame(5), createGame(6)])
+
+  it('keeps the cards of a row that fails in it', async () => {
+    services.api.setReply('GET /follows', createFollowsPage([7], { games }))
+    await openTab()
+    services.api.setReply('GET /follows', createFollowsPage([7], { games: null }))
+
+    await advanceTime(REFRESH_INTERVAL_MS)
+
+    expect(getCard('Game 5')).toBeOnTheScreen()
+  })
+
+  it.each([
+    ['the first channel goes live', [], [7]],
+    ['the last channel goes offline', [7], []],
+  ])('keeps the focus when %s', async (_change, oldNumbers, newNumbers) => {
+    services.api.setReply('GET /follows', createFollowsPage(oldNumbers, { games }))
+    await openTab()
+    await moveFocusTo(getCard('Game 6'))
+    services.api.setReply('GET /follows', createFollowsPage(newNumbers, { games }))
+
+    await advanceTime(REFRESH_INTERVAL_MS)
+
+    expect(getFocusedLabel()).toBe('Game 6')
   })
 })
 
@@ -111,6 +160,15 @@ describe('videos', () => {
     setVideoPages([])
 
     await openTab()
+
+    expect(getCard('Video 9')).toBeOnTheScreen()
+  })
+
+  it('skips a page whose videos are all hidden', async () => {
+    setVideoPages([createVideo(1, { channelId: '8' })])
+    await openTab()
+
+    await hideChannel(8)
 
     expect(getCard('Video 9')).toBeOnTheScreen()
   })
@@ -161,9 +219,7 @@ describe('states', () => {
     services.api.setReply('GET /follows', createFollowsPage([7]))
     await openTab()
 
-    await runAction(() =>
-      setSubjectHidden({ kind: 'channel', id: '7', name: 'Channel7', login: 'channel7' }, true),
-    )
+    await hideChannel(7)
 
     expect(getFocusedLabel()).toBe('Browse live streams')
   })
@@ -191,7 +247,7 @@ describe('states', () => {
     await openTab()
     services.api.setError('GET /follows', 401, 'sign_in_expired')
 
-    await advanceTime(120_000)
+    await advanceTime(REFRESH_INTERVAL_MS)
     await pressOk(screen.getByRole('button', { name: 'Not now' }))
 
     expect(getFocusedLabel()).toMatch(/^Stream 1/)

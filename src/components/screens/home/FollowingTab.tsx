@@ -1,4 +1,3 @@
-import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { NoLiveFollows } from '@/components/features/follows/NoLiveFollows'
 import { QueryBoundary } from '@/components/features/status/QueryBoundary'
@@ -9,7 +8,7 @@ import { FollowedVideoRow } from '@/components/sections/follows/FollowedVideoRow
 import { HeroLayout } from '@/components/sections/home/HeroLayout'
 import { HeroSkeleton } from '@/components/sections/home/HeroSkeleton'
 import { TabLabel } from '@/components/sections/home/TabLabel'
-import { TabLayout } from '@/components/sections/home/TabLayout'
+import { TabTitle } from '@/components/sections/home/TabTitle'
 import { useFollows, type Follows } from '@/hooks/useFollows'
 import { useVisibleItems } from '@/hooks/useVisibleItems'
 
@@ -19,31 +18,25 @@ export function FollowingTab() {
   const [firstStream] = useVisibleItems(query.data?.streams.firstPage.items)
   const onRetry = () => void query.refetch()
 
-  function renderRows({ games, channels }: Follows, firstRow: ReactElement) {
+  function renderFollows({ streams, games, channels }: Follows) {
     return (
-      <RowList>
-        {firstRow}
-        <PartRow title={t('follows.rows.games')} list={games} onRetry={onRetry} />
-        <FollowedVideoRow type="archive" />
-        <FollowedVideoRow type="highlight" />
-        <PartRow title={t('follows.rows.channels')} list={channels} onRetry={onRetry} />
-      </RowList>
+      <HeroLayout
+        initialItem={firstStream}
+        fallbackHeader={<TabTitle title={t('common.menu.following')} />}
+      >
+        <RowList>
+          {firstStream ? (
+            <CardRow title={t('follows.rows.live')} list={streams} focusPriority="default" />
+          ) : (
+            <NoLiveFollows hasFollows={channels?.firstPage.items.length !== 0} />
+          )}
+          <PartRow title={t('follows.rows.games')} list={games} onRetry={onRetry} />
+          <FollowedVideoRow type="archive" />
+          <FollowedVideoRow type="highlight" />
+          <PartRow title={t('follows.rows.channels')} list={channels} onRetry={onRetry} />
+        </RowList>
+      </HeroLayout>
     )
-  }
-
-  function renderFollows(follows: Follows) {
-    if (!firstStream) {
-      const hasFollows = follows.channels?.firstPage.items.length !== 0
-      return (
-        <TabLayout title={t('common.menu.following')}>
-          {renderRows(follows, <NoLiveFollows hasFollows={hasFollows} />)}
-        </TabLayout>
-      )
-    }
-    const liveRow = (
-      <CardRow title={t('follows.rows.live')} list={follows.streams} focusPriority="default" />
-    )
-    return <HeroLayout initialItem={firstStream}>{renderRows(follows, liveRow)}</HeroLayout>
   }
 
   const isEmpty = query.data !== undefined && !firstStream

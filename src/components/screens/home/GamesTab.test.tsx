@@ -89,6 +89,32 @@ it('mounts no more cards at the 900th of 1,000 than at the 120th', async () => {
   expect(earlyCount).toBeLessThanOrEqual(66)
 })
 
+describe('OK on the selected menu item', () => {
+  it('returns to the game that had focus', async () => {
+    await openGames()
+    await moveFocusTo(getCard('Game 3'))
+    await pressBack()
+
+    await pressOk()
+
+    expect(getFocusedLabel()).toBe('Game 3')
+  })
+
+  it('returns to a scrolled grid whose first game is unmounted', async () => {
+    setPages(createNumbers(300))
+    await openGames()
+    await scrollList(getCard('Game 1'), 20 * LINE_HEIGHT, 50 * LINE_HEIGHT)
+    await moveFocusTo(getCard('Game 121'))
+    setPages(createNumbers(300, 31))
+    await advanceTime(REFRESH_INTERVAL_MS)
+    await pressBack()
+
+    await pressOk()
+
+    expect(getFocusedLabel()).toBe('Game 121')
+  })
+})
+
 describe('paging', () => {
   it('passes over an empty page and a repeated one', async () => {
     setPages([1, 2], [], [1, 2], [2, 3])
@@ -131,6 +157,21 @@ describe('paging', () => {
     await scrollList(getCard('Game 1'), 0, LINE_HEIGHT)
 
     expect(services.api.getRequests('GET /games')).toHaveLength(2)
+  })
+
+  it('refreshes the later pages from the first page’s current cursor', async () => {
+    setPages([1], [2])
+    await openGames()
+    await advanceTime(1000)
+    await scrollList(getCard('Game 1'), 0, LINE_HEIGHT)
+    services.api.setReply('GET /games', ({ params }) =>
+      params.cursor ? createPage([createGame(2)]) : createPage([createGame(1)], 'current'),
+    )
+
+    await advanceTime(REFRESH_INTERVAL_MS)
+    await advanceTime(REFRESH_INTERVAL_MS)
+
+    expect(services.api.getRequests('GET /games').at(-1)?.params).toEqual({ cursor: 'current' })
   })
 
   it('retries a failed page by itself', async () => {

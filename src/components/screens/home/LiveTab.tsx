@@ -14,7 +14,11 @@ import { useSettings } from '@/stores/settingsStore'
 export function LiveTab() {
   const { t } = useTranslation()
   const query = useLiveOverview()
-  const [firstStream] = useVisibleItems(query.data?.topStreams.firstPage.items)
+  const [topStream] = useVisibleItems(query.data?.topStreams.firstPage.items)
+  const [gameStream] = useVisibleItems(
+    query.data?.gameRows.flatMap((row) => row.streams.firstPage.items),
+  )
+  const firstStream = topStream ?? gameStream
   const hasLanguageFilter = useSettings((settings) => settings.streamLanguages.length > 0)
 
   function renderOverview({ topStreams, gameRows }: LiveOverview) {
@@ -36,7 +40,12 @@ export function LiveTab() {
           <CardRow title={t('common.mostWatched')} list={topStreams} focusPriority="default" />
           <ContinueWatchingRow />
           {gameRows.map(({ gameId, gameName, streams }) => (
-            <CardRow key={gameId} title={gameName} list={streams} />
+            <CardRow
+              key={gameId}
+              title={gameName}
+              list={streams}
+              focusPriority={topStream ? undefined : 'default'}
+            />
           ))}
         </RowList>
       </HeroLayout>

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { FlatList } from 'react-native'
 import { Focusable } from '@/components/primitives/Focusable'
+import { REFRESH_INTERVAL_MS } from '@/hooks/useScreenQuery'
 import { openHomeTab } from '@/navigation/actions'
 import { loadProfile } from '@/stores/profileStore'
 import { addRecentSearch } from '@/stores/recentSearchStore'
@@ -162,6 +163,15 @@ describe.each([
 })
 
 describe('states', () => {
+  it('keeps the matches of a tab that fails in a refresh', async () => {
+    await searchFor('ne')
+    services.api.setReply('GET /search', createSearchResults(7, { streams: null }))
+
+    await advanceTime(REFRESH_INTERVAL_MS)
+
+    expect(screen.getByText('Stream 7')).toBeOnTheScreen()
+  })
+
   it('shows a skeleton while loading', async () => {
     services.api.setNoReply('GET /search')
 

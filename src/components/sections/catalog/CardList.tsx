@@ -88,8 +88,7 @@ export function CardList({
     [indexShift, cardWidth, focusPriority, handleFocus, onItemPress, onItemLongPress],
   )
 
-  if (isEmpty) return emptyState
-  return (
+  const cards = (
     <>
       {header}
       <FocusGroup trap={['right']} style={!isRow && styles.grid}>
@@ -122,6 +121,11 @@ export function CardList({
           contentContainerStyle={styles.content}
         />
       </FocusGroup>
+    </>
+  )
+  return (
+    <>
+      {isEmpty ? emptyState : cards}
       {menuItem && <CardMenu item={menuItem} onClose={() => setMenuItem(null)} />}
     </>
   )

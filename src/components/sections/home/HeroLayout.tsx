@@ -7,14 +7,16 @@ import { colors } from '@/tokens/theme'
 import { HeroHeader } from './HeroHeader'
 
 type Props = {
-  initialItem: MediaItem
+  initialItem: MediaItem | undefined
+  /** Replaces the header while there is no `initialItem`. The rows stay mounted across the change. */
+  fallbackHeader?: ReactNode
   children: ReactNode
 }
 
 /** Rows of cards under a header that follows the focus. */
-export function HeroLayout({ initialItem, children }: Props) {
+export function HeroLayout({ initialItem, fallbackHeader, children }: Props) {
   const styles = useStyles()
-  const [focusedItem, setFocusedItem] = useState<CatalogItem>(initialItem)
+  const [focusedItem, setFocusedItem] = useState<CatalogItem | undefined>(initialItem)
   // A count, because the next card's focus can arrive before the previous card's blur.
   const [liveFocusCount, setLiveFocusCount] = useState(0)
   const trackCardFocus = useCallback((item: CatalogItem) => {
@@ -25,10 +27,16 @@ export function HeroLayout({ initialItem, children }: Props) {
   }, [])
   return (
     <>
-      <HeroHeader item={focusedItem} isLiveCardFocused={liveFocusCount > 0} />
+      {initialItem ? (
+        <HeroHeader item={focusedItem ?? initialItem} isLiveCardFocused={liveFocusCount > 0} />
+      ) : (
+        fallbackHeader
+      )}
       <CardFocusContext value={trackCardFocus}>{children}</CardFocusContext>
       {/* A row of games is tall enough to reach under the scrim. */}
-      {focusedItem.kind !== 'game' && <FocusTransparentView style={styles.nextRowScrim} />}
+      {initialItem && focusedItem?.kind !== 'game' && (
+        <FocusTransparentView style={styles.nextRowScrim} />
+      )}
     </>
   )
 }

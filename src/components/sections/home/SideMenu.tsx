@@ -13,6 +13,7 @@ import { useFollows } from '@/hooks/useFollows'
 import { useMenuFocus } from '@/hooks/useMenuFocus'
 import { useMotion } from '@/hooks/useMotion'
 import { useBackKey } from '@/hooks/useRemote'
+import { useVisibleItems } from '@/hooks/useVisibleItems'
 import { openHomeTab, openUserSelect } from '@/navigation/actions'
 import type { HomeTab } from '@/navigation/routes'
 import { createStyles } from '@/tokens/styles'
@@ -27,7 +28,7 @@ export function SideMenu({ tabs, selectedTab }: Props) {
   const { hasFocus, isExpanded, focusHandlers, focusContent } = useMenuFocus(selectedTab)
   const selectedItemRef = useRef<FocusHandle>(null)
   useBackKey(hasFocus ? undefined : () => selectedItemRef.current?.requestFocus())
-  const liveCount = useFollows().data?.streams.firstPage.items.length ?? 0
+  const liveCount = useVisibleItems(useFollows().data?.streams.firstPage.items).length
   const followingDetail = liveCount > 0 ? t('follows.liveCount', { value: liveCount }) : undefined
 
   return (

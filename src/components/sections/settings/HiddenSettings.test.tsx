@@ -102,6 +102,16 @@ describe('hiding a game', () => {
     expect(getFocusedLabel()).toMatch(/^Stream 9 /)
   })
 
+  it('keeps the other rows when it filled the first one', async () => {
+    services.api.setReply('GET /live', { ...createLivePage(), gameRows: [createGameRow('2', 8)] })
+    await renderApp(services)
+    await hideFromCard('Stream 1', 'Game 1')
+
+    await relaunchApp(services)
+
+    expect(getFocusedLabel()).toMatch(/^Stream 8 /)
+  })
+
   it('removes it from the Games tab', async () => {
     await renderApp(services)
     await hideFromCard('Stream 1', 'Game 1')

@@ -1,0 +1,23 @@
+import { Text } from '@/components/primitives/Text'
+import { createStyles } from '@/tokens/styles'
+import { layout } from '@/tokens/theme'
+
+type Props = { title: string }
+
+/** A Home tab's title. It ends `layout.focusInset` above the tab's content. */
+export function TabTitle({ title }: Props) {
+  const styles = useStyles()
+  return (
+    <Text variant="title" role="heading" style={styles.title}>
+      {title}
+    </Text>
+  )
+}
+
+const useStyles = createStyles({
+  title: {
+    height: layout.contentTop - layout.focusInset,
+    paddingTop: 25,
+    paddingLeft: layout.focusInset,
+  },
+})
