@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla'
 import type { ChatRoomState } from '@/api/schema.gen'
 import { ChatLog, type ChatEntry } from '@/lib/chat/ChatLog'
 
-/** `closed` is final: the channel is suspended or no longer exists. */
+/** `closed` is final: the channel is suspended, or it or the video no longer exists. */
 export type ChatStatus = 'connecting' | 'connected' | 'reconnecting' | 'closed'
 
 type ChatFeedState = {

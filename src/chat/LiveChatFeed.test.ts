@@ -74,6 +74,19 @@ describe('delay', () => {
     },
   )
 
+  test.each(['failed', 'ended'] as const)(
+    'does not apply once the video has %s',
+    async (status) => {
+      const { emitMessages, listTexts, playbackStore } = await startFeed(300)
+      playbackStore.setState({ status, broadcasterLatencySec: null })
+
+      emitMessages(createMessage(1))
+      await advanceSeconds(0.25)
+
+      expect(listTexts()).toEqual(['text 1'])
+    },
+  )
+
   test('shows at once the recent messages that the video has passed', async () => {
     const { emitJoined, listTexts } = await startFeed(6)
 

@@ -1,4 +1,5 @@
 import type { ChatMessage, ChatServerEvent } from '@/api/schema.gen'
+import { isFinished } from '@/playback/status'
 import type { PlaybackController } from '@/playback/types'
 import type { NetworkService } from '@/services/network/types'
 import { ChatFeed } from './ChatFeed'
@@ -9,7 +10,7 @@ const BATCH_INTERVAL_MS = 250
 const LARGE_BATCH_INTERVAL_MS = 500
 const LARGE_BATCH_SIZE = 6
 /** Applies until the video's latency is known. It is above the usual latency. */
-const INITIAL_DELAY_MS = 10_000
+const ASSUMED_LATENCY_SEC = 10
 
 type Options = {
   network: NetworkService
@@ -21,7 +22,7 @@ type Options = {
 
 /** A channel's live chat, delayed by the video's latency. */
 export class LiveChatFeed extends ChatFeed {
-  private delayMs = INITIAL_DELAY_MS
+  private latencySec = ASSUMED_LATENCY_SEC
   private batchTimer: ReturnType<typeof setTimeout> | undefined
 
   constructor(private readonly options: Options) {
@@ -95,11 +96,12 @@ export class LiveChatFeed extends ChatFeed {
   }
 
   private publishBatch(): void {
-    // While the video reloads its latency is unknown, and the last delay holds.
-    const { broadcasterLatencySec } = this.options.playbackStore.getState()
-    if (broadcasterLatencySec !== null) this.delayMs = broadcasterLatencySec * 1000
+    const playback = this.options.playbackStore.getState()
+    // While the video reloads its latency is unknown, and the last value holds.
+    this.latencySec = playback.broadcasterLatencySec ?? this.latencySec
+    const delayMs = isFinished(playback) ? 0 : this.latencySec * 1000
 
-    const batchSize = this.isPaused ? 0 : this.log.releaseMessages(performance.now() - this.delayMs)
+    const batchSize = this.isPaused ? 0 : this.log.releaseMessages(performance.now() - delayMs)
     this.publishEntries()
 
     clearTimeout(this.batchTimer)

@@ -95,6 +95,16 @@ test('requests nothing after the last page', async () => {
   expect(listRequestOffsets()).toEqual([85])
 })
 
+test('closes, and requests no more, when the video no longer exists', async () => {
+  const { api, feed, listRequestOffsets } = await startFeed()
+  api.setError(ROUTE, 404, 'not_found')
+
+  await advanceSeconds(60)
+
+  expect(listRequestOffsets()).toEqual([85, 105, 125])
+  expect(feed.store.getState().status).toBe('closed')
+})
+
 test('requests the play position again after an empty page’s delay', async () => {
   const { listRequestOffsets } = await startFeed(() => ({
     items: [],

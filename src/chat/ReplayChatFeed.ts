@@ -1,5 +1,5 @@
 import { fetchReplayPage } from '@/api/chat'
-import { getRetryDelay } from '@/api/client'
+import { getRetryDelay, hasErrorCode } from '@/api/client'
 import type { ReplayPage } from '@/api/schema.gen'
 import type { PlaybackController } from '@/playback/types'
 import { ChatFeed } from './ChatFeed'
@@ -82,8 +82,7 @@ export class ReplayChatFeed extends ChatFeed {
       const page = await fetchReplayPage(this.options.videoId, fromSec)
       if (seekCount === this.seekCount) this.addPage(page, fromSec)
     } catch (error) {
-      this.store.setState({ status: 'reconnecting' })
-      this.scheduleRetry(getRetryDelay(error, RETRY_DELAY_MS))
+      this.handleError(error)
     }
     this.isFetching = false
     this.followPosition()
@@ -94,6 +93,16 @@ export class ReplayChatFeed extends ChatFeed {
     if (retryAfterSec) return this.scheduleRetry(retryAfterSec * 1000)
     for (const message of items) this.log.enqueueMessage(message, message.offsetSec ?? fromSec)
     this.nextOffsetSec = nextOffsetSec
+  }
+
+  private handleError(error: unknown): void {
+    if (hasErrorCode(error, 'not_found')) {
+      this.nextOffsetSec = null
+      this.store.setState({ status: 'closed' })
+    } else {
+      this.store.setState({ status: 'reconnecting' })
+      this.scheduleRetry(getRetryDelay(error, RETRY_DELAY_MS))
+    }
   }
 
   private scheduleRetry(delayMs: number): void {

@@ -1,10 +1,15 @@
 import type { Messages } from '../en'
 
 export const chat: Messages['chat'] = {
-  live: { title: 'Chat', emptyBody: 'Neue Nachrichten erscheinen hier passend zum Video.' },
+  live: {
+    title: 'Chat',
+    emptyBody: 'Neue Nachrichten erscheinen hier passend zum Video.',
+    closed: 'Der Chat dieses Kanals ist geschlossen',
+  },
   replay: {
     title: 'Chat-Aufzeichnung',
     emptyBody: 'Nachrichten erscheinen, sobald das Video sie erreicht.',
+    closed: 'Der Chat dieses Videos ist nicht mehr verfügbar',
   },
   reading: { title: 'Chat pausiert', scroll: 'Blättern', resume: 'Chat fortsetzen' },
   noReplay: {
@@ -14,7 +19,6 @@ export const chat: Messages['chat'] = {
   loading: 'Chat wird geladen',
   empty: 'Noch keine Nachrichten',
   reconnecting: 'Verbindung wird wiederhergestellt',
-  closed: 'Der Chat dieses Kanals ist geschlossen',
   cleared: 'Die Moderation hat den Chat geleert',
   deleted: 'Nachricht gelöscht',
   announcement: 'Ankündigung',

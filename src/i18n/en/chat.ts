@@ -1,6 +1,14 @@
 export const chat = {
-  live: { title: 'Chat', emptyBody: 'New messages appear here in step with the video.' },
-  replay: { title: 'Chat replay', emptyBody: 'Messages appear here as the video reaches them.' },
+  live: {
+    title: 'Chat',
+    emptyBody: 'New messages appear here in step with the video.',
+    closed: 'This channel’s chat is closed',
+  },
+  replay: {
+    title: 'Chat replay',
+    emptyBody: 'Messages appear here as the video reaches them.',
+    closed: 'This video’s chat is no longer available',
+  },
   reading: { title: 'Chat paused', scroll: 'Scroll', resume: 'Resume chat' },
   noReplay: {
     title: 'This clip has no chat',
@@ -9,7 +17,6 @@ export const chat = {
   loading: 'Loading chat',
   empty: 'No messages yet',
   reconnecting: 'Reconnecting',
-  closed: 'This channel’s chat is closed',
   cleared: 'A moderator cleared the chat',
   deleted: 'Message deleted',
   announcement: 'Announcement',

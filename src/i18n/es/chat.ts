@@ -1,10 +1,15 @@
 import type { Messages } from '../en'
 
 export const chat: Messages['chat'] = {
-  live: { title: 'Chat', emptyBody: 'Los mensajes nuevos aparecen aquí al ritmo del vídeo.' },
+  live: {
+    title: 'Chat',
+    emptyBody: 'Los mensajes nuevos aparecen aquí al ritmo del vídeo.',
+    closed: 'El chat de este canal está cerrado',
+  },
   replay: {
     title: 'Chat grabado',
     emptyBody: 'Los mensajes aparecen cuando el vídeo llega a ellos.',
+    closed: 'El chat de este vídeo ya no está disponible',
   },
   reading: { title: 'Chat en pausa', scroll: 'Desplazar', resume: 'Reanudar chat' },
   noReplay: {
@@ -14,7 +19,6 @@ export const chat: Messages['chat'] = {
   loading: 'Cargando el chat',
   empty: 'Aún no hay mensajes',
   reconnecting: 'Reconectando',
-  closed: 'El chat de este canal está cerrado',
   cleared: 'Un moderador ha vaciado el chat',
   deleted: 'Mensaje eliminado',
   announcement: 'Anuncio',

@@ -27,7 +27,8 @@ export function ChatFeedView({ item, ...listProps }: Props) {
   const roomState = useStore(feed.store, (state) => state.roomState)
   const isEmpty = useStore(feed.store, (state) => state.entries.length === 0 && !state.wasCleared)
   const hasRecentMessages = useStore(feed.store, (state) => state.hasRecentMessages)
-  useEffect(() => feed.setPaused(isReading), [feed, isReading])
+  // A panel that opens for reading has no messages yet, and a paused feed would add none.
+  useEffect(() => feed.setPaused(isReading && !isEmpty), [feed, isReading, isEmpty])
 
   const isLoading = status === 'connecting' || (status === 'connected' && hasRecentMessages)
   const kind = item.kind === 'live' ? 'live' : 'replay'
@@ -46,7 +47,7 @@ export function ChatFeedView({ item, ...listProps }: Props) {
         {status === 'reconnecting' && (
           <ChatNote icon="refresh-cw" text={t('chat.reconnecting')} tone="warning" />
         )}
-        {status === 'closed' && <ChatNote icon="slash" text={t('chat.closed')} />}
+        {status === 'closed' && <ChatNote icon="slash" text={t(`chat.${kind}.closed`)} />}
       </ChatMessageList>
     </>
   )

@@ -5,6 +5,7 @@ import type { MediaItem } from '@/lib/catalogItem'
 import { openChannel } from '@/navigation/actions'
 import { createSignedInServices } from '@/testing/accounts'
 import {
+  CHAT_DELAY_MS,
   emitChatEvents,
   getChatLines,
   readChatLines,
@@ -19,7 +20,7 @@ import {
   createReplayPage,
 } from '@/testing/chatFixtures'
 import { createClip, createVideo } from '@/testing/fixtures'
-import { pressButton, pressControl, renderPlayer } from '@/testing/player'
+import { pressButton, pressControl, renderPlayer, VIDEO_ITEM } from '@/testing/player'
 import {
   advanceTime,
   getFocusedLabel,
@@ -265,6 +266,25 @@ describe('reading', () => {
     expect(readChatLines()[0]).toBe('Ada text 51')
   })
 
+  test('loads the recent messages when chat was turned off', async () => {
+    const services = await renderChat({ settings: { defaultMode: 'pip' } })
+    await startReading()
+
+    await emitChatEvents(services, { type: 'joined', channelId: '1', messages: createMessages(2) })
+    await advanceTime(CHAT_DELAY_MS)
+
+    expect(readChatLines()).toEqual(['Ada text 1', 'Ada text 2'])
+  })
+
+  test('loads a replay when chat was turned off', async () => {
+    const { api } = await renderChat({ items: [VIDEO_ITEM], settings: { defaultMode: 'pip' } })
+    api.setReply('GET /chat/video-1', createReplayPage)
+
+    await startReading()
+
+    expect(readChatLines()).toEqual(['Ada text 0'])
+  })
+
   test('still applies a deletion', async () => {
     await emitChatEvents(await readBusyChat(), { type: 'delete', id: 'message-150' })
     await advanceTime(250)
@@ -277,7 +297,7 @@ describe('replay', () => {
   const clipWithoutSource: MediaItem = { ...createClip(1, { source: null }), kind: 'clip' }
 
   test.each<[string, MediaItem, string]>([
-    ['past broadcast', { ...createVideo(1), kind: 'vod' }, '0:03 Ada text 3'],
+    ['past broadcast', VIDEO_ITEM, '0:03 Ada text 3'],
     ['highlight', { ...createVideo(1, { type: 'highlight' }), kind: 'vod' }, '0:03 Ada text 3'],
     ['clip', { ...createClip(1), kind: 'clip' }, '10:03 Ada text 603'],
   ])('shows the messages of a %s at their offsets', async (_name, item, expected) => {
