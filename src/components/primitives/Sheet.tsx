@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import Animated from 'react-native-reanimated'
 import { useMotion } from '@/hooks/useMotion'
 import { createStyles } from '@/tokens/styles'
-import { colors, layout, motion, spacing } from '@/tokens/theme'
+import { colors, fill, layout, motion, spacing } from '@/tokens/theme'
 import { KeyHints, type KeyHint } from './KeyHints'
 import { Layer } from './Layer'
 import { Text } from './Text'
@@ -22,16 +23,28 @@ type Props = {
   title: string
   subtitle?: string
   side?: 'left' | 'right'
+  /** The default names Back alone. */
   hints?: KeyHint[]
+  dimsScreen?: boolean
   onClose: () => void
   children: ReactNode
 }
 
 /** A panel of options along one side, which leaves the rest of the screen visible. */
-export function Sheet({ title, subtitle, side = 'right', hints, onClose, children }: Props) {
+export function Sheet({
+  title,
+  subtitle,
+  side = 'right',
+  hints,
+  dimsScreen = false,
+  onClose,
+  children,
+}: Props) {
+  const { t } = useTranslation()
   const styles = useStyles()
   return (
     <Layer onClose={onClose}>
+      {dimsScreen && <View style={styles.scrim} />}
       <Animated.View
         role="dialog"
         aria-label={title}
@@ -50,11 +63,9 @@ export function Sheet({ title, subtitle, side = 'right', hints, onClose, childre
         <ScrollView snapToAlignment="item" showsVerticalScrollIndicator={false}>
           {children}
         </ScrollView>
-        {hints && (
-          <View style={styles.inset}>
-            <KeyHints hints={hints} />
-          </View>
-        )}
+        <View style={styles.inset}>
+          <KeyHints hints={hints ?? [{ keys: 'back', label: t('common.close') }]} />
+        </View>
       </Animated.View>
     </Layer>
   )
@@ -63,6 +74,7 @@ export function Sheet({ title, subtitle, side = 'right', hints, onClose, childre
 const OUTER_PADDING = layout.overscanX - spacing.md
 
 const useStyles = createStyles({
+  scrim: { ...fill, backgroundColor: colors.lightScrim, pointerEvents: 'none' },
   sheet: {
     position: 'absolute',
     top: 0,

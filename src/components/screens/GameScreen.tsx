@@ -21,7 +21,8 @@ export function GameScreen({ route }: ScreenProps<'Game'>) {
       >
         {(overview) => (
           <SubjectLayout
-            backdropUrl={streams[0]?.posterUrl}
+            backdropUrl={streams[0]?.posterUrl ?? overview.game.boxArtUrl}
+            isBackdropBlurred
             header={<GameHeader game={overview.game} streams={overview.streams && streams} />}
           >
             <GameRows overview={overview} onRetry={() => void query.refetch()} />

@@ -40,7 +40,7 @@ export const common = {
   },
   noConnection: {
     title: 'No connection',
-    offlineBody: 'This screen will carry on by itself as soon as you’re back online.',
+    offlineBody: 'We’ll carry on as soon as you’re back online.',
     unreachableBody: 'Tallylight isn’t answering. Check your network, then try again.',
   },
   loadFailed: {

@@ -1,4 +1,4 @@
-import { memo } from 'react'
+import { createContext, memo, use } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Avatar } from '@/components/primitives/Avatar'
@@ -15,6 +15,9 @@ import { CARD_TEXT_GAP, getCardSize } from './cardSizes'
 import { getCardLabel, getCardText } from './cardText'
 
 export const CARD_GAP = spacing.lg
+
+/** True where every card belongs to one channel, so that none repeats its name and avatar. */
+export const IsChannelScreenContext = createContext(false)
 
 type Props = {
   item: CatalogItem
@@ -40,7 +43,8 @@ export const CatalogCard = memo(function CatalogCard({
   const styles = useStyles()
   const scale = useScale()
   const size = getCardSize(item.kind, width)
-  const { title, details } = getCardText(item)
+  const omitsChannel = use(IsChannelScreenContext)
+  const { title, details } = getCardText(item, omitsChannel)
   const align = item.kind === 'channel' ? 'center' : 'left'
   return (
     <ScrollSnapItem offset={layout.focusInset * scale} style={styles.cell}>
@@ -57,7 +61,7 @@ export const CatalogCard = memo(function CatalogCard({
         <CardFocusReporter item={item} />
         <CardArt item={item} size={size} />
         <View style={styles.footer}>
-          {(item.kind === 'live' || item.kind === 'vod') && (
+          {!omitsChannel && (item.kind === 'live' || item.kind === 'vod') && (
             <Avatar url={item.avatarUrl} size={28} />
           )}
           <View style={styles.text}>

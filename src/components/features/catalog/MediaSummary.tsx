@@ -8,7 +8,7 @@ import { LANGUAGE_NAMES } from '@/i18n/languageNames'
 import type { MediaItem } from '@/lib/catalogItem'
 import { formatDuration, joinDetails } from '@/lib/format'
 import { createStyles } from '@/tokens/styles'
-import { spacing, typography } from '@/tokens/theme'
+import { spacing } from '@/tokens/theme'
 import { LiveTag } from './LiveTag'
 
 type Props = { item: MediaItem }
@@ -28,7 +28,7 @@ export const MediaSummary = memo(function MediaSummary({ item }: Props) {
             : joinDetails(formatAge(item.createdAt), formatDuration(item.durationSec))}
         </Text>
       </View>
-      <Text variant="display" role="heading" numberOfLines={2} style={styles.title}>
+      <Text variant="display" role="heading" numberOfLines={2}>
         {item.title || item.displayName}
       </Text>
       <View style={styles.line}>
@@ -49,9 +49,9 @@ export const MediaSummary = memo(function MediaSummary({ item }: Props) {
 })
 
 const useStyles = createStyles({
-  summary: { gap: 14 },
+  // The height fits a title of two lines.
+  summary: { height: 154, gap: 14 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm + 2 },
   status: { height: 18 },
-  title: { height: typography.display.lineHeight * 2 },
   channel: { flex: 1 },
 })

@@ -14,13 +14,16 @@ type Props = { item: ChannelItem | GameItem }
 
 /** A channel's or a game's artwork and name in large type. */
 export function SubjectSummary({ item }: Props) {
-  useTranslation()
+  const { t } = useTranslation()
   const styles = useStyles()
   const { title, details } = getCardText(item)
   return (
     <View style={styles.summary}>
       <CardArt item={item} size={getCardSize(item.kind, CARD_WIDTHS[item.kind])} />
       <View style={styles.text}>
+        <Text variant="label" tone="muted">
+          {t(`catalog.kinds.${item.kind}`)}
+        </Text>
         <Text variant="display" role="heading" numberOfLines={2}>
           {title}
         </Text>

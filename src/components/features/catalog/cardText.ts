@@ -3,7 +3,11 @@ import { formatAge, formatViewCount, formatViewerCount } from '@/i18n/format'
 import type { CatalogItem } from '@/lib/catalogItem'
 import { joinDetails } from '@/lib/format'
 
-export function getCardText(item: CatalogItem): { title: string; details: string } {
+/** With `omitsChannel`, a recording has its age and view count instead of its channel's name. */
+export function getCardText(
+  item: CatalogItem,
+  omitsChannel = false,
+): { title: string; details: string } {
   switch (item.kind) {
     case 'live':
       return {
@@ -11,15 +15,14 @@ export function getCardText(item: CatalogItem): { title: string; details: string
         details: joinDetails(item.displayName, item.gameName),
       }
     case 'vod':
-      return {
-        title: item.title,
-        details: joinDetails(formatAge(item.createdAt), formatViewCount(item.viewCount)),
-      }
-    case 'clip':
-      return {
-        title: item.title,
-        details: joinDetails(formatViewCount(item.viewCount), item.displayName),
-      }
+    case 'clip': {
+      const age = formatAge(item.createdAt)
+      const views = formatViewCount(item.viewCount)
+      const details = omitsChannel
+        ? joinDetails(age, views)
+        : joinDetails(item.displayName, item.kind === 'vod' ? age : views)
+      return { title: item.title, details }
+    }
     case 'game':
       return { title: item.name, details: '' }
     case 'channel':

@@ -10,16 +10,24 @@ export type ControlButtonProps = FocusProps & {
   label: string
   /** The current choice, shown under the label. */
   value?: string
+  /** For a label that changes, so that the other buttons do not move. */
+  hasFixedWidth?: boolean
   onPress: () => void
 }
 
-export function ControlButton({ icon, label, value, ...focusableProps }: ControlButtonProps) {
+export function ControlButton({
+  icon,
+  label,
+  value,
+  hasFixedWidth = false,
+  ...focusableProps
+}: ControlButtonProps) {
   const styles = useStyles()
   return (
     <Focusable
       {...focusableProps}
       label={value === undefined ? label : `${label}: ${value}`}
-      style={styles.button}
+      style={[styles.button, hasFixedWidth && styles.fixedWidth]}
     >
       <Icon name={icon} size={18} />
       <View style={styles.text}>
@@ -48,5 +56,6 @@ const useStyles = createStyles({
     gap: spacing.sm,
     paddingHorizontal: spacing.sm,
   },
+  fixedWidth: { width: 108, flexGrow: 0, flexShrink: 0 },
   text: { flexShrink: 1 },
 })

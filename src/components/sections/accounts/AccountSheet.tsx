@@ -24,12 +24,7 @@ export function AccountSheet({ account, status, onClose }: Props) {
 
   return (
     <>
-      <Sheet
-        title={account.displayName}
-        subtitle={status}
-        hints={[{ keys: 'back', label: t('common.close') }]}
-        onClose={onClose}
-      >
+      <Sheet title={account.displayName} subtitle={status} dimsScreen onClose={onClose}>
         {account.isExpired && (
           <OptionRow
             icon="log-in"

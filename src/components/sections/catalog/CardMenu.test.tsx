@@ -79,14 +79,26 @@ it('stays closed on return from the screen that it opened', async () => {
   expect(getFocusedLabel()).toMatch(/^Stream 2 /)
 })
 
-it('follows the channel for a signed-in viewer', async () => {
-  services = await createSignedInServices()
-  services.api.setReply('PUT /follows/channels/2')
-  await renderApp(services)
-  await runAction(() => openHomeTab('live'))
-  await holdOk(getCard('Stream 2'))
+describe('for a signed-in viewer', () => {
+  beforeEach(async () => {
+    services = await createSignedInServices()
+    services.api.setReply('PUT /follows/channels/2')
+    await renderApp(services)
+    await runAction(() => openHomeTab('live'))
+    await holdOk(getCard('Stream 2'))
+  })
 
-  await pressOk(screen.getByRole('button', { name: 'Follow Channel2' }))
+  it('follows the channel', async () => {
+    await pressOk(screen.getByRole('button', { name: 'Follow Channel2' }))
 
-  expect(services.api.getRequests('PUT /follows/channels/2')).toHaveLength(1)
+    expect(services.api.getRequests('PUT /follows/channels/2')).toHaveLength(1)
+  })
+
+  it('closes when the notice of the first follow opens', async () => {
+    await pressOk(screen.getByRole('button', { name: 'Follow Channel2' }))
+
+    await pressOk(screen.getByRole('button', { name: 'Got it' }))
+
+    expect(screen.queryByRole('button', { name: 'Go to Channel2' })).not.toBeOnTheScreen()
+  })
 })

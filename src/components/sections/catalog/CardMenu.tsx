@@ -1,3 +1,4 @@
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { getCardText } from '@/components/features/catalog/cardText'
 import { Dialog } from '@/components/primitives/Dialog'
@@ -7,6 +8,7 @@ import { useFollow } from '@/hooks/useFollow'
 import type { CatalogItem } from '@/lib/catalogItem'
 import { listSubjects, type Subject } from '@/lib/hiddenSubjects'
 import { openChannel, openGame } from '@/navigation/actions'
+import { useFollowNoticeStore } from '@/stores/followNoticeStore'
 import { setSubjectHidden } from '@/stores/hiddenStore'
 import { showToast } from '@/stores/toastStore'
 import { createStyles } from '@/tokens/styles'
@@ -23,6 +25,11 @@ export function CardMenu({ item, onClose }: Props) {
   const follow = useFollow(mainSubject)
   // The server leaves a clip's game name empty when its lookup fails.
   const subjects = listSubjects(item).filter(({ name }) => name !== '')
+
+  const isFollowNoticeOpen = useFollowNoticeStore(({ target }) => target !== null)
+  useEffect(() => {
+    if (isFollowNoticeOpen) onClose()
+  }, [isFollowNoticeOpen, onClose])
 
   function openSubject({ kind, id }: Subject) {
     onClose()

@@ -54,7 +54,7 @@ export function ChannelHeader({ overview }: Props) {
         <Text variant="figure" tone="muted" numberOfLines={1} style={styles.details}>
           {details}
         </Text>
-        <Text tone="muted" numberOfLines={2} style={styles.description}>
+        <Text numberOfLines={2} style={styles.description}>
           {description}
         </Text>
         <FocusGroup trap={['left', 'right']} style={styles.buttons}>

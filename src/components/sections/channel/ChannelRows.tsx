@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next'
+import { IsChannelScreenContext } from '@/components/features/catalog/CatalogCard'
 import { StatusMessage } from '@/components/primitives/StatusMessage'
 import { FailedRow } from '@/components/sections/catalog/FailedRow'
 import { PartRow } from '@/components/sections/catalog/PartRow'
@@ -34,17 +35,19 @@ export function ChannelRows({ overview, onRetry }: Props) {
     )
   }
   return (
-    <RowList endPadding={ROWS_END_PADDING}>
-      {live?.[0] && <ChannelLiveRow stream={live[0]} />}
-      {!live && <FailedRow title={t('common.live')} onRetry={onRetry} />}
-      {CARD_ROWS.map((row) => (
-        <PartRow
-          key={row}
-          title={t(`catalog.channel.${row}`)}
-          list={overview[row]}
-          onRetry={onRetry}
-        />
-      ))}
-    </RowList>
+    <IsChannelScreenContext value>
+      <RowList endPadding={ROWS_END_PADDING}>
+        {live?.[0] && <ChannelLiveRow stream={live[0]} />}
+        {!live && <FailedRow title={t('common.live')} onRetry={onRetry} />}
+        {CARD_ROWS.map((row) => (
+          <PartRow
+            key={row}
+            title={t(`catalog.channel.${row}`)}
+            list={overview[row]}
+            onRetry={onRetry}
+          />
+        ))}
+      </RowList>
+    </IsChannelScreenContext>
   )
 }

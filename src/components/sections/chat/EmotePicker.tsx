@@ -66,12 +66,14 @@ export function EmotePicker({ emotes, area, onPickCode, onPickMessage, onClose }
         style={[styles.picker, scaleRect(area, scale)]}
       >
         <FocusGroup style={styles.header}>
-          <TabBar
-            tabs={TAB_IDS.map((id) => ({ id, label: t(`chat.composer.tabs.${id}`) }))}
-            selectedId={tabId}
-            focusPriority="default"
-            onSelect={setTabId}
-          />
+          <View style={styles.tabs}>
+            <TabBar
+              tabs={TAB_IDS.map((id) => ({ id, label: t(`chat.composer.tabs.${id}`) }))}
+              selectedId={tabId}
+              focusPriority="default"
+              onSelect={setTabId}
+            />
+          </View>
           {tabId === 'emoji' && (
             <Button
               variant="ghost"
@@ -103,7 +105,8 @@ export function EmotePicker({ emotes, area, onPickCode, onPickMessage, onClose }
 
 const useStyles = createStyles({
   picker: { position: 'absolute', gap: spacing.sm, backgroundColor: colors.canvas },
-  header: { height: 36, flexDirection: 'row', justifyContent: 'space-between' },
+  header: { height: 36, flexDirection: 'row', gap: spacing.sm },
+  tabs: { flexGrow: 1 },
   content: { flex: 1 },
   footer: {
     flexDirection: 'row',

@@ -5,7 +5,7 @@ import { FollowButton } from '@/components/features/follows/FollowButton'
 import { Button } from '@/components/primitives/Button'
 import { FocusGroup } from '@/components/primitives/FocusGroup'
 import { Text } from '@/components/primitives/Text'
-import { SubjectArt } from '@/components/sections/subject/SubjectArt'
+import { GAME_COVER_SIZE, SubjectArt } from '@/components/sections/subject/SubjectArt'
 import type { GameItem, LiveItem } from '@/lib/catalogItem'
 import { listSubjects } from '@/lib/hiddenSubjects'
 import { SLOT_COUNTS } from '@/lib/player/session'
@@ -58,6 +58,11 @@ export function GameHeader({ game, streams }: Props) {
 }
 
 const useStyles = createStyles({
-  text: { flex: 1, gap: spacing.sm, paddingTop: 18 },
+  text: {
+    flex: 1,
+    height: GAME_COVER_SIZE.height,
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
   buttons: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.sm },
 })

@@ -4,7 +4,7 @@ import { MediaSummary } from '@/components/features/catalog/MediaSummary'
 import { SubjectSummary } from '@/components/features/catalog/SubjectSummary'
 import { useDebouncedValue } from '@/hooks/useDebouncedValue'
 import { useIsScreenVisible } from '@/hooks/useIsScreenVisible'
-import type { CatalogItem, MediaItem } from '@/lib/catalogItem'
+import { isMediaItem, type CatalogItem } from '@/lib/catalogItem'
 import { useSettings } from '@/stores/settingsStore'
 import { createStyles } from '@/tokens/styles'
 import { layout } from '@/tokens/theme'
@@ -14,10 +14,6 @@ export const HERO_HEIGHT = 264
 
 // A card that focus only passes over costs no text layout and no large image.
 const UPDATE_DELAY_MS = 150
-
-function isMediaItem(item: CatalogItem): item is MediaItem {
-  return item.kind !== 'game' && item.kind !== 'channel'
-}
 
 type Props = { item: CatalogItem; isLiveCardFocused: boolean }
 
@@ -30,9 +26,7 @@ export function HeroHeader({ item, isLiveCardFocused }: Props) {
   const shownItem = useDebouncedValue(item, UPDATE_DELAY_MS)
   return (
     <View style={styles.header}>
-      {isMediaItem(shownItem) && (
-        <HeroBackdrop item={shownItem} previewChannelId={hasPreview ? item.channelId : null} />
-      )}
+      <HeroBackdrop item={shownItem} previewChannelId={hasPreview ? item.channelId : null} />
       <View style={styles.summary}>
         <Summary item={shownItem} />
       </View>

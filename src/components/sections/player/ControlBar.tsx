@@ -26,6 +26,7 @@ export function ControlBar({ player, focused: { item, controller }, onActivity }
     {
       icon: offersPlay ? 'play' : 'pause',
       label: t(offersPlay ? 'player.controls.play' : 'player.controls.pause'),
+      hasFixedWidth: true,
       focusPriority: player.overlayFocus === 'playPause' ? 'default' : undefined,
       onPress: offersPlay ? controller.play : controller.pause,
     },

@@ -48,7 +48,7 @@ const useStyles = createStyles({
   input: {
     gap: spacing.sm,
     marginVertical: spacing.xs,
-    marginRight: spacing.xxxl,
+    marginRight: layout.overscanX,
     marginLeft: layout.focusInset,
   },
   results: { height: 192 },

@@ -13,7 +13,7 @@ import { useMotion } from '@/hooks/useMotion'
 import { isMediaItem, type CatalogItem } from '@/lib/catalogItem'
 import { findDefaultSlotIndex } from '@/lib/player/session'
 import { createStyles } from '@/tokens/styles'
-import { applyOpacity, colors, fadeIn, layout, spacing } from '@/tokens/theme'
+import { colors, fadeIn, layout, spacing } from '@/tokens/theme'
 import {
   FollowedStreams,
   GameStreams,
@@ -98,8 +98,6 @@ export function StreamPicker({ player, focused: { item }, slotIndex }: Props) {
   )
 }
 
-const BACKDROP_OPACITY = 0.96
-
 const useStyles = createStyles({
   picker: {
     position: 'absolute',
@@ -107,10 +105,10 @@ const useStyles = createStyles({
     bottom: 0,
     left: 0,
     paddingBottom: layout.overscanY,
-    backgroundColor: applyOpacity(colors.canvas, BACKDROP_OPACITY),
+    backgroundColor: colors.canvas,
   },
-  shade: { right: 0, bottom: '100%', left: 0, height: 90, opacity: BACKDROP_OPACITY },
-  inset: { paddingHorizontal: spacing.xxxl },
-  content: { marginLeft: spacing.xxxl - layout.focusInset, paddingTop: spacing.sm },
+  shade: { right: 0, bottom: '100%', left: 0, height: 90 },
+  inset: { paddingHorizontal: layout.overscanX },
+  content: { marginLeft: layout.overscanX - layout.focusInset, paddingTop: spacing.sm },
   list: { height: 200 },
 })

@@ -1,5 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import { SettingsHeading } from '@/components/features/settings/SettingsHeading'
 import { SettingsList } from '@/components/features/settings/SettingsList'
 import { Avatar } from '@/components/primitives/Avatar'
@@ -13,9 +14,13 @@ import { joinDetails } from '@/lib/format'
 import { openAddAccount } from '@/navigation/actions'
 import { useAccountStore } from '@/stores/accountStore'
 import { updateGlobalSettings, useGlobalSettings } from '@/stores/settingsStore'
+import { createStyles } from '@/tokens/styles'
+
+const AVATAR_SIZE = 32
 
 export function UserSettings() {
   const { t } = useTranslation()
+  const styles = useStyles()
   const accounts = useAccountStore((state) => state.accounts)
   const profileAccount = useProfileAccount()
   const startOnUserSelect = useGlobalSettings((settings) => settings.startOnUserSelect)
@@ -40,7 +45,7 @@ export function UserSettings() {
         <OptionRow
           key={account.id}
           listIndex={index}
-          icon={<Avatar url={account.avatarUrl} size={32} />}
+          icon={<Avatar url={account.avatarUrl} size={AVATAR_SIZE} />}
           label={account.displayName}
           description={joinDetails(
             formatStatus(account),
@@ -54,11 +59,16 @@ export function UserSettings() {
       ))}
       <OptionRow
         listIndex={accounts.length}
+        icon={
+          <View style={styles.addIcon}>
+            <Icon name="plus" size={20} />
+          </View>
+        }
         label={t('accounts.add')}
         description={t('accounts.settings.addHint')}
         onPress={openAddAccount}
       >
-        <Icon name="plus" />
+        <Icon name="chevron-right" />
       </OptionRow>
       {selectedAccount && (
         <AccountSheet
@@ -70,3 +80,5 @@ export function UserSettings() {
     </SettingsList>
   )
 }
+
+const useStyles = createStyles({ addIcon: { width: AVATAR_SIZE, alignItems: 'center' } })

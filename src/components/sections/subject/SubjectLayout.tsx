@@ -4,17 +4,23 @@ import { View } from 'react-native'
 import { Gradient } from '@/components/primitives/Gradient'
 import { useMotion } from '@/hooks/useMotion'
 import { createStyles } from '@/tokens/styles'
-import { fill, layout, motion, spacing } from '@/tokens/theme'
+import { backdropBlurRadius, fill, layout, motion, spacing } from '@/tokens/theme'
 
 const HEADER_HEIGHT = 216
 
 /** Lets the last row under the header scroll to the top. */
 export const ROWS_END_PADDING = 114
 
-type Props = { backdropUrl?: string; header: ReactNode; children: ReactNode }
+type Props = {
+  backdropUrl?: string
+  /** For a picture whose detail would compete with the header, such as a frame of a stream. */
+  isBackdropBlurred?: boolean
+  header: ReactNode
+  children: ReactNode
+}
 
 /** The Channel and Game screens: a fixed header over a picture, and rows below it. */
-export function SubjectLayout({ backdropUrl, header, children }: Props) {
+export function SubjectLayout({ backdropUrl, isBackdropBlurred = false, header, children }: Props) {
   const styles = useStyles()
   const transitionMs = useMotion(motion.layerMs)
   return (
@@ -24,6 +30,7 @@ export function SubjectLayout({ backdropUrl, header, children }: Props) {
           <Image
             source={backdropUrl}
             cachePolicy="memory"
+            blurRadius={isBackdropBlurred ? backdropBlurRadius : 0}
             transition={transitionMs}
             style={styles.image}
           />
