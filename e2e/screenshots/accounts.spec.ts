@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test'
 import { openAddAccount, signIn } from '../support/accounts'
 import { API_URL } from '../support/environment'
 import { APP_URL, expect, getButton, launchApp, saveScreenshot, test } from '../support/fixtures'
-import { openSettingsSection } from '../support/settings'
+import { openSettingsSection, storeAppLanguage } from '../support/settings'
 
 /** Fills the preview's secure store up to 30 accounts, with renamed copies of the first three. */
 async function copyAccounts(page: Page) {
@@ -150,12 +150,7 @@ test('German', async ({ page, remote, platform }) => {
   await signIn({ page, remote, platform }, 'couch_pilot')
   await signIn({ page, remote, platform }, 'second_screen')
   await platform.sendControl('POST', '/revocations', { login: 'couch_pilot' })
-  await page.evaluate(() =>
-    localStorage.setItem(
-      'device.settings',
-      JSON.stringify({ version: 1, data: { language: 'de' } }),
-    ),
-  )
+  await storeAppLanguage(page, 'de')
   await page.goto(`${APP_URL}&notifications=denied`)
   await expect(getButton(page, 'Neu anmelden')).toBeFocused()
   await saveScreenshot(page, 'sign-in-expired-de')

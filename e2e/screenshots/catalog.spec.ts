@@ -4,6 +4,7 @@ import { getFocusRing, selectCardOption } from '../support/catalog'
 import { API_URL } from '../support/environment'
 import { expect, getButton, launchApp, saveScreenshot, test } from '../support/fixtures'
 import type { Remote } from '../support/Remote'
+import { deferRequest } from '../support/requests'
 import { openSettingsSection } from '../support/settings'
 
 const EMPTY_PAGE = { items: [], nextCursor: null }
@@ -110,16 +111,13 @@ const SCREENS = [
 
 for (const { name, path, openScreen, emptyParts } of SCREENS) {
   test(`states of ${name}`, async ({ page, remote, context }) => {
-    let failRequest: (() => Promise<void>) | undefined
-    await page.route(`${API_URL}${path}`, (route) => {
-      failRequest = () => route.fulfill({ status: 502 })
-    })
+    const answerRequest = await deferRequest(page, path)
     await launchApp(page)
     await openScreen(page, remote)
-    await expect.poll(() => failRequest).toBeDefined()
+    await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible()
     await saveScreenshot(page, `${name}-loading`)
 
-    await failRequest?.()
+    await answerRequest(502)
     await expect(getButton(page, 'Retry')).toBeFocused()
     await saveScreenshot(page, `${name}-error`)
 

@@ -72,6 +72,13 @@ test('composer', async ({ page, remote, platform }) => {
   await pressKeyboardKeys(page, remote, 'Send')
   await expect(page.getByRole('alert')).toBeVisible()
   await saveScreenshot(page, 'chat-composer-refused')
+
+  await remote.press('back')
+  await selectControl(page, remote, 'Mode')
+  await remote.moveTo(page.getByRole('slider', { name: 'Width' }))
+  await remote.press('right', 'right', 'right', 'right', 'back')
+  await selectControl(page, remote, 'Write')
+  await saveScreenshot(page, 'chat-composer-narrow')
 })
 
 test('settings', async ({ page, remote }) => {

@@ -1,6 +1,7 @@
 import { signIn } from '../support/accounts'
 import { API_URL } from '../support/environment'
 import { expect, getButton, launchApp, saveScreenshot, test } from '../support/fixtures'
+import { seedHistory } from '../support/history'
 import { typeText } from '../support/keyboard'
 import {
   expectVideosToAdvance,
@@ -10,6 +11,7 @@ import {
   readReadout,
   selectControl,
 } from '../support/player'
+import { deferRequest } from '../support/requests'
 import { expectVideoToAdvance, waitForPlayback } from '../support/video'
 
 const REGION_REFUSAL = { status: 403, json: { code: 'region_blocked', message: '' } }
@@ -40,6 +42,7 @@ test('stream, overlay and sheets', async ({ page, remote, platform }) => {
 test('video', async ({ page, remote, context }) => {
   await openFirstStream(page, remote)
   const video = await openPastBroadcast(page, remote)
+  await saveScreenshot(page, 'player-chat-replay')
   await selectControl(page, remote, 'Chat: On')
   await page.getByTestId('timeline-touch-area').click()
   await expectVideoToAdvance(video)
@@ -84,7 +87,10 @@ test('picker, picture-in-picture and multistream', async ({ page, remote }) => {
   await remote.select(getButton(page, /^Saturday catch-up/))
   await expect(getButton(page, 'Retry')).toBeFocused()
   await saveScreenshot(page, 'player-multistream-failed')
-  await remote.press('back')
+  await remote.press('up')
+  await remote.holdOk()
+  await saveScreenshot(page, 'player-multistream-more')
+  await remote.press('back', 'back')
   await saveScreenshot(page, 'player-leave')
 })
 
@@ -101,6 +107,31 @@ test('ended', async ({ page, remote, platform }) => {
   await platform.sendControl('PATCH', '/channels/1001', { isLive: false })
   await expect(getButton(page, 'Watch the broadcast')).toBeVisible({ timeout: 60_000 })
   await saveScreenshot(page, 'player-ended')
+  await remote.select(getButton(page, 'Wait'))
+  await expect(getButton(page, 'Stop waiting')).toBeFocused()
+  await saveScreenshot(page, 'player-waiting')
+})
+
+test('loading and rate limited', async ({ page, remote }) => {
+  const answerRequest = await deferRequest(page, '/playback')
+  await launchApp(page)
+  await remote.press('ok')
+  await expect(page.getByLabel('Loading video')).toBeVisible()
+  await saveScreenshot(page, 'player-loading')
+  await answerRequest(429)
+  await expect(page.getByText('Twitch is busy')).toBeVisible()
+  await saveScreenshot(page, 'player-rate-limited')
+})
+
+test('clip', async ({ page, remote }) => {
+  await seedHistory(page, 'clip', [1001])
+  await launchApp(page)
+  await remote.selectMenuItem('History')
+  await expect(getButton(page, /NorthboundNico/)).toBeFocused()
+  await saveScreenshot(page, 'history-clips')
+  await remote.press('ok')
+  await expect(getButton(page, 'Watch again')).toBeFocused({ timeout: 60_000 })
+  await saveScreenshot(page, 'player-clip-ended')
 })
 
 test('sleep timer', async ({ page, remote }) => {

@@ -38,3 +38,9 @@ export async function launchAndWaitForMaintenance(page: Page): Promise<void> {
 export async function announceRelease(page: Page): Promise<void> {
   await page.route(VERSION_URL, (route) => route.fulfill({ json: RELEASE }))
 }
+
+/** Stores the app language, which the next launch reads. */
+export async function storeAppLanguage(page: Page, language: string): Promise<void> {
+  const record = JSON.stringify({ version: 1, data: { language } })
+  await page.evaluate((value) => localStorage.setItem('device.settings', value), record)
+}
