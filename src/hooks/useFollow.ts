@@ -4,6 +4,7 @@ import type { Subject } from '@/lib/hiddenSubjects'
 import { showFollowNoticeOnce } from '@/stores/followNoticeStore'
 import { useFollowMembership } from './useFollowMembership'
 import { getFollowsKey } from './useFollows'
+import { getLaterPagesKey } from './usePagedItems'
 
 type Follow = { isFollowing: boolean; toggleFollow: () => void }
 
@@ -18,7 +19,7 @@ export function useFollow(target: Subject): Follow | null {
     onSaved(accountId) {
       const queryKey = getFollowsKey(accountId)
       void queryClient.invalidateQueries({ queryKey })
-      void queryClient.invalidateQueries({ queryKey: ['laterPages', ...queryKey] })
+      void queryClient.invalidateQueries({ queryKey: getLaterPagesKey(queryKey) })
       showFollowNoticeOnce(target)
     },
   })

@@ -18,7 +18,7 @@ type Options = {
   onSaved?: (accountId: string) => void
 }
 
-export type Membership = { isMember: boolean; toggleMembership: () => void }
+type Membership = { isMember: boolean; toggleMembership: () => void }
 
 export function createFollowIdsQuery(accountId: string) {
   return queryOptions({

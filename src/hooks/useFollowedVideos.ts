@@ -67,6 +67,7 @@ export function useFollowedVideos(): FollowedVideos {
     lists !== undefined &&
     Object.values(lists).every(({ firstPage }) => firstPage.items.length === 0)
   const shouldFetch = hasNoCards && hasNextPage && !isFetching && !isError
+  // No dependencies, because a page without videos changes none of these values.
   useEffect(() => {
     if (shouldFetch) void fetchNextPage({ cancelRefetch: false })
   })

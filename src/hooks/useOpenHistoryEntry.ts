@@ -3,7 +3,7 @@ import { findPastBroadcast } from '@/api/broadcasts'
 import { hasErrorCode } from '@/api/client'
 import { RATE_LIMIT_RETRY } from '@/api/queryClient'
 import { fetchChannelStream } from '@/api/streams'
-import { i18n } from '@/i18n'
+import { describeRequestError } from '@/i18n/errorText'
 import type { LiveItem, VideoItem } from '@/lib/catalogItem'
 import { isResumable, type HistoryEntry } from '@/lib/history'
 import { openChannel, openItem, openPlayer } from '@/navigation/actions'
@@ -28,13 +28,8 @@ function openBroadcast(entry: HistoryEntry, broadcast: LiveItem | VideoItem | nu
 }
 
 function handleFailure(entry: HistoryEntry, error: Error): void {
-  if (hasErrorCode(error, 'not_found')) return openChannel(entry.item.channelId)
-  const isUnreachable = hasErrorCode(error, 'unreachable')
-  showToast({
-    icon: isUnreachable ? 'wifi-off' : 'alert-triangle',
-    title: i18n.t(isUnreachable ? 'common.noConnection.title' : 'common.loadFailed.title'),
-    body: i18n.t(isUnreachable ? 'common.noConnection.unreachableBody' : 'common.loadFailed.body'),
-  })
+  if (hasErrorCode(error, 'not_found')) openChannel(entry.item.channelId)
+  else showToast(describeRequestError(error))
 }
 
 /** A video or clip opens at once. A live entry first asks the server what became of its broadcast. */

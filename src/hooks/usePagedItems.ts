@@ -20,6 +20,10 @@ type PagedItems<Item> = {
   loadUpTo: (itemCount: number) => void
 }
 
+export function getLaterPagesKey(listKey: PagedList['key']): unknown[] {
+  return ['laterPages', ...listKey]
+}
+
 /** Joins a list's first page with the later pages that `loadUpTo` requests, less hidden items. */
 export function usePagedItems<Item extends CatalogItem>(
   { key, firstPage, fetchPage }: PagedList<Item>,
@@ -27,7 +31,7 @@ export function usePagedItems<Item extends CatalogItem>(
 ): PagedItems<Item> {
   const firstCursor = firstPage.nextCursor ?? ''
   const { data, hasNextPage, isFetching, fetchNextPage } = useInfiniteQuery({
-    queryKey: ['laterPages', ...key],
+    queryKey: getLaterPagesKey(key),
     queryFn: fetchPage ? ({ pageParam }) => fetchPage(pageParam || firstCursor) : skipToken,
     // A refresh reuses this parameter, and an outdated cursor would leave a gap after the first page.
     initialPageParam: '',

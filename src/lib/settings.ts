@@ -15,7 +15,6 @@ export const CHAT_FONT_SIZES = createRange(12, 32, 1)
 export const CHAT_LINE_LIMITS = createRange(100, 500, 50)
 export const POLL_MINUTES = createRange(2, 30, 1)
 
-export type AppLanguage = (typeof APP_LANGUAGES)[number]
 export type PlayerMode = (typeof PLAYER_MODES)[number]
 
 function createRange(min: number, max: number, step: number): number[] {

@@ -22,7 +22,7 @@ const cacheAgeSchema = v.object({ fetchedAt: v.fallback(v.number(), 0) })
 type StorageServices = Pick<Services, 'imageCache' | 'storage'>
 type RecordSize = Pick<CacheEntry, 'id' | 'sizeBytes'>
 
-export type StorageUsage = { imageBytes: number; dataBytes: number }
+type StorageUsage = { imageBytes: number; dataBytes: number }
 
 export async function measureStorage({
   imageCache,

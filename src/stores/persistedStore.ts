@@ -16,7 +16,7 @@ export type Persistence = {
   readRecord: (storage: KeyValueStorage, keyPrefix: string) => Promise<() => void>
 }
 
-export type PersistedStore<State> = UseBoundStore<StoreApi<State>> & Persistence
+type PersistedStore<State> = UseBoundStore<StoreApi<State>> & Persistence
 
 export function showStorageFailure(kind: 'readFailed' | 'saveFailed'): void {
   showToast({

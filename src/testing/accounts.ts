@@ -73,7 +73,7 @@ export function createNotification(
 }
 
 /** Returns the number of the account whose token is in the body or the header of `request`. */
-export function getAccountNumber({ body, authorization }: RecordedRequest): number {
+function getAccountNumber({ body, authorization }: RecordedRequest): number {
   return Number(/(?:access|refresh)-(\d+)/.exec(JSON.stringify([body, authorization]))?.[1])
 }
 

@@ -3,7 +3,6 @@ import type { Messages } from '../en'
 export const follows: Messages['follows'] = {
   follow: 'Folgen',
   following: 'Gefolgt',
-  unfollow: 'Nicht mehr folgen',
   notificationsOn: 'Benachrichtigungen an',
   notificationsOff: 'Benachrichtigungen aus',
   liveCount: '{{value}} live',

@@ -1,7 +1,6 @@
 export const follows = {
   follow: 'Follow',
   following: 'Following',
-  unfollow: 'Unfollow',
   notificationsOn: 'Notifications on',
   notificationsOff: 'Notifications off',
   liveCount: '{{value}} live',

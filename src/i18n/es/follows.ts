@@ -3,7 +3,6 @@ import type { Messages } from '../en'
 export const follows: Messages['follows'] = {
   follow: 'Seguir',
   following: 'Siguiendo',
-  unfollow: 'Dejar de seguir',
   notificationsOn: 'Notificaciones activadas',
   notificationsOff: 'Notificaciones desactivadas',
   liveCount: '{{value}} en directo',

@@ -8,7 +8,7 @@ import { spacing, type Tone } from '@/tokens/theme'
 
 export const TILE_AVATAR_SIZES = { large: 112, small: 72 }
 
-export type TileSize = keyof typeof TILE_AVATAR_SIZES
+type TileSize = keyof typeof TILE_AVATAR_SIZES
 
 type Props = FocusProps & {
   name: string

@@ -1,5 +1,6 @@
 import { View } from 'react-native'
 import { WatchProgress } from '@/components/features/history/WatchProgress'
+import { AccentDot } from '@/components/primitives/AccentDot'
 import { Artwork } from '@/components/primitives/Artwork'
 import { Text } from '@/components/primitives/Text'
 import { formatCount } from '@/i18n/format'
@@ -23,7 +24,7 @@ export function MediaThumbnail({ item, width, height }: Props) {
     >
       {item.kind === 'live' ? (
         <View style={[styles.badge, styles.viewerCount]}>
-          <View style={styles.liveDot} />
+          <AccentDot />
           <Text variant="figure">{formatCount(item.viewerCount)}</Text>
         </View>
       ) : (
@@ -50,5 +51,4 @@ const useStyles = createStyles({
   },
   viewerCount: { left: 6 },
   duration: { right: 6 },
-  liveDot: { width: 6, height: 6, borderRadius: radius.full, backgroundColor: colors.accent },
 })

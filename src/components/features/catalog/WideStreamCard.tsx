@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { AccentDot } from '@/components/primitives/AccentDot'
 import { Artwork } from '@/components/primitives/Artwork'
 import { Focusable } from '@/components/primitives/Focusable'
 import { FocusRing } from '@/components/primitives/FocusRing'
@@ -8,7 +9,6 @@ import { formatUptime, formatViewerCount } from '@/i18n/format'
 import type { LiveItem } from '@/lib/catalogItem'
 import { joinDetails } from '@/lib/format'
 import { createStyles } from '@/tokens/styles'
-import { colors, radius } from '@/tokens/theme'
 import { getCardSize } from './cardSizes'
 import { getCardLabel, getCardText } from './cardText'
 
@@ -40,7 +40,7 @@ export function WideStreamCard({ stream, ...pressHandlers }: Props) {
           </Text>
         )}
         <View style={styles.status}>
-          <View style={styles.liveDot} />
+          <AccentDot />
           <Text variant="figure" tone="muted">
             {joinDetails(formatViewerCount(stream.viewerCount), formatUptime(stream.startedAt))}
           </Text>
@@ -54,5 +54,4 @@ const useStyles = createStyles({
   card: { width: 760, flexDirection: 'row', alignItems: 'center', gap: 20 },
   text: { flex: 1, gap: 6 },
   status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  liveDot: { width: 6, height: 6, borderRadius: radius.full, backgroundColor: colors.accent },
 })

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
+import { createBrowseAction } from '@/components/features/status/commonActions'
 import { FocusGroup } from '@/components/primitives/FocusGroup'
 import { StatusMessage } from '@/components/primitives/StatusMessage'
-import { openHomeTab } from '@/navigation/actions'
 import { useSettings } from '@/stores/settingsStore'
 import { createStyles } from '@/tokens/styles'
 import { layout, spacing } from '@/tokens/theme'
@@ -18,9 +18,7 @@ export function NoLiveFollows({ hasFollows }: Props) {
         icon="heart"
         title={t('follows.empty.title')}
         body={t(hasFollows && notifyLive ? 'follows.empty.notifyBody' : 'follows.empty.body')}
-        actions={[
-          { label: t('follows.empty.browse'), icon: 'radio', onPress: () => openHomeTab('live') },
-        ]}
+        actions={[createBrowseAction()]}
       />
     </FocusGroup>
   )

@@ -2,6 +2,7 @@ import { Component, type ReactNode } from 'react'
 import { FocusScope } from '@/components/primitives/FocusScope'
 import { StatusMessage } from '@/components/primitives/StatusMessage'
 import { i18n } from '@/i18n'
+import { createRetryAction } from './commonActions'
 
 type Props = { children: ReactNode }
 type State = { hasError: boolean }
@@ -23,7 +24,7 @@ export class ErrorBoundary extends Component<Props, State> {
           icon="alert-triangle"
           title={i18n.t('common.crashed.title')}
           body={i18n.t('common.crashed.body')}
-          actions={[{ label: i18n.t('common.retry'), icon: 'refresh-cw', onPress: resetError }]}
+          actions={[createRetryAction(resetError)]}
         />
       </FocusScope>
     )

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { StatusMessage } from '@/components/primitives/StatusMessage'
 import type { Subject } from '@/lib/hiddenSubjects'
-import { goBack, openHomeTab } from '@/navigation/actions'
+import { openHomeTab } from '@/navigation/actions'
+import { createBackAction } from './commonActions'
 
 type Props = { kind: Subject['kind'] }
 
@@ -13,7 +14,7 @@ export function NotFoundMessage({ kind }: Props) {
       title={t(`catalog.${kind}.notFound.title`)}
       body={t(`catalog.${kind}.notFound.body`)}
       actions={[
-        { label: t('common.goBack'), icon: 'arrow-left', onPress: goBack },
+        createBackAction(),
         { label: t('common.menu.search'), icon: 'search', onPress: () => openHomeTab('search') },
       ]}
     />

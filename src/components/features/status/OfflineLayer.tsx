@@ -6,6 +6,7 @@ import { StatusMessage } from '@/components/primitives/StatusMessage'
 import { useIsOnline } from '@/hooks/useIsOnline'
 import { openHomeTab } from '@/navigation/actions'
 import { useServices } from '@/services/services'
+import { createHistoryAction, createRetryAction } from './commonActions'
 
 type Props = {
   body?: string
@@ -31,12 +32,8 @@ export function OfflineLayer({ body, isTranslucent = false }: Props) {
           title={t('common.noConnection.title')}
           body={body ?? t('common.noConnection.offlineBody')}
           actions={[
-            { label: t('common.retry'), icon: 'refresh-cw', onPress: () => void checkConnection() },
-            {
-              label: t('common.menu.history'),
-              icon: 'clock',
-              onPress: () => openHomeTab('history'),
-            },
+            createRetryAction(checkConnection),
+            createHistoryAction(),
             {
               label: t('common.menu.settings'),
               icon: 'settings',

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
-import type { Action } from '@/components/primitives/Button'
 import { StatusMessage } from '@/components/primitives/StatusMessage'
 import { useRetryCountdown } from '@/hooks/useRetryCountdown'
-import { goBack, navigationRef, openHomeTab } from '@/navigation/actions'
+import { navigationRef } from '@/navigation/actions'
+import { createBackAction, createHistoryAction } from './commonActions'
 
 type Props = { retryAt: number }
 
@@ -10,9 +10,7 @@ type Props = { retryAt: number }
 export function RateLimitMessage({ retryAt }: Props) {
   const { t } = useTranslation()
   const remainingSec = useRetryCountdown(retryAt)
-  const action: Action = navigationRef.canGoBack()
-    ? { label: t('common.goBack'), icon: 'arrow-left', onPress: goBack }
-    : { label: t('common.menu.history'), icon: 'clock', onPress: () => openHomeTab('history') }
+  const action = navigationRef.canGoBack() ? createBackAction() : createHistoryAction()
   return (
     <StatusMessage
       icon="watch"

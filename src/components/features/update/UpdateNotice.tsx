@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { AccentDot } from '@/components/primitives/AccentDot'
 import { Text } from '@/components/primitives/Text'
 import { useAvailableVersion } from '@/hooks/useAvailableVersion'
 import { createStyles } from '@/tokens/styles'
@@ -13,7 +14,7 @@ export function UpdateNotice() {
   if (version === null) return null
   return (
     <View style={styles.notice}>
-      <View style={styles.dot} />
+      <AccentDot />
       <Text variant="caption">{t('settings.update.available', { version })}</Text>
     </View>
   )
@@ -33,5 +34,4 @@ const useStyles = createStyles({
     // Keeps the text readable over a bright preview.
     backgroundColor: colors.scrim,
   },
-  dot: { width: 6, height: 6, borderRadius: radius.full, backgroundColor: colors.accent },
 })

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next'
+import { createRetryAction } from '@/components/features/status/commonActions'
 import { QueryBoundary } from '@/components/features/status/QueryBoundary'
 import { StatusMessage } from '@/components/primitives/StatusMessage'
 import { FailedRow } from '@/components/sections/catalog/FailedRow'
@@ -29,7 +30,7 @@ export function FeaturedTab() {
           icon="star"
           title={t('catalog.featured.empty.title')}
           body={t('catalog.featured.empty.body')}
-          actions={[{ label: t('common.retry'), icon: 'refresh-cw', onPress: onRetry }]}
+          actions={[createRetryAction(onRetry)]}
         />
       )
     }

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next'
+import { createRetryAction } from '@/components/features/status/commonActions'
 import { LoadingRegion } from '@/components/features/status/LoadingRegion'
 import { QueryBoundary } from '@/components/features/status/QueryBoundary'
 import { StatusMessage } from '@/components/primitives/StatusMessage'
@@ -22,9 +23,7 @@ export function GamesTab() {
       icon="grid"
       title={t('catalog.noGames.title')}
       body={t('catalog.noGames.body')}
-      actions={[
-        { label: t('common.retry'), icon: 'refresh-cw', onPress: () => void query.refetch() },
-      ]}
+      actions={[createRetryAction(query.refetch)]}
     />
   )
   return (

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next'
+import { createRetryAction } from '@/components/features/status/commonActions'
 import { QueryBoundary } from '@/components/features/status/QueryBoundary'
 import { StatusMessage } from '@/components/primitives/StatusMessage'
 import { CardRow } from '@/components/sections/catalog/CardRow'
@@ -28,9 +29,7 @@ export function LiveTab() {
           icon="radio"
           title={t('common.noLiveStreams.title')}
           body={t(`common.noLiveStreams.${hasLanguageFilter ? 'filteredBody' : 'body'}`)}
-          actions={[
-            { label: t('common.retry'), icon: 'refresh-cw', onPress: () => void query.refetch() },
-          ]}
+          actions={[createRetryAction(query.refetch)]}
         />
       )
     }

@@ -3,6 +3,7 @@ import { FlatList, type ListRenderItem } from 'react-native'
 import { getCardSize } from '@/components/features/catalog/cardSizes'
 import { CARD_GAP, CatalogCard } from '@/components/features/catalog/CatalogCard'
 import { FocusGroup } from '@/components/primitives/FocusGroup'
+import { LIST_PROPS } from '@/components/primitives/listProps'
 import { usePagedItems } from '@/hooks/usePagedItems'
 import { useStableOrder } from '@/hooks/useStableOrder'
 import { getItemKey, type CatalogItem, type PagedList } from '@/lib/catalogItem'
@@ -94,11 +95,11 @@ export function CardList({
       <FocusGroup trap={['right']} style={!isRow && styles.grid}>
         <FlatList
           key={mount.key}
+          {...LIST_PROPS[isRow ? 'horizontal' : 'vertical']}
           ref={listRef}
           data={orderedItems}
           renderItem={renderCard}
           keyExtractor={getItemKey}
-          horizontal={isRow}
           numColumns={columnCount}
           getItemLayout={(_items, index) => ({
             index,
@@ -112,12 +113,6 @@ export function CardList({
           // FlatList reports its end again only after it has grown by a line.
           onEndReached={() => loadUpTo(items.length + cardsPerLine)}
           onEndReachedThreshold={2}
-          // The focus engine cannot move to a clipped view.
-          removeClippedSubviews={false}
-          snapToAlignment="item"
-          showsHorizontalScrollIndicator={false}
-          showsVerticalScrollIndicator={false}
-          style={!isRow && styles.gridList}
           contentContainerStyle={styles.content}
         />
       </FocusGroup>
@@ -133,8 +128,6 @@ export function CardList({
 
 const useStyles = createStyles({
   grid: { flex: 1 },
-  // On a TV, FlatList sits in an unstyled focus guide, where flex gives it no height.
-  gridList: { height: '100%' },
   content: {
     paddingTop: layout.focusInset,
     paddingLeft: layout.focusInset,

@@ -9,6 +9,7 @@ import {
 } from 'react'
 import { FlatList, type ViewToken } from 'react-native'
 import { FocusGroup } from '@/components/primitives/FocusGroup'
+import { LIST_PROPS } from '@/components/primitives/listProps'
 import { RowPositionContext } from '@/hooks/useFocusTarget'
 import type { RowPosition } from '@/lib/FocusTracker'
 import { useServices } from '@/services/services'
@@ -36,6 +37,7 @@ export function RowList({ children, endPadding = 66 }: Props) {
   return (
     <FocusGroup trap={['down']} style={styles.group}>
       <FlatList
+        {...LIST_PROPS.vertical}
         data={Children.toArray(children).filter(isValidElement)}
         renderItem={({ item, index }) => (
           <Row listId={listId} index={index}>
@@ -47,10 +49,6 @@ export function RowList({ children, endPadding = 66 }: Props) {
         onViewableItemsChanged={recordVisibleRows}
         windowSize={3}
         maxToRenderPerBatch={1}
-        removeClippedSubviews={false}
-        snapToAlignment="item"
-        showsVerticalScrollIndicator={false}
-        style={styles.list}
         contentContainerStyle={{ paddingBottom: endPadding * scale }}
       />
     </FocusGroup>
@@ -69,6 +67,4 @@ function Row({ listId, index, children }: RowPosition & { children: ReactNode })
 
 const useStyles = createStyles({
   group: { flex: 1 },
-  // On a TV, FlatList sits in an unstyled focus guide, where flex gives it no height.
-  list: { height: '100%' },
 })

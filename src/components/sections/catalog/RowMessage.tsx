@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { createRetryAction } from '@/components/features/status/commonActions'
 import { Button } from '@/components/primitives/Button'
 import { FocusGroup } from '@/components/primitives/FocusGroup'
 import { Icon, type IconName } from '@/components/primitives/Icon'
@@ -12,7 +13,7 @@ type Props = { icon: IconName; text: string; focusPriority?: FocusPriority; onRe
 
 /** Takes the place of a row's cards, and says why there are none. */
 export function RowMessage({ icon, text, focusPriority, onRetry }: Props) {
-  const { t } = useTranslation()
+  useTranslation()
   const styles = useStyles()
   const message = (
     <>
@@ -25,12 +26,7 @@ export function RowMessage({ icon, text, focusPriority, onRetry }: Props) {
   return (
     <FocusGroup trap={['right']} style={styles.panel}>
       {message}
-      <Button
-        label={t('common.retry')}
-        icon="refresh-cw"
-        focusPriority={focusPriority}
-        onPress={onRetry}
-      />
+      <Button {...createRetryAction(onRetry)} focusPriority={focusPriority} />
     </FocusGroup>
   )
 }

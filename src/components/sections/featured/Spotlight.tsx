@@ -5,6 +5,7 @@ import { MediaSummary } from '@/components/features/catalog/MediaSummary'
 import { Artwork } from '@/components/primitives/Artwork'
 import { FocusGroup } from '@/components/primitives/FocusGroup'
 import { FocusRing } from '@/components/primitives/FocusRing'
+import { LIST_PROPS } from '@/components/primitives/listProps'
 import { TouchTarget } from '@/components/primitives/TouchTarget'
 import { CardMenu } from '@/components/sections/catalog/CardMenu'
 import { useStableOrder } from '@/hooks/useStableOrder'
@@ -63,6 +64,7 @@ export function Spotlight({ streams }: Props) {
         <MediaSummary item={selectedStream} />
         <CardFocusContext value={trackFocus}>
           <FlatList
+            {...LIST_PROPS.horizontal}
             ref={listRef}
             data={orderedItems}
             renderItem={({ item, index }) => (
@@ -74,10 +76,6 @@ export function Spotlight({ streams }: Props) {
               />
             )}
             keyExtractor={getItemKey}
-            horizontal
-            removeClippedSubviews={false}
-            snapToAlignment="item"
-            showsHorizontalScrollIndicator={false}
             style={styles.strip}
           />
         </CardFocusContext>

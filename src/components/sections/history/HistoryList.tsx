@@ -2,6 +2,7 @@ import { useCallback, useEffect, useRef } from 'react'
 import { FlatList } from 'react-native'
 import { HISTORY_ROW_HEIGHT, HistoryRow } from '@/components/features/history/HistoryRow'
 import { FocusGroup } from '@/components/primitives/FocusGroup'
+import { LIST_PROPS } from '@/components/primitives/listProps'
 import { getItemKey } from '@/lib/catalogItem'
 import type { HistoryEntry } from '@/lib/history'
 import { createStyles, useScale } from '@/tokens/styles'
@@ -36,6 +37,7 @@ export function HistoryList({ entries, onEntryLongPress }: Props) {
   return (
     <FocusGroup trap={['down', 'right']} style={styles.group}>
       <FlatList
+        {...LIST_PROPS.vertical}
         ref={listRef}
         data={entries}
         renderItem={({ item, index }) => (
@@ -54,10 +56,6 @@ export function HistoryList({ entries, onEntryLongPress }: Props) {
         })}
         initialNumToRender={VISIBLE_ROW_COUNT}
         windowSize={3}
-        removeClippedSubviews={false}
-        snapToAlignment="item"
-        showsVerticalScrollIndicator={false}
-        style={styles.list}
         contentContainerStyle={styles.content}
       />
     </FocusGroup>
@@ -66,7 +64,5 @@ export function HistoryList({ entries, onEntryLongPress }: Props) {
 
 const useStyles = createStyles({
   group: { flex: 1, marginTop: spacing.sm + 2 },
-  // On a TV, FlatList sits in an unstyled focus guide, where flex gives it no height.
-  list: { height: '100%' },
   content: { paddingBottom: layout.overscanY },
 })

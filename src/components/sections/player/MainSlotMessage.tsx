@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 import { getStopText } from '@/components/features/player/stopText'
+import { createBackAction, createRetryAction } from '@/components/features/status/commonActions'
 import { RateLimitMessage } from '@/components/features/status/RateLimitMessage'
 import type { Action } from '@/components/primitives/Button'
 import { Scrim } from '@/components/primitives/Scrim'
 import { StatusMessage } from '@/components/primitives/StatusMessage'
-import { goBack } from '@/navigation/actions'
 import type { PlayerSectionProps } from './props'
 import { StreamEndMessage } from './StreamEndMessage'
 
@@ -22,7 +22,7 @@ export function MainSlotMessage({ player, focused }: PlayerSectionProps) {
     onPress: () => player.openPicker(slotIndex),
   }
   const closeAction: Action = isOnlyStream
-    ? { label: t('common.goBack'), icon: 'arrow-left', onPress: goBack }
+    ? createBackAction()
     : {
         label: t('player.actions.remove'),
         icon: 'x',
@@ -45,7 +45,7 @@ export function MainSlotMessage({ player, focused }: PlayerSectionProps) {
       )
     }
     const restartAction: Action = failure
-      ? { label: t('common.retry'), icon: 'refresh-cw', onPress: controller.retry }
+      ? createRetryAction(controller.retry)
       : { label: t('player.ended.watchAgain'), icon: 'rotate-ccw', onPress: controller.play }
     return (
       <StatusMessage

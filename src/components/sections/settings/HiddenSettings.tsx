@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next'
 import { SettingsList } from '@/components/features/settings/SettingsList'
 import { SettingsNote } from '@/components/features/settings/SettingsNote'
+import { createBrowseAction } from '@/components/features/status/commonActions'
 import { Icon } from '@/components/primitives/Icon'
 import { OptionRow } from '@/components/primitives/OptionRow'
 import { StatusMessage } from '@/components/primitives/StatusMessage'
 import { Text } from '@/components/primitives/Text'
 import { getSubjectKey } from '@/lib/hiddenSubjects'
-import { openHomeTab } from '@/navigation/actions'
 import { setSubjectHidden, useHiddenStore } from '@/stores/hiddenStore'
 
 export function HiddenSettings() {
@@ -18,9 +18,7 @@ export function HiddenSettings() {
         icon="eye-off"
         title={t('catalog.hidden.empty.title')}
         body={t('catalog.hidden.empty.body')}
-        actions={[
-          { label: t('follows.empty.browse'), icon: 'radio', onPress: () => openHomeTab('live') },
-        ]}
+        actions={[createBrowseAction()]}
       />
     )
   }

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { createBackAction } from '@/components/features/status/commonActions'
 import { LoadingRegion } from '@/components/features/status/LoadingRegion'
 import { ActionBar } from '@/components/primitives/ActionBar'
 import { Skeleton } from '@/components/primitives/Skeleton'
 import { RowSkeleton } from '@/components/sections/catalog/RowSkeleton'
 import type { Subject } from '@/lib/hiddenSubjects'
-import { goBack } from '@/navigation/actions'
 import { SubjectArt } from './SubjectArt'
 import { SubjectLayout } from './SubjectLayout'
 
@@ -25,7 +25,7 @@ const TEXT_LINES = {
 type Props = { kind: Subject['kind'] }
 
 export function SubjectSkeleton({ kind }: Props) {
-  const { t } = useTranslation()
+  useTranslation()
   return (
     <SubjectLayout
       header={
@@ -35,10 +35,7 @@ export function SubjectSkeleton({ kind }: Props) {
             {TEXT_LINES[kind].map((line) => (
               <Skeleton key={line.width} {...line} />
             ))}
-            <ActionBar
-              actions={[{ label: t('common.goBack'), icon: 'arrow-left', onPress: goBack }]}
-              focusPriority="fallback"
-            />
+            <ActionBar actions={[createBackAction()]} focusPriority="fallback" />
           </View>
         </>
       }
