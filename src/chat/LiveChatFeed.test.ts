@@ -37,7 +37,7 @@ async function startFeed(broadcasterLatencySec: number | null = 0) {
 }
 
 describe('delay', () => {
-  test.each([
+  it.each([
     [5.9, []],
     [6.3, ['text 1']],
   ])('at a latency of 6 s, after %d s shows %j', async (elapsedSec, expected) => {
@@ -49,7 +49,7 @@ describe('delay', () => {
     expect(listTexts()).toEqual(expected)
   })
 
-  test('shows the viewer’s own message ahead of delayed ones', async () => {
+  it('shows the viewer’s own message ahead of delayed ones', async () => {
     const { emitMessages, listTexts } = await startFeed(6)
 
     emitMessages(createMessage(1), createMessage(2, { userId: 'viewer-id' }))
@@ -58,7 +58,7 @@ describe('delay', () => {
     expect(listTexts()).toEqual(['text 2'])
   })
 
-  test.each([
+  it.each([
     [2, ['text 1']],
     [null, []],
   ])(
@@ -74,20 +74,17 @@ describe('delay', () => {
     },
   )
 
-  test.each(['failed', 'ended'] as const)(
-    'does not apply once the video has %s',
-    async (status) => {
-      const { emitMessages, listTexts, playbackStore } = await startFeed(300)
-      playbackStore.setState({ status, broadcasterLatencySec: null })
+  it.each(['failed', 'ended'] as const)('does not apply once the video has %s', async (status) => {
+    const { emitMessages, listTexts, playbackStore } = await startFeed(300)
+    playbackStore.setState({ status, broadcasterLatencySec: null })
 
-      emitMessages(createMessage(1))
-      await advanceSeconds(0.25)
+    emitMessages(createMessage(1))
+    await advanceSeconds(0.25)
 
-      expect(listTexts()).toEqual(['text 1'])
-    },
-  )
+    expect(listTexts()).toEqual(['text 1'])
+  })
 
-  test('shows at once the recent messages that the video has passed', async () => {
+  it('shows at once the recent messages that the video has passed', async () => {
     const { emitJoined, listTexts } = await startFeed(6)
 
     emitJoined(
@@ -98,7 +95,7 @@ describe('delay', () => {
     expect(listTexts()).toEqual(['text 1'])
   })
 
-  test.each([
+  it.each([
     [9.5, []],
     [10.5, ['text 1']],
   ])('before the latency is known, after %d s shows %j', async (elapsedSec, expected) => {
@@ -110,7 +107,7 @@ describe('delay', () => {
     expect(listTexts()).toEqual(expected)
   })
 
-  test.each<[ChatServerEvent, string[]]>([
+  it.each<[ChatServerEvent, string[]]>([
     [{ type: 'delete', id: 'message-1' }, ['', 'text 2', 'text 3']],
     [{ type: 'clear', userId: 'ada-id' }, ['', 'text 2', '']],
     [{ type: 'clear' }, []],
@@ -126,7 +123,7 @@ describe('delay', () => {
 })
 
 describe('connection', () => {
-  test('leaves the room when it stops', async () => {
+  it('leaves the room when it stops', async () => {
     const socket = (await startFeed()).sockets.getOpenSocket('/chat')
 
     stopFeed()
@@ -134,7 +131,7 @@ describe('connection', () => {
     expect(socket.receivedEvents).toEqual([JOIN_EVENT, { type: 'leave' }])
   })
 
-  test('applies the deletions that it missed while disconnected', async () => {
+  it('applies the deletions that it missed while disconnected', async () => {
     const createTimedMessage = (number: number) =>
       createMessage(number, { sentAt: new Date(number * 1000).toISOString() })
     const { emitJoined, listTexts } = await startFeed()
@@ -145,7 +142,7 @@ describe('connection', () => {
     expect(listTexts()).toEqual(['text 1', 'text 2', '', 'text 4', 'text 5'])
   })
 
-  test('joins again after a temporary refusal', async () => {
+  it('joins again after a temporary refusal', async () => {
     const { emitEvents, sockets } = await startFeed()
 
     emitEvents({ type: 'joinRefused', channelId: '1', code: 'rate_limited' })
@@ -154,7 +151,7 @@ describe('connection', () => {
     expect(sockets.getOpenSocket('/chat').receivedEvents).toEqual([JOIN_EVENT, JOIN_EVENT])
   })
 
-  test('does not join a suspended channel again', async () => {
+  it('does not join a suspended channel again', async () => {
     const { emitEvents, sockets } = await startFeed()
 
     emitEvents({ type: 'joinRefused', channelId: '1', code: 'suspended' })
@@ -163,7 +160,7 @@ describe('connection', () => {
     expect(sockets.getOpenSocket('/chat').receivedEvents).toEqual([JOIN_EVENT])
   })
 
-  test('replaces a socket that stops answering heartbeats', async () => {
+  it('replaces a socket that stops answering heartbeats', async () => {
     const { emitJoined, getStatus, sockets } = await startFeed()
     emitJoined()
 
@@ -177,7 +174,7 @@ describe('connection', () => {
     ])
   })
 
-  test('after 8 hours of standby reconnects once and repeats no message', async () => {
+  it('after 8 hours of standby reconnects once and repeats no message', async () => {
     const { emitJoined, getStatus, listTexts, sockets } = await startFeed()
     const earlierMessages = createMessages(2)
     emitJoined(...earlierMessages)
@@ -200,7 +197,7 @@ describe('connection', () => {
 })
 
 describe('cost', () => {
-  test('over 10 minutes at 100 messages a second, publishes twice a second and keeps 500', async () => {
+  it('over 10 minutes at 100 messages a second, publishes twice a second and keeps 500', async () => {
     const { emitMessages, feed, listTexts } = await startFeed(6)
     const listener = jest.fn()
     feed.store.subscribe(() => listener())
@@ -214,7 +211,7 @@ describe('cost', () => {
     expect(listTexts()).toHaveLength(500)
   })
 
-  test('publishes nothing while the chat is idle', async () => {
+  it('publishes nothing while the chat is idle', async () => {
     const { emitJoined, feed } = await startFeed()
     emitJoined(createMessage(1))
     const expected = feed.store.getState()

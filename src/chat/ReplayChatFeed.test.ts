@@ -31,13 +31,13 @@ function listIntegers(first: number, last: number): number[] {
   return Array.from({ length: last - first + 1 }, (_, index) => first + index)
 }
 
-test('starts with the 15 s before the play position', async () => {
+it('starts with the 15 s before the play position', async () => {
   const { listOffsets } = await startFeed()
 
   expect(listOffsets()).toEqual(listIntegers(85, 100))
 })
 
-test.each([
+it.each([
   [0.5, 115],
   [1, 130],
   [2, 160],
@@ -50,7 +50,7 @@ test.each([
   expect(listOffsets()).toEqual(listIntegers(85, expectedOffsetSec))
 })
 
-test('adds and requests nothing while the video is paused', async () => {
+it('adds and requests nothing while the video is paused', async () => {
   const { controller, listOffsets, listRequestOffsets } = await startFeed()
 
   controller.pause()
@@ -60,7 +60,7 @@ test('adds and requests nothing while the video is paused', async () => {
   expect(listRequestOffsets()).toEqual([85, 105])
 })
 
-test.each([
+it.each([
   [5, 0],
   [90, 75],
   [110, 85],
@@ -74,7 +74,7 @@ test.each([
   expect(listOffsets()).toEqual(listIntegers(expectedFirstSec, positionSec))
 })
 
-test('discards a page that arrives after a later seek', async () => {
+it('discards a page that arrives after a later seek', async () => {
   const { controller, listOffsets } = await startFeed()
 
   controller.seekTo(1000)
@@ -84,7 +84,7 @@ test('discards a page that arrives after a later seek', async () => {
   expect(listOffsets()).toEqual(listIntegers(485, 500))
 })
 
-test('requests nothing after the last page', async () => {
+it('requests nothing after the last page', async () => {
   const { listRequestOffsets } = await startFeed((request) => ({
     ...createReplayPage(request),
     nextOffsetSec: null,
@@ -95,7 +95,7 @@ test('requests nothing after the last page', async () => {
   expect(listRequestOffsets()).toEqual([85])
 })
 
-test('closes, and requests no more, when the video no longer exists', async () => {
+it('closes, and requests no more, when the video no longer exists', async () => {
   const { api, feed, listRequestOffsets } = await startFeed()
   api.setError(ROUTE, 404, 'not_found')
 
@@ -105,7 +105,7 @@ test('closes, and requests no more, when the video no longer exists', async () =
   expect(feed.store.getState().status).toBe('closed')
 })
 
-test('requests the play position again after an empty page’s delay', async () => {
+it('requests the play position again after an empty page’s delay', async () => {
   const { listRequestOffsets } = await startFeed(() => ({
     items: [],
     nextOffsetSec: null,
@@ -126,7 +126,7 @@ describe('when 80 comments share one second and the next page is refused', () =>
     return replay
   }
 
-  test('shows each comment once and waits while the video goes on', async () => {
+  it('shows each comment once and waits while the video goes on', async () => {
     const { feed, getPositionSec, listOffsets, listRequestOffsets } = await refuseSecondPage()
 
     expect(listOffsets()).toHaveLength(80)
@@ -135,7 +135,7 @@ describe('when 80 comments share one second and the next page is refused', () =>
     expect(getPositionSec()).toBe(115)
   })
 
-  test('retries from the play position', async () => {
+  it('retries from the play position', async () => {
     const { api, feed, listOffsets } = await refuseSecondPage()
 
     api.setReply(ROUTE, createReplayPage)
@@ -145,7 +145,7 @@ describe('when 80 comments share one second and the next page is refused', () =>
     expect(feed.store.getState().status).toBe('connected')
   })
 
-  test('does not retry once it is stopped', async () => {
+  it('does not retry once it is stopped', async () => {
     const { listRequestOffsets, stopFeed } = await refuseSecondPage()
 
     stopFeed()

@@ -22,7 +22,7 @@ function advanceHours(hours: number): void {
   jest.setSystemTime(Date.now() + hours * millisecondsInHour)
 }
 
-test('restores the list in resolution order', async () => {
+it('restores the list in resolution order', async () => {
   const { api, loadChannel } = setUpCache()
   const expected = await loadChannel()
   api.setReply(ROUTE, createEmoteList({ items: [] }))
@@ -30,7 +30,7 @@ test('restores the list in resolution order', async () => {
   expect(await loadChannel()).toEqual(expected)
 })
 
-test.each([
+it.each([
   [23.9, 1],
   [24, 2],
 ])('after %d hours has sent %i requests', async (hours, expectedCount) => {
@@ -43,7 +43,7 @@ test.each([
   expect(api.getRequests(ROUTE)).toHaveLength(expectedCount)
 })
 
-test('serves the global scope from a channel’s request', async () => {
+it('serves the global scope from a channel’s request', async () => {
   const { loadChannel } = setUpCache()
   const { items } = await loadChannel()
 
@@ -52,7 +52,7 @@ test('serves the global scope from a channel’s request', async () => {
   )
 })
 
-test('does not store a list with a failed source', async () => {
+it('does not store a list with a failed source', async () => {
   const { storage, loadChannel } = setUpCache(createEmoteList({ failedSources: ['ffz'] }))
 
   await loadChannel()
@@ -60,7 +60,7 @@ test('does not store a list with a failed source', async () => {
   expect(storage.items.size).toBe(0)
 })
 
-test('falls back to an expired list when the server fails', async () => {
+it('falls back to an expired list when the server fails', async () => {
   const { api, loadChannel } = setUpCache()
   const expected = await loadChannel()
   advanceHours(48)
@@ -69,7 +69,7 @@ test('falls back to an expired list when the server fails', async () => {
   expect(await loadChannel()).toEqual(expected)
 })
 
-test('replaces a damaged record', async () => {
+it('replaces a damaged record', async () => {
   const { storage, loadChannel } = setUpCache()
   const expected = await loadChannel()
   storage.items.set('cache.emotes.1', '{"version":1,"da')
@@ -77,7 +77,7 @@ test('replaces a damaged record', async () => {
   expect(await loadChannel()).toEqual(expected)
 })
 
-test('works while storage fails', async () => {
+it('works while storage fails', async () => {
   const { storage, loadChannel } = setUpCache()
   jest.spyOn(storage, 'getItem').mockRejectedValue(new Error('read failed'))
   jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('write failed'))
@@ -85,7 +85,7 @@ test('works while storage fails', async () => {
   expect(await loadChannel()).toMatchObject(createEmoteList())
 })
 
-test('removes scopes older than 7 days, and no other record', async () => {
+it('removes scopes older than 7 days, and no other record', async () => {
   const { storage, loadChannel } = setUpCache()
   storage.items.set('device.settings', '{}')
   await loadChannel('1')
@@ -102,7 +102,7 @@ test('removes scopes older than 7 days, and no other record', async () => {
   ])
 })
 
-test('removes the oldest scope when a new one passes the size cap', async () => {
+it('removes the oldest scope when a new one passes the size cap', async () => {
   const { api, storage, loadChannel } = setUpCache()
   const imageUrl = `https://cdn.test/${'a'.repeat(MAX_EMOTE_CACHE_SIZE * 0.4)}`
   api.setReply(ROUTE, ({ params }) =>

@@ -1,6 +1,6 @@
 import { focusManager } from '@tanstack/react-query'
 import { advanceSeconds, openPlayback, STREAM, VIDEO } from '@/testing/openPlayback'
-import { createPlaybackReply, setPlaybackReplies } from '@/testing/playbackReplies'
+import { delayPlaybackReplies, setPlaybackReplies } from '@/testing/playbackReplies'
 import { createTestServices } from '@/testing/testServices'
 
 describe('opening', () => {
@@ -159,6 +159,17 @@ describe('a video', () => {
     expect(getState().positionSec).toBe(expected)
   })
 
+  it('starts at the position of a seek during its load', async () => {
+    const services = createTestServices()
+    delayPlaybackReplies(services.api, 3000)
+    const { controller, player } = await openPlayback(VIDEO, {}, services)
+
+    controller.seekTo(500)
+    await advanceSeconds(3)
+
+    expect(player.currentTime).toBeCloseTo(500)
+  })
+
   it('ends at its duration, and then plays from the start', async () => {
     const { controller, getState } = await openPlayback({ ...VIDEO, startPositionSec: 3597 })
     await advanceSeconds(5)
@@ -213,10 +224,7 @@ describe('suspension', () => {
 describe('release', () => {
   it('leaves only the second stream audible when the first opens late', async () => {
     const services = createTestServices()
-    services.api.setReply(
-      'POST /playback',
-      () => new Promise((resolve) => setTimeout(() => resolve(createPlaybackReply('1')), 3000)),
-    )
+    delayPlaybackReplies(services.api, 3000)
     const first = await openPlayback(STREAM, {}, services)
 
     first.controller.release()

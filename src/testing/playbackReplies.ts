@@ -46,3 +46,11 @@ export function setPlaybackReplies(api: FakeApi, overrides?: Partial<Playback>):
     return createReply()
   })
 }
+
+/** Answers each `POST /playback` after `delayMs`. */
+export function delayPlaybackReplies(api: FakeApi, delayMs: number): void {
+  api.setReply('POST /playback', async ({ body }: { body: PlaybackRequest }) => {
+    await new Promise((resolve) => setTimeout(resolve, delayMs))
+    return createPlaybackReply(body.contentId)
+  })
+}

@@ -1,18 +1,18 @@
 import { screen } from '@testing-library/react-native'
-import type { LiveItem, MediaItem, VideoItem } from '@/lib/catalogItem'
+import type { LiveItem, MediaItem } from '@/lib/catalogItem'
 import type { ProfileSettings } from '@/lib/settings'
 import { openPlayer } from '@/navigation/actions'
 import { updateSettings } from '@/stores/settingsStore'
 import type { FakeNativePlayer } from './FakeNativePlayer'
-import { createStream, createVideo } from './fixtures'
+import { createLiveItem, createVideoItem } from './history'
 import { advanceTime, pressKey, pressOk, runAction } from './remote'
 import { renderApp } from './renderApp'
 import { createTestServices, type TestServices } from './testServices'
 
-export const VIDEO_ITEM: VideoItem = { ...createVideo(1), kind: 'vod' }
+export const VIDEO_ITEM = createVideoItem(1)
 
 export function createLiveItems(...numbers: number[]): LiveItem[] {
-  return numbers.map((number) => ({ ...createStream(number), kind: 'live' }))
+  return numbers.map((number) => createLiveItem(number))
 }
 
 type Options = { settings?: Partial<ProfileSettings>; services?: TestServices }

@@ -5,7 +5,7 @@ import { App } from '@/App'
 import { PLAYER_MODES } from '@/lib/settings'
 import { navigationRef, openPlayer } from '@/navigation/actions'
 import { createPage, createStream, createVideo } from '@/testing/fixtures'
-import { createPlaybackReply, setPlaybackReplies } from '@/testing/playbackReplies'
+import { delayPlaybackReplies, setPlaybackReplies } from '@/testing/playbackReplies'
 import {
   createLiveItems,
   listAudibleIds,
@@ -54,8 +54,7 @@ describe('opening and leaving', () => {
 
   it('plays only the second stream when the first answers after Back', async () => {
     const services = await renderApp()
-    const lateReply = new Promise((resolve) => setTimeout(resolve, 3000, createPlaybackReply('1')))
-    services.api.setReply('POST /playback', () => lateReply)
+    delayPlaybackReplies(services.api, 3000)
     await pressButton(/^Stream 1 /)
     await pressBack()
     setPlaybackReplies(services.api)
@@ -169,6 +168,7 @@ describe('keys', () => {
     [['playPause'], []],
     [['pause', 'play'], ['1']],
     [['playPause', 'playPause'], ['1']],
+    [['pause', 'fastForward'], ['1']],
   ])('%j leaves %j audible', async (keys, expectedIds) => {
     const services = await renderPlayer()
 
@@ -226,6 +226,26 @@ describe('failures', () => {
 
     expect(listAudibleIds(services)).toEqual(['1'])
     expect(getFocusedLabel()).toBe('Video: Channel1')
+  })
+
+  it('gives focus to a failure that occurred under the overlay', async () => {
+    const { video } = await renderPlayer()
+    await pressOk()
+    await runAction(() => video.getNativePlayer().failWith('Decoder init failed'))
+
+    await pressBack()
+
+    expect(getFocusedLabel()).toBe('Retry')
+  })
+
+  it('leaves focus in a chat that is being read', async () => {
+    const { video } = await renderPlayer()
+    await holdOk()
+    await pressButton('Read chat')
+
+    await runAction(() => video.getNativePlayer().failWith('Decoder init failed'))
+
+    expect(getFocusedLabel()).toBe('Resume chat')
   })
 
   it('counts down while rate limited', async () => {

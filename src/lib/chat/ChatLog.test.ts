@@ -9,7 +9,7 @@ function createLog(messageCount: number): ChatLog {
 
 const listTexts = (log: ChatLog) => log.getEntries().map(({ text }) => text)
 
-test('releases only the messages that are due', () => {
+it('releases only the messages that are due', () => {
   const log = createLog(3)
 
   log.releaseMessages(2)
@@ -17,7 +17,7 @@ test('releases only the messages that are due', () => {
   expect(listTexts(log)).toEqual(['text 1', 'text 2'])
 })
 
-test('ignores a repeat of a released or a pending message', () => {
+it('ignores a repeat of a released or a pending message', () => {
   const log = createLog(2)
   log.releaseMessages(1)
 
@@ -28,7 +28,7 @@ test('ignores a repeat of a released or a pending message', () => {
   expect(listTexts(log)).toEqual(['text 1', 'text 2'])
 })
 
-test('keeps the newest 500 released messages', () => {
+it('keeps the newest 500 released messages', () => {
   const log = createLog(600)
 
   log.releaseMessages(600)
@@ -36,7 +36,7 @@ test('keeps the newest 500 released messages', () => {
   expect(log.getEntries()).toEqual(createMessages(500, 101))
 })
 
-test('bounds the pending messages and keeps both ends of their range', () => {
+it('bounds the pending messages and keeps both ends of their range', () => {
   const messageCount = 3 * MAX_PENDING_COUNT
   const log = createLog(messageCount)
 
@@ -48,7 +48,7 @@ test('bounds the pending messages and keeps both ends of their range', () => {
   expect([firstText, listTexts(log).at(-1)]).toEqual(['text 1', `text ${messageCount}`])
 })
 
-test('removes the quote of a deleted message from a reply', () => {
+it('removes the quote of a deleted message from a reply', () => {
   const log = new ChatLog()
   const replyParent = { id: 'parent', userId: 'ben-id', userName: 'Ben', text: 'why?' }
   log.appendMessage(createMessage(1, { replyParent }))
@@ -58,7 +58,7 @@ test('removes the quote of a deleted message from a reply', () => {
   expect(log.getEntries()).toEqual([createMessage(1)])
 })
 
-test('returns the same entries while nothing is released or deleted', () => {
+it('returns the same entries while nothing is released or deleted', () => {
   const log = createLog(2)
   log.releaseMessages(1)
   const expected = log.getEntries()

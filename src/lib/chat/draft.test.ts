@@ -11,7 +11,7 @@ const INDEX = createEmoteIndex(
   { seventv: true, ffz: true, bttv: true },
 )
 
-test.each([
+it.each([
   ['', 'Kappa '],
   ['hi', 'hi Kappa '],
   ['hi ', 'hi Kappa '],
@@ -20,7 +20,7 @@ test.each([
 })
 
 describe('applySuggestion', () => {
-  test.each([
+  it.each([
     ['hi kap', 'hi Kappa '],
     ['hi there', 'hi there Kappa '],
     ['k', 'k Kappa '],
@@ -28,7 +28,7 @@ describe('applySuggestion', () => {
     expect(applySuggestion(draft, 'Kappa')).toBe(expected)
   })
 
-  test('keeps the typed word when the code does not fit', () => {
+  it('keeps the typed word when the code does not fit', () => {
     const draft = `${'a'.repeat(496)} kap`
 
     expect(applySuggestion(draft, 'Kappa')).toBe(draft)
@@ -36,11 +36,11 @@ describe('applySuggestion', () => {
 })
 
 describe('listSuggestions', () => {
-  test('completes the last word in any letter case', () => {
+  it('completes the last word in any letter case', () => {
     expect(listSuggestions('nice CAT', INDEX, ['Kappa'])).toEqual(['catJam'])
   })
 
-  test('offers the available recent codes, then emotes that need no subscription', () => {
+  it('offers the available recent codes, then emotes that need no subscription', () => {
     expect(listSuggestions('nice ', INDEX, ['otherChannel', '👍🏽', 'catJam']).slice(0, 4)).toEqual([
       '👍🏽',
       'catJam',

@@ -6,7 +6,7 @@ describe('createEmoteIndex', () => {
     createEmote('Hi', source),
   )
 
-  test.each([
+  it.each([
     [{ seventv: true, ffz: true, bttv: true }, 'seventv'],
     [{ seventv: false, ffz: true, bttv: true }, 'ffz'],
     [{ seventv: false, ffz: false, bttv: true }, 'bttv'],
@@ -15,7 +15,7 @@ describe('createEmoteIndex', () => {
     expect(createEmoteIndex(providerEmotes, sources).get('Hi')?.source).toBe(expected)
   })
 
-  test('keeps platform emotes when every provider is off', () => {
+  it('keeps platform emotes when every provider is off', () => {
     const index = createEmoteIndex([createEmote('Hi', 'platform')], {
       seventv: false,
       ffz: false,
@@ -27,7 +27,7 @@ describe('createEmoteIndex', () => {
 })
 
 describe('getEmoteUrl', () => {
-  test.each([
+  it.each([
     ['../../static/2x.png', false, 'https://cdn.test/static/2x.png'],
     ['../../static/2x.png', true, 'https://cdn.test/ffz/Hi/2x.webp'],
     [undefined, false, 'https://cdn.test/ffz/Hi/2x.webp'],
@@ -36,7 +36,7 @@ describe('getEmoteUrl', () => {
   })
 })
 
-test('resolveBadges skips an unknown badge alone', () => {
+it('resolveBadges skips an unknown badge alone', () => {
   const message = createMessage(1, { badges: ['unknown/1', 'moderator/1'] })
 
   expect(resolveBadges(message, createEmoteList().badges)).toEqual([

@@ -6,7 +6,7 @@ const VIEWPORT = { width: 288, height: 450, fontSize: 14 }
 const parseEntry = createMessageParser(new Map())
 
 describe('selectVisibleEntries', () => {
-  test.each([
+  it.each([
     [14, 19],
     [32, 10],
   ])('at font size %i selects the newest %i short messages', (fontSize, expectedCount) => {
@@ -17,7 +17,7 @@ describe('selectVisibleEntries', () => {
     )
   })
 
-  test('selects a message that is taller than the viewport', () => {
+  it('selects a message that is taller than the viewport', () => {
     const longMessage = createMessage(2, { text: 'word '.repeat(100) })
 
     expect(
@@ -28,7 +28,7 @@ describe('selectVisibleEntries', () => {
     ).toEqual([longMessage])
   })
 
-  test('parses only the selected messages', () => {
+  it('parses only the selected messages', () => {
     const parseSpy = jest.fn(parseEntry)
 
     const selected = selectVisibleEntries(createMessages(500), parseSpy, VIEWPORT)
@@ -37,7 +37,7 @@ describe('selectVisibleEntries', () => {
   })
 })
 
-test.each([
+it.each([
   [[undefined], 1],
   [[0.5], 0.5],
   [[undefined, 3], 3],

@@ -16,55 +16,55 @@ function describeParts(text: string, ...emotes: EmoteRange[]) {
 }
 
 describe('parseMessage', () => {
-  test('counts a range in code points', () => {
+  it('counts a range in code points', () => {
     expect(describeParts('😀😀 Kappa', createEmoteRange(3, 7))).toEqual(['😀😀 ', ['Kappa']])
   })
 
-  test('keeps a range past the end of the text as text', () => {
+  it('keeps a range past the end of the text as text', () => {
     expect(describeParts('Så här går det Kappa', createEmoteRange(16, 20))).toEqual([
       'Så här går det Kappa',
     ])
   })
 
-  test('skips an overlapping range alone', () => {
+  it('skips an overlapping range alone', () => {
     const ranges = [createEmoteRange(0, 4), createEmoteRange(2, 7), createEmoteRange(6, 10)]
 
     expect(describeParts('Kappa Kappa', ...ranges)).toEqual([['Kappa'], ' ', ['Kappa']])
   })
 
-  test('prefers a platform range to a provider’s code', () => {
+  it('prefers a platform range to a provider’s code', () => {
     expect(describeParts('ffzHi', createEmoteRange(0, 4))).toEqual([['Kappa']])
   })
 
-  test('matches only whole words of the same letter case', () => {
+  it('matches only whole words of the same letter case', () => {
     expect(describeParts('ffzhi ffzHi! constructor ffzHi')).toEqual([
       'ffzhi ffzHi! constructor ',
       ['ffzHi'],
     ])
   })
 
-  test('stacks zero-width emotes in the cell of the preceding emote', () => {
+  it('stacks zero-width emotes in the cell of the preceding emote', () => {
     expect(describeParts('Kappa RainFx HatFx', createEmoteRange(0, 4))).toEqual([
       ['Kappa', 'RainFx', 'HatFx'],
     ])
   })
 
-  test.each([
+  it.each([
     ['RainFx', [['RainFx']]],
     ['ffzHi wet RainFx', [['ffzHi'], ' wet ', ['RainFx']]],
   ])('gives the zero-width emote in "%s" its own cell', (text, expected) => {
     expect(describeParts(text)).toEqual(expected)
   })
 
-  test.each(['👋🏿', '🇩🇪', '👨‍👩‍👧‍👦', '🏳️‍🌈'])('keeps %s whole between emotes', (emoji) => {
+  it.each(['👋🏿', '🇩🇪', '👨‍👩‍👧‍👦', '🏳️‍🌈'])('keeps %s whole between emotes', (emoji) => {
     expect(describeParts(`ffzHi ${emoji} ffzHi`)).toEqual([['ffzHi'], ` ${emoji} `, ['ffzHi']])
   })
 
-  test('replaces the character that marks an inline view', () => {
+  it('replaces the character that marks an inline view', () => {
     expect(describeParts('\ufffcKappa', createEmoteRange(1, 5))).toEqual([' ', ['Kappa']])
   })
 
-  test('marks a word that starts with @ as a mention', () => {
+  it('marks a word that starts with @ as a mention', () => {
     expect(parseMessage({ text: 'a@b @ @Ada', emotes: [] }, INDEX)).toEqual([
       { kind: 'text', text: 'a@b @ ' },
       { kind: 'mention', text: '@Ada' },
@@ -88,7 +88,7 @@ describe.each([1, 2, 3])('parseMessage on random input with seed %i', (seed) => 
     ),
   }))
 
-  test('neither loses nor repeats text, whatever the ranges', () => {
+  it('neither loses nor repeats text, whatever the ranges', () => {
     const actual = messages.map((message) =>
       parseMessage(message, INDEX)
         .map(({ text }) => text)
@@ -98,13 +98,13 @@ describe.each([1, 2, 3])('parseMessage on random input with seed %i', (seed) => 
     expect(actual).toEqual(messages.map(({ text }) => text))
   })
 
-  test('never splits a surrogate pair', () => {
+  it('never splits a surrogate pair', () => {
     const parts = messages.flatMap((message) => parseMessage(message, INDEX))
 
     expect(parts.filter(({ text }) => /\p{Surrogate}/u.test(text))).toEqual([])
   })
 
-  test('turns exactly the text of each valid range into its emote', () => {
+  it('turns exactly the text of each valid range into its emote', () => {
     const findRanges = (text: string) =>
       [...text.matchAll(/Kappa/g)]
         .map(({ index }) => [...text.slice(0, index)].length)
@@ -120,7 +120,7 @@ describe.each([1, 2, 3])('parseMessage on random input with seed %i', (seed) => 
   })
 })
 
-test('a parser parses each message once', () => {
+it('a parser parses each message once', () => {
   const parseOnce = createMessageParser(INDEX)
   const message = createMessage(1)
 
@@ -131,7 +131,7 @@ describe('mentionsViewer', () => {
   const viewer = { id: 'viewer-id', login: 'sam_1' }
   const replyParent = { id: 'parent', userId: viewer.id, userName: 'Sam_1', text: 'hi' }
 
-  test.each([
+  it.each([
     [{ text: 'hi @Sam_1, welcome' }, true],
     [{ text: 'sam_1?' }, true],
     [{ replyParent }, true],

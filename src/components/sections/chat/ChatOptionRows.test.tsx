@@ -18,7 +18,7 @@ describe('in the Player', () => {
     await pressButton('Chat options')
   }
 
-  test.each([
+  it.each([
     ['7TV', 'Ada hi catJam [ffzHi] [bttvHi]'],
     ['FrankerFaceZ', 'Ada hi [catJam] ffzHi [bttvHi]'],
     ['BetterTTV', 'Ada hi [catJam] [ffzHi] bttvHi'],
@@ -31,7 +31,7 @@ describe('in the Player', () => {
     expect(readChatLines()).toEqual([expected])
   })
 
-  test('loads the still image when animation is off', async () => {
+  it('loads the still image when animation is off', async () => {
     await openOptions()
 
     await toggleSwitch('Animate emotes')
@@ -42,7 +42,7 @@ describe('in the Player', () => {
     })
   })
 
-  test('opens on the text size, which Right increases', async () => {
+  it('opens on the text size, which Right increases', async () => {
     await openOptions()
 
     await pressKey('right')
@@ -61,7 +61,7 @@ describe('in Settings', () => {
     return services
   }
 
-  test('previews one emote of each provider and a deleted message', async () => {
+  it('previews one emote of each provider and a deleted message', async () => {
     await openSection()
 
     expect(readChatLines().slice(1)).toEqual([
@@ -70,7 +70,7 @@ describe('in Settings', () => {
     ])
   })
 
-  test('applies each change to the preview', async () => {
+  it('applies each change to the preview', async () => {
     await openSection()
 
     await toggleSwitch('BetterTTV')
@@ -79,7 +79,7 @@ describe('in Settings', () => {
     expect(readChatLines().slice(1)).toEqual(['Alex what a finish [sevenHi] [ffzHi] bttvHi'])
   })
 
-  test('previews text when the emotes do not load', async () => {
+  it('previews text when the emotes do not load', async () => {
     await renderApp()
 
     await openSettingsSection('Chat and emotes')
@@ -87,7 +87,7 @@ describe('in Settings', () => {
     expect(readChatLines()).toContain('Alex what a finish')
   })
 
-  test('keeps the line limit after a relaunch', async () => {
+  it('keeps the line limit after a relaunch', async () => {
     const services = await openSection()
     await stepSetting('Line limit', 'right')
 

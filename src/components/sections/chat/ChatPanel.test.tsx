@@ -19,7 +19,7 @@ import {
   createMessages,
   createReplayPage,
 } from '@/testing/chatFixtures'
-import { createClip, createVideo } from '@/testing/fixtures'
+import { createClipItem, createVideoItem } from '@/testing/history'
 import { pressButton, pressControl, renderPlayer, VIDEO_ITEM } from '@/testing/player'
 import {
   advanceTime,
@@ -43,7 +43,7 @@ describe('messages', () => {
   const replyParent = { id: 'parent', userId: 'ben-id', userName: 'Ben', text: 'why?' }
   const sourceChannel = { id: '2', displayName: 'Guest', avatarUrl: 'https://cdn.test/2.png' }
 
-  test.each<[string, Partial<ChatMessage>, string]>([
+  it.each<[string, Partial<ChatMessage>, string]>([
     [
       'badges and emotes',
       { badges: ['moderator/1'], text: '😀😀 Kappa ffzHi', emotes: [createEmoteRange(3, 7)] },
@@ -75,13 +75,13 @@ describe('messages', () => {
     expect(readChatLines()).toEqual([expected])
   })
 
-  test('shows a /me message in the name’s colour', async () => {
+  it('shows a /me message in the name’s colour', async () => {
     await showMessages(await renderChat(), createMessage(1, { isAction: true, color: '#99FFCC' }))
 
     expect(screen.getByText('text 1')).toHaveStyle({ color: '#99ffcc' })
   })
 
-  test('highlights only a message that mentions the viewer', async () => {
+  it('highlights only a message that mentions the viewer', async () => {
     const services = await renderChat({ services: await createSignedInServices() })
 
     await showMessages(services, createMessage(1, { text: 'hi @Viewer1' }), createMessage(2))
@@ -90,7 +90,7 @@ describe('messages', () => {
     expect(getChatLines()[1]).not.toHaveStyle({ backgroundColor: colors.chatMention })
   })
 
-  test.each<[ChatServerEvent, boolean, string[]]>([
+  it.each<[ChatServerEvent, boolean, string[]]>([
     [
       { type: 'delete', id: 'message-1' },
       false,
@@ -111,7 +111,7 @@ describe('messages', () => {
     expect(readChatLines()).toEqual(expected)
   })
 
-  test('replaces the messages of a cleared room with a note', async () => {
+  it('replaces the messages of a cleared room with a note', async () => {
     const services = await renderChat()
     await showMessages(services, createMessage(1))
 
@@ -132,13 +132,13 @@ describe('states', () => {
     slowModeSec: 3,
   }
 
-  test('shows a skeleton until the room is joined', async () => {
+  it('shows a skeleton until the room is joined', async () => {
     await renderChat()
 
     expect(screen.getByRole('progressbar', { name: 'Loading chat' })).toBeOnTheScreen()
   })
 
-  test('shows a skeleton while the recent messages wait for the video', async () => {
+  it('shows a skeleton while the recent messages wait for the video', async () => {
     const event: ChatServerEvent = { type: 'joined', channelId: '1', messages: createMessages(2) }
 
     await emitChatEvents(await renderChat(), event)
@@ -146,7 +146,7 @@ describe('states', () => {
     expect(screen.getByRole('progressbar', { name: 'Loading chat' })).toBeOnTheScreen()
   })
 
-  test.each<[string, ChatServerEvent]>([
+  it.each<[string, ChatServerEvent]>([
     ['No messages yet', JOINED],
     ['Followers only · Slow mode', { type: 'roomState', state }],
     ['Reconnecting', { type: 'connection', isConnected: false }],
@@ -157,7 +157,7 @@ describe('states', () => {
     expect(screen.getByText(expected)).toBeOnTheScreen()
   })
 
-  test('shows "Reconnecting" from a dropped socket until the next join', async () => {
+  it('shows "Reconnecting" from a dropped socket until the next join', async () => {
     const services = await renderChat()
 
     await runAction(() => services.sockets.getOpenSocket('/chat').close())
@@ -168,7 +168,7 @@ describe('states', () => {
     expect(screen.queryByText('Reconnecting')).not.toBeOnTheScreen()
   })
 
-  test('closes its socket while another screen covers the Player', async () => {
+  it('closes its socket while another screen covers the Player', async () => {
     const socket = (await renderChat()).sockets.getOpenSocket('/chat')
 
     await runAction(() => openChannel('1'))
@@ -178,7 +178,7 @@ describe('states', () => {
 })
 
 describe('emote failures', () => {
-  test('shows the code while an image fails, and the image again later', async () => {
+  it('shows the code while an image fails, and the image again later', async () => {
     await showMessages(await renderChat(), createMessage(1, { text: 'ffzHi bttvHi' }))
 
     await runAction(() =>
@@ -190,7 +190,7 @@ describe('emote failures', () => {
     expect(readChatLines()).toEqual(['Ada [ffzHi] [bttvHi]'])
   })
 
-  test('shows messages while the list fails, and adds their emotes later', async () => {
+  it('shows messages while the list fails, and adds their emotes later', async () => {
     const services = createTestServices()
     services.api.setError('GET /emotes', 500, 'internal')
     await renderPlayer(undefined, { services })
@@ -203,7 +203,7 @@ describe('emote failures', () => {
     expect(readChatLines()).toEqual(['Ada [ffzHi]'])
   })
 
-  test('skips a failed provider until the app has been in the background', async () => {
+  it('skips a failed provider until the app has been in the background', async () => {
     const services = createTestServices()
     services.api.setReply('GET /emotes', createEmoteList({ failedSources: ['ffz'] }))
     await renderPlayer(undefined, { services })
@@ -225,7 +225,7 @@ describe('reading', () => {
     return services
   }
 
-  test.each([
+  it.each([
     ['Back', pressBack],
     ['OK', () => pressOk()],
   ])('holds new messages until %s', async (_name, resumeChat) => {
@@ -240,7 +240,7 @@ describe('reading', () => {
     expect(getFocusedLabel()).toBe('Video: Channel1')
   })
 
-  test('scrolls with Up and Down', async () => {
+  it('scrolls with Up and Down', async () => {
     await readBusyChat()
 
     for (const key of ['down', 'up', 'up', 'down']) await pressKey(key)
@@ -249,7 +249,7 @@ describe('reading', () => {
     expect(getFocusedLabel()).toBe('Resume chat')
   })
 
-  test('scrolls by touch', async () => {
+  it('scrolls by touch', async () => {
     await readBusyChat()
 
     await runAction(() => fireEvent.press(screen.getByTestId('scroll-up')))
@@ -257,7 +257,7 @@ describe('reading', () => {
     expect(readChatLines().at(-1)).toBe('Ada text 144')
   })
 
-  test('scrolls back to the line limit while Up is held', async () => {
+  it('scrolls back to the line limit while Up is held', async () => {
     await readBusyChat()
 
     await pressKey('longUp', 'down')
@@ -266,7 +266,7 @@ describe('reading', () => {
     expect(readChatLines()[0]).toBe('Ada text 51')
   })
 
-  test('loads the recent messages when chat was turned off', async () => {
+  it('loads the recent messages when chat was turned off', async () => {
     const services = await renderChat({ settings: { defaultMode: 'pip' } })
     await startReading()
 
@@ -276,7 +276,7 @@ describe('reading', () => {
     expect(readChatLines()).toEqual(['Ada text 1', 'Ada text 2'])
   })
 
-  test('loads a replay when chat was turned off', async () => {
+  it('loads a replay when chat was turned off', async () => {
     const { api } = await renderChat({ items: [VIDEO_ITEM], settings: { defaultMode: 'pip' } })
     api.setReply('GET /chat/video-1', createReplayPage)
 
@@ -285,7 +285,7 @@ describe('reading', () => {
     expect(readChatLines()).toEqual(['Ada text 0'])
   })
 
-  test('still applies a deletion', async () => {
+  it('still applies a deletion', async () => {
     await emitChatEvents(await readBusyChat(), { type: 'delete', id: 'message-150' })
     await advanceTime(250)
 
@@ -294,12 +294,12 @@ describe('reading', () => {
 })
 
 describe('replay', () => {
-  const clipWithoutSource: MediaItem = { ...createClip(1, { source: null }), kind: 'clip' }
+  const clipWithoutSource = createClipItem(1, { source: null })
 
-  test.each<[string, MediaItem, string]>([
+  it.each<[string, MediaItem, string]>([
     ['past broadcast', VIDEO_ITEM, '0:03 Ada text 3'],
-    ['highlight', { ...createVideo(1, { type: 'highlight' }), kind: 'vod' }, '0:03 Ada text 3'],
-    ['clip', { ...createClip(1), kind: 'clip' }, '10:03 Ada text 603'],
+    ['highlight', createVideoItem(1, { type: 'highlight' }), '0:03 Ada text 3'],
+    ['clip', createClipItem(1), '10:03 Ada text 603'],
   ])('shows the messages of a %s at their offsets', async (_name, item, expected) => {
     const services = createTestServices()
     services.api.setReply('GET /chat/video-1', createReplayPage)
@@ -311,13 +311,13 @@ describe('replay', () => {
     expect(services.sockets.listSockets('/chat')).toEqual([])
   })
 
-  test('says that a clip without a source video has no chat', async () => {
+  it('says that a clip without a source video has no chat', async () => {
     await renderChat({ items: [clipWithoutSource] })
 
     expect(screen.getByText('This clip has no chat')).toBeOnTheScreen()
   })
 
-  test('leaves the keys to the Player when there is no chat to read', async () => {
+  it('leaves the keys to the Player when there is no chat to read', async () => {
     await renderChat({ items: [clipWithoutSource] })
 
     await startReading()

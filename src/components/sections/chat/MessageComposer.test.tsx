@@ -45,7 +45,7 @@ function readDraft(): string {
 }
 
 describe('sending', () => {
-  test('sends the draft as the active account', async () => {
+  it('sends the draft as the active account', async () => {
     const { socket } = await sendGreeting()
 
     expect(socket.receivedEvents).toEqual([
@@ -55,7 +55,7 @@ describe('sending', () => {
     ])
   })
 
-  test('clears the draft and confirms while the chat panel is off', async () => {
+  it('clears the draft and confirms while the chat panel is off', async () => {
     const { services } = await sendGreeting({ defaultMode: 'pip' })
 
     await acceptSend(services)
@@ -64,7 +64,7 @@ describe('sending', () => {
     expect(screen.getByText('Message sent')).toBeOnTheScreen()
   })
 
-  test('keeps what was typed while the message was in flight', async () => {
+  it('keeps what was typed while the message was in flight', async () => {
     const { services } = await sendGreeting()
 
     await typeText('yo')
@@ -73,7 +73,7 @@ describe('sending', () => {
     expect(readDraft()).toBe('yo')
   })
 
-  test('sends once when Send is pressed twice', async () => {
+  it('sends once when Send is pressed twice', async () => {
     const { services, socket } = await sendGreeting()
 
     await pressOk()
@@ -82,7 +82,7 @@ describe('sending', () => {
     expect(socket.receivedEvents.filter(({ type }) => type === 'send')).toHaveLength(1)
   })
 
-  test('does not send a blank draft', async () => {
+  it('does not send a blank draft', async () => {
     const { socket } = await openComposer()
 
     await pressKeyboardKeys('Space', 'Send')
@@ -91,7 +91,7 @@ describe('sending', () => {
     expect(socket.receivedEvents).toHaveLength(1)
   })
 
-  test('refreshes a refused token and sends again', async () => {
+  it('refreshes a refused token and sends again', async () => {
     const { services, socket } = await sendGreeting()
 
     await refuseSend(services, { code: 'unauthorized' })
@@ -102,7 +102,7 @@ describe('sending', () => {
     ])
   })
 
-  test('sends each message that a phone submits, in order', async () => {
+  it('sends each message that a phone submits, in order', async () => {
     const { services, socket } = await openComposer()
     const phone = await connectPhone(services)
 
@@ -119,7 +119,7 @@ describe('sending', () => {
 })
 
 describe('refusals', () => {
-  test.each<[Partial<ChatSendRefusedEvent>, string]>([
+  it.each<[Partial<ChatSendRefusedEvent>, string]>([
     [{ code: 'subscribers_only' }, 'Only subscribers can chat right now.'],
     [
       { code: 'rate_limited', retryAfterSec: 4 },
@@ -138,7 +138,7 @@ describe('refusals', () => {
     expect(readDraft()).toBe('hi')
   })
 
-  test('says that a message without an answer may have been delivered', async () => {
+  it('says that a message without an answer may have been delivered', async () => {
     await sendGreeting()
 
     await advanceTime(10_000)
@@ -148,7 +148,7 @@ describe('refusals', () => {
     ).toBeOnTheScreen()
   })
 
-  test('does not queue a message while the socket is disconnected', async () => {
+  it('does not queue a message while the socket is disconnected', async () => {
     const { services, socket } = await openComposer()
     await runAction(() => socket.close())
 
@@ -161,7 +161,7 @@ describe('refusals', () => {
     ])
   })
 
-  test('shows a refusal that arrives after Back as a toast, then closes the socket', async () => {
+  it('shows a refusal that arrives after Back as a toast, then closes the socket', async () => {
     const { services, socket } = await sendGreeting()
 
     await pressBack()
@@ -173,7 +173,7 @@ describe('refusals', () => {
 })
 
 describe('draft', () => {
-  test('survives closing the composer', async () => {
+  it('survives closing the composer', async () => {
     await openComposer()
     await typeText('hi')
 
@@ -183,7 +183,7 @@ describe('draft', () => {
     expect(readDraft()).toBe('hi')
   })
 
-  test('survives typing in another channel', async () => {
+  it('survives typing in another channel', async () => {
     await openComposer()
     await typeText('hi')
 
@@ -196,7 +196,7 @@ describe('draft', () => {
     expect(readDraft()).toBe('hi')
   })
 
-  test('is not shared with another profile, nor are sent messages', async () => {
+  it('is not shared with another profile, nor are sent messages', async () => {
     const { services } = await sendGreeting()
     await acceptSend(services)
     await typeText('yo')
@@ -206,7 +206,7 @@ describe('draft', () => {
     expect(useComposerStore.getState()).toMatchObject({ drafts: [], recentMessages: [] })
   })
 
-  test('takes a suggested emote in place of the word that it completes', async () => {
+  it('takes a suggested emote in place of the word that it completes', async () => {
     await openComposer()
 
     await pressKeyboardKeys('c', 'a', 'catJam')
@@ -216,7 +216,7 @@ describe('draft', () => {
 })
 
 describe('picker', () => {
-  test('adds channel and global emotes, and Back returns to its button', async () => {
+  it('adds channel and global emotes, and Back returns to its button', async () => {
     await openComposer()
 
     await pressKeyboardKeys('All emotes', 'bttvLocal', 'Global', 'ffzHi')
@@ -226,7 +226,7 @@ describe('picker', () => {
     expect(getFocusedLabel()).toBe('All emotes')
   })
 
-  test('adds an emoji in the chosen skin tone', async () => {
+  it('adds an emoji in the chosen skin tone', async () => {
     await openComposer()
 
     await pressKeyboardKeys('All emotes', 'Emoji', 'Skin tone', 'Skin tone', '👍🏼')
@@ -234,7 +234,7 @@ describe('picker', () => {
     expect(readDraft()).toBe('👍🏼 ')
   })
 
-  test('offers a sent message again', async () => {
+  it('offers a sent message again', async () => {
     const { services } = await sendGreeting()
     await acceptSend(services)
 
@@ -243,7 +243,7 @@ describe('picker', () => {
     expect(readDraft()).toBe('hi ')
   })
 
-  test.each([
+  it.each([
     ['Channel', 'No emotes here'],
     ['Recent', 'Nothing sent yet'],
   ])('explains an empty %s tab', async (tabName, expected) => {

@@ -23,13 +23,13 @@ function spyOnRenders() {
 
 afterEach(() => jest.restoreAllMocks())
 
-test('mounts only the lines that fit the panel', async () => {
+it('mounts only the lines that fit the panel', async () => {
   await showMessages(await renderChat(), ...createMessages(500))
 
   expect(getChatLines()).toHaveLength(SHORT_LINES_PER_PANEL)
 })
 
-test('renders one line for one new message', async () => {
+it('renders one line for one new message', async () => {
   const services = await renderChat()
   await showMessages(services, ...createMessages(50))
   const { listRenders, lineRenders } = spyOnRenders()
@@ -39,7 +39,7 @@ test('renders one line for one new message', async () => {
   expect([listRenders.length, lineRenders.length]).toEqual([1, 1])
 })
 
-test('renders no line when the overlay opens', async () => {
+it('renders no line when the overlay opens', async () => {
   await showMessages(await renderChat(), ...createMessages(50))
   const { lineRenders } = spyOnRenders()
 
@@ -48,7 +48,7 @@ test('renders no line when the overlay opens', async () => {
   expect(lineRenders).toHaveLength(0)
 })
 
-test.each([100, 500])(
+it.each([100, 500])(
   'at %i messages a second renders one panel of lines twice a second',
   async (rate) => {
     const services = await renderChat()
@@ -72,7 +72,7 @@ test.each([100, 500])(
   },
 )
 
-test('draws a line of any number of words with one view and one paragraph', async () => {
+it('draws a line of any number of words with one view and one paragraph', async () => {
   await showMessages(await renderChat(), createMessage(1, { text: 'word '.repeat(50) }))
 
   const hostTypes = getChatLines()[0]
@@ -83,7 +83,7 @@ test('draws a line of any number of words with one view and one paragraph', asyn
   expect(hostTypes).toEqual(['View', 'Text', 'Text', 'Text'])
 })
 
-test('opens a chat with one request and one socket', async () => {
+it('opens a chat with one request and one socket', async () => {
   const services = await renderChat()
 
   await showMessages(services, createMessage(1, { text: 'ffzHi' }))

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { navigationRef } from '@/navigation/actions'
 import { createSignedInServices } from '@/testing/accounts'
-import { createClip, createPage, createStream } from '@/testing/fixtures'
+import { createPage, createStream } from '@/testing/fixtures'
+import { createClipItem } from '@/testing/history'
 import { setPlaybackReplies } from '@/testing/playbackReplies'
 import {
   chooseOption,
@@ -317,12 +318,20 @@ describe('links', () => {
     ['Channel', { name: 'Channel', params: { channelId: '1' } }],
     ['Game 1', { name: 'Game', params: { gameId: '1' } }],
   ])('%s opens its screen and stops the sound', async (label, expectedRoute) => {
-    const services = await renderPlayer([{ ...createClip(1), kind: 'clip' }])
+    const services = await renderPlayer([createClipItem(1)])
 
     await pressControl(label)
 
     expect(navigationRef.getCurrentRoute()).toMatchObject(expectedRoute)
     expect(listPlayingIds(services)).toEqual([])
+  })
+
+  it('has no game for a video', async () => {
+    await renderPlayer([VIDEO_ITEM])
+
+    await pressOk()
+
+    expect(screen.queryByRole('button', { name: /^Game/ })).toBeNull()
   })
 
   it('plays again on return from another screen', async () => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native'
 import { createFollowsPage, createSignedInServices } from '@/testing/accounts'
+import { getCard } from '@/testing/catalog'
 import { createGame, createPage, createStream } from '@/testing/fixtures'
 import {
   chooseOption,
@@ -21,8 +22,6 @@ import {
   runAction,
 } from '@/testing/remote'
 
-const getCard = (number: number) =>
-  screen.getByRole('button', { name: new RegExp(`^Stream ${number} `) })
 const selectTab = (name: string) => moveFocusTo(screen.getByRole('tab', { name }))
 
 async function renderPicker() {
@@ -63,7 +62,7 @@ describe('choosing', () => {
   it('adds a small stream with a held OK', async () => {
     const services = await renderPicker()
 
-    await holdOk(getCard(2))
+    await holdOk(getCard('Stream 2'))
 
     expect(listPlayingIds(services)).toEqual(['1', '2'])
     expect(listAudibleIds(services)).toEqual(['1'])
@@ -105,7 +104,7 @@ describe('tabs', () => {
 
     await selectTab('Same game')
 
-    expect(getCard(8)).toBeOnTheScreen()
+    expect(getCard('Stream 8')).toBeOnTheScreen()
   })
 
   it('offers Retry when a list fails', async () => {
@@ -127,7 +126,7 @@ describe('tabs', () => {
 
     await selectTab('Recent')
 
-    expect(getCard(9)).toBeOnTheScreen()
+    expect(getCard('Stream 9')).toBeOnTheScreen()
   })
 
   it('searches for streams', async () => {
@@ -141,7 +140,7 @@ describe('tabs', () => {
     await advanceTime(400)
     await advanceTime(0)
 
-    expect(getCard(6)).toBeOnTheScreen()
+    expect(getCard('Stream 6')).toBeOnTheScreen()
   })
 
   it('gives way to the offline message', async () => {

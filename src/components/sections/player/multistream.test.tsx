@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native'
 import { navigationRef } from '@/navigation/actions'
+import { createSignedInServices } from '@/testing/accounts'
 import { createLivePage } from '@/testing/fixtures'
 import {
   createLiveItems,
@@ -46,6 +47,26 @@ describe('sound', () => {
     await moveFocusTo(getSlot(4))
 
     expect(listAudibleIds(services)).toEqual(['4'])
+  })
+
+  it('stops in every slot under another screen', async () => {
+    const services = await renderGrid(1, 2, 3)
+    await pressOk(getSlot(2))
+
+    await pressButton('Channel')
+
+    expect(listPlayingIds(services)).toEqual([])
+  })
+
+  it('returns to the same slot after another screen', async () => {
+    const services = await renderGrid(1, 2, 3)
+    await pressOk(getSlot(2))
+    await pressButton('Channel')
+
+    await pressBack()
+
+    expect(listAudibleIds(services)).toEqual(['2'])
+    expect(getFocusedLabel()).toBe('Video: Channel2')
   })
 
   it('stays with the last stream while an empty slot has focus', async () => {
@@ -150,6 +171,16 @@ describe('controls', () => {
 
     expect(screen.getByRole('heading', { name: 'Stream 2' })).toBeOnTheScreen()
     expect(listPlayingIds(services)).toEqual(['1', '3'])
+  })
+
+  it('follow the channel of the focused slot', async () => {
+    const services = await createSignedInServices()
+    await renderPlayer(createLiveItems(1, 2), { services })
+    await pressOk(getSlot(2))
+
+    await pressButton('Follow')
+
+    expect(services.api.getRequests('PUT /follows/channels/2')).toHaveLength(1)
   })
 
   it('show the chat of the audible slot', async () => {

@@ -1,4 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native'
+import { getCard } from '@/testing/catalog'
+import { delayPlaybackReplies } from '@/testing/playbackReplies'
 import {
   createLiveItems,
   findNativePlayer,
@@ -7,13 +9,24 @@ import {
   pressButton,
   renderPlayer,
 } from '@/testing/player'
-import { getFocusedLabel, holdOk, pressBack, pressKey, runAction } from '@/testing/remote'
+import {
+  advanceTime,
+  getFocusedLabel,
+  holdOk,
+  pressBack,
+  pressKey,
+  runAction,
+} from '@/testing/remote'
 import type { TestServices } from '@/testing/testServices'
+
+async function addSmallStream(): Promise<void> {
+  await pressKey('up')
+  await holdOk(getCard('Stream 2'))
+}
 
 async function renderPictureInPicture(): Promise<TestServices> {
   const services = await renderPlayer()
-  await pressKey('up')
-  await holdOk(screen.getByRole('button', { name: /^Stream 2 / }))
+  await addSmallStream()
   return services
 }
 
@@ -64,6 +77,20 @@ it.each([
   expect(findNativePlayer(services, '2').isReleased).toBe(true)
   expect(findNativePlayer(services, '1').loadedUrls).toHaveLength(1)
   expect(getFocusedLabel()).toBe('Video: Channel1')
+})
+
+it('loads a stream once, without a cap, when a swap comes during its load', async () => {
+  const services = await renderPlayer()
+  delayPlaybackReplies(services.api, 3000)
+  await addSmallStream()
+
+  await pressKey('right')
+  await advanceTime(4000)
+
+  expect(listAudibleIds(services)).toEqual(['2'])
+  expect(findNativePlayer(services, '2').loadedUrls).toEqual([
+    expect.not.stringContaining('maxHeight'),
+  ])
 })
 
 it('replaces the small stream', async () => {
