@@ -6,7 +6,7 @@ import { recordSentMessage, updateDraft } from '@/stores/composerStore'
 import { useProfileStore } from '@/stores/profileStore'
 import { showToast } from '@/stores/toastStore'
 
-export type SendState =
+type SendState =
   | { status: 'idle' | 'sent' }
   | { status: 'sending'; draft: string }
   | { status: 'refused'; reason: string; detail: string | undefined }
@@ -53,7 +53,9 @@ export function useMessageSender(channelId: string): {
       if (useProfileStore.getState().profileId !== accountId) return
       if (refusal) return reportRefusal(refusal)
       recordSentMessage(text)
-      updateDraft(channelId, (current) => (current.startsWith(draft) ? current.slice(draft.length) : current))
+      updateDraft(channelId, (current) =>
+        current.startsWith(draft) ? current.slice(draft.length) : current,
+      )
       setSendState({ status: 'sent' })
     })
   }

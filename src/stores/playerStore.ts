@@ -16,13 +16,13 @@ import { takePreviewController } from './previewStore'
 import { useSettings } from './settingsStore'
 import { showToast } from './toastStore'
 
-export type PanelName =
+type PanelName =
   'quality' | 'speed' | 'mode' | 'more' | 'chatOptions' | 'chatReader' | 'composer' | 'leave'
 
 /** Without `slotIndex`, the session's rules choose the slot that the picker fills. */
-export type Panel = { name: PanelName } | { name: 'picker'; slotIndex?: number }
+type Panel = { name: PanelName } | { name: 'picker'; slotIndex?: number }
 
-export type OverlayFocus = 'timeline' | 'playPause'
+type OverlayFocus = 'timeline' | 'playPause'
 
 type SourceChoice = Partial<Pick<SourceOptions, 'quality' | 'lowLatency'>>
 

@@ -13,7 +13,7 @@ const BADGE_WIDTH_EM = 1.25
 const MAX_ASPECT_RATIO = 4
 
 /** Lengths are in frame units. */
-export type Viewport = { width: number; height: number; fontSize: number }
+type Viewport = { width: number; height: number; fontSize: number }
 
 /** Returns the width of the widest of `layers`, divided by its height. */
 export function getCellAspectRatio(layers: EmoteImage[]): number {

@@ -1,7 +1,7 @@
 const MAX_DROPPED_RATIO = 0.1
 const SUSTAINED_DROP_MS = 10_000
 
-export type FrameSample = { timeMs: number; droppedFrameCount: number }
+type FrameSample = { timeMs: number; droppedFrameCount: number }
 
 export type FrameWindow = {
   latestSample: FrameSample

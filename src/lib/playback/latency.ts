@@ -11,7 +11,7 @@ const SLOW_DOWN_RATE = 0.95
 const FALLBACK_STALL_COUNT = 4
 const FALLBACK_WINDOW_MS = 120_000
 
-export type LatencyTarget = { latencySec: number; toleranceSec: number }
+type LatencyTarget = { latencySec: number; toleranceSec: number }
 
 export function getLatencyTarget(lowLatency: boolean): LatencyTarget {
   return lowLatency ? { latencySec: 2, toleranceSec: 0.5 } : { latencySec: 6, toleranceSec: 1 }

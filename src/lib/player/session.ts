@@ -9,7 +9,7 @@ export const SLOT_COUNTS: Record<PlayerMode, number> = { single: 1, chatSide: 1,
 const GRID_MAX_HEIGHT = 720
 const SMALL_SLOT_MAX_HEIGHT = 480
 
-export type SingleStreamMode = 'single' | 'chatSide'
+type SingleStreamMode = 'single' | 'chatSide'
 
 export type PlayerSession = {
   mode: PlayerMode

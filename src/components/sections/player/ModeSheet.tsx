@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next'
 import { ModeTile } from '@/components/features/player/ModeTile'
 import { SettingsHeading } from '@/components/features/settings/SettingsHeading'
 import { FocusGroup } from '@/components/primitives/FocusGroup'
-import { Sheet } from '@/components/primitives/Sheet'
 import { StepperRow } from '@/components/primitives/StepperRow'
 import { SwitchRow } from '@/components/primitives/SwitchRow'
+import { SheetOppositeChat } from '@/components/sections/chat/SheetOppositeChat'
 import { useSettingControl } from '@/hooks/useSettingControl'
 import {
   CHAT_FONT_SIZES,
@@ -16,26 +16,15 @@ import {
   PLAYER_MODES,
 } from '@/lib/settings'
 import type { Player } from '@/stores/playerStore'
-import { useSettings } from '@/stores/settingsStore'
 import { createStyles } from '@/tokens/styles'
 
 type Props = { player: Player }
 
-/** Opens opposite the chat, so that each change shows at once. */
 export function ModeSheet({ player }: Props) {
   const { t } = useTranslation()
   const styles = useStyles()
-  const chatSide = useSettings((settings) => settings.chatSide)
   return (
-    <Sheet
-      title={t('player.controls.mode')}
-      side={chatSide === 'left' ? 'right' : 'left'}
-      hints={[
-        { keys: ['left', 'right'], label: t('common.change') },
-        { keys: 'back', label: t('common.done') },
-      ]}
-      onClose={player.closePanel}
-    >
+    <SheetOppositeChat title={t('player.controls.mode')} onClose={player.closePanel}>
       <FocusGroup role="radiogroup" trap={['left', 'right']} style={styles.tiles}>
         {PLAYER_MODES.map((mode) => (
           <ModeTile
@@ -54,7 +43,7 @@ export function ModeSheet({ player }: Props) {
         onChange={player.setChatVisible}
       />
       {player.isChatVisible && <ChatRows />}
-    </Sheet>
+    </SheetOppositeChat>
   )
 }
 
