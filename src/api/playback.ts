@@ -6,11 +6,11 @@ export function createPlayback(request: PlaybackRequest, signal: AbortSignal): P
   return sendRequest('/playback', { method: 'POST', data: request, signal })
 }
 
-export function getPlayback(playbackId: string, signal: AbortSignal): Promise<Playback> {
+export function fetchPlayback(playbackId: string, signal: AbortSignal): Promise<Playback> {
   return sendRequest(`/playback/${playbackId}`, { signal })
 }
 
-export function getLiveEdge(playbackId: string, signal: AbortSignal): Promise<LiveEdge> {
+export function fetchLiveEdge(playbackId: string, signal: AbortSignal): Promise<LiveEdge> {
   return sendRequest(`/playback/${playbackId}/live-edge`, { signal })
 }
 

@@ -1,5 +1,5 @@
 import { ApiError } from '@/api/client'
-import { getLiveEdge } from '@/api/playback'
+import { fetchLiveEdge } from '@/api/playback'
 import { addEdgeDelayReading, estimateEdgeDelayMs } from '@/lib/playback/edgeDelay'
 import type { PlaybackLatency } from './types'
 
@@ -23,7 +23,7 @@ export class LiveClock {
   }
 
   async readLiveEdge(playbackId: string, signal: AbortSignal): Promise<void> {
-    const { serverTime, liveEdgeTime, isAdBreak } = await getLiveEdge(playbackId, signal)
+    const { serverTime, liveEdgeTime, isAdBreak } = await fetchLiveEdge(playbackId, signal)
     const edgeDelayMs = Date.parse(serverTime) - Date.parse(liveEdgeTime)
     this.setServerTime(serverTime)
     this.edgeDelayReadingsMs = addEdgeDelayReading(this.edgeDelayReadingsMs, edgeDelayMs)

@@ -1,5 +1,5 @@
 import { ApiError, hasErrorCode, type ApiErrorCode } from '@/api/client'
-import { createPlayback, getPlayback, isChannelLive } from '@/api/playback'
+import { createPlayback, fetchPlayback, isChannelLive } from '@/api/playback'
 import type { Playback } from '@/api/schema.gen'
 import type { LiveClock } from './LiveClock'
 import type { PlaybackContent, PlaybackFailure } from './types'
@@ -89,7 +89,7 @@ export class PlaybackConnection {
     if (!this.playback) return null
     try {
       if (this.content.kind === 'live') await this.clock.readLiveEdge(this.playback.id, signal)
-      else await getPlayback(this.playback.id, signal)
+      else await fetchPlayback(this.playback.id, signal)
     } catch (error) {
       if (!hasErrorCode(error, 'not_found') && !hasErrorCode(error, 'channel_offline')) throw error
       this.discardPlayback()

@@ -20,9 +20,14 @@ describe('opening', () => {
     expect(getState()).toMatchObject({ positionSec: 105, durationSec: 3600, edgeLatencySec: null })
   })
 
-  it('starts muted, and unmutes without a reload', async () => {
-    const { controller, player } = await openPlayback(STREAM, { muted: true })
+  it('starts muted', async () => {
+    const { player } = await openPlayback(STREAM, { muted: true })
+
     expect(player.muted).toBe(true)
+  })
+
+  it('unmutes without a reload', async () => {
+    const { controller, player } = await openPlayback(STREAM, { muted: true })
 
     controller.setMuted(false)
 
@@ -90,14 +95,23 @@ describe('readouts', () => {
     expect(getState().networkHealth).toBe('good')
   })
 
-  it('give one hint after 10 s of dropped frames', async () => {
+  it('give a notice after 10 s of dropped frames', async () => {
+    const { getState, player } = await openPlayback(STREAM)
+
+    player.droppedFramesPerSec = 7
+    await advanceSeconds(12)
+
+    expect(getState().notice).toBe('droppedFrames')
+  })
+
+  it('do not repeat a dismissed notice of dropped frames', async () => {
     const { controller, getState, player } = await openPlayback(STREAM)
     player.droppedFramesPerSec = 7
-
     await advanceSeconds(12)
-    expect(getState().notice).toBe('droppedFrames')
+
     controller.dismissNotice()
     await advanceSeconds(60)
+
     expect(getState().notice).toBeNull()
   })
 })
@@ -170,10 +184,17 @@ describe('a video', () => {
     expect(player.currentTime).toBeCloseTo(500)
   })
 
-  it('ends at its duration, and then plays from the start', async () => {
+  it('ends at its duration', async () => {
+    const { getState } = await openPlayback({ ...VIDEO, startPositionSec: 3597 })
+
+    await advanceSeconds(5)
+
+    expect(getState()).toMatchObject({ status: 'ended', positionSec: 3600 })
+  })
+
+  it('plays from the start after its end', async () => {
     const { controller, getState } = await openPlayback({ ...VIDEO, startPositionSec: 3597 })
     await advanceSeconds(5)
-    expect(getState()).toMatchObject({ status: 'ended', positionSec: 3600 })
 
     controller.play()
     await advanceSeconds(0)
@@ -183,29 +204,56 @@ describe('a video', () => {
 })
 
 describe('suspension', () => {
-  it('unloads a video, and resumes it at its position', async () => {
-    const { controller, getState, player } = await openPlayback(VIDEO)
-    await advanceSeconds(10)
+  it('unloads a video', async () => {
+    const { controller, player } = await openPlayback(VIDEO)
 
     controller.suspend()
     await advanceSeconds(60)
+
     expect(player).toMatchObject({ url: null, playing: false })
+  })
+
+  it('keeps the position of a video', async () => {
+    const { controller, getState } = await openPlayback(VIDEO)
+    await advanceSeconds(10)
+    controller.suspend()
+    await advanceSeconds(60)
+
     controller.resume()
     await advanceSeconds(1)
 
     expect(getState()).toMatchObject({ status: 'playing', positionSec: 111 })
   })
 
-  it('sends no request in the background, and returns a stream to the edge', async () => {
-    const { api, getState } = await openPlayback(STREAM)
+  it('sends no request in the background', async () => {
+    const { api } = await openPlayback(STREAM)
 
     focusManager.setFocused(false)
     await advanceSeconds(300)
+
     expect(api.requests).toHaveLength(1)
+  })
+
+  it('returns a stream to the edge in the foreground', async () => {
+    const { getState } = await openPlayback(STREAM)
+    focusManager.setFocused(false)
+    await advanceSeconds(300)
+
     focusManager.setFocused(true)
     await advanceSeconds(1)
 
     expect(getState()).toMatchObject({ status: 'playing', edgeLatencySec: 6 })
+  })
+
+  it('ends the pause of a stream', async () => {
+    const { controller, getState } = await openPlayback(STREAM)
+    controller.pause()
+
+    controller.suspend()
+    controller.resume()
+    await advanceSeconds(1)
+
+    expect(getState()).toMatchObject({ status: 'playing', isBehindLive: false })
   })
 
   it('stays silent under another screen when the app returns to the foreground', async () => {
@@ -236,15 +284,23 @@ describe('release', () => {
     expect(second.player).toMatchObject({ playing: true, muted: false })
   })
 
-  it('stops every timer and ignores later commands', async () => {
-    const { api, controller } = await openPlayback(STREAM)
+  it('stops every timer', async () => {
+    const { controller } = await openPlayback(STREAM)
 
-    controller.release()
-    controller.retry()
     controller.release()
     await advanceSeconds(60)
 
     expect(jest.getTimerCount()).toBe(0)
+  })
+
+  it('ignores later commands', async () => {
+    const { api, controller } = await openPlayback(STREAM)
+    controller.release()
+
+    controller.retry()
+    controller.release()
+    await advanceSeconds(60)
+
     expect(api.requests).toHaveLength(1)
   })
 })

@@ -166,12 +166,20 @@ describe('a stream', () => {
     expect(getState().status).toBe('reconnecting')
   })
 
-  it('pauses while offline, and resumes at the edge', async () => {
+  it('pauses while offline', async () => {
     const { getState, player } = await openPlayback(STREAM)
 
     onlineManager.setOnline(false)
     await advanceSeconds(60)
+
     expect([getState().status, player.playing]).toEqual(['offline', false])
+  })
+
+  it('resumes at the edge when the connection returns', async () => {
+    const { getState } = await openPlayback(STREAM)
+    onlineManager.setOnline(false)
+    await advanceSeconds(60)
+
     onlineManager.setOnline(true)
     await advanceSeconds(1)
 

@@ -216,13 +216,20 @@ describe('draft', () => {
 })
 
 describe('picker', () => {
-  it('adds channel and global emotes, and Back returns to its button', async () => {
+  it('adds channel and global emotes', async () => {
     await openComposer()
 
     await pressKeyboardKeys('All emotes', 'bttvLocal', 'Global', 'ffzHi')
-    await pressBack()
 
     expect(readDraft()).toBe('[bttvLocal] [ffzHi] ')
+  })
+
+  it('returns to its button with Back', async () => {
+    await openComposer()
+    await pressKeyboardKeys('All emotes', 'bttvLocal')
+
+    await pressBack()
+
     expect(getFocusedLabel()).toBe('All emotes')
   })
 

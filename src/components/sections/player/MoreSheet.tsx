@@ -19,14 +19,14 @@ export function MoreSheet({ player, focused }: PlayerSectionProps) {
   const styles = useStyles()
   const { durationMin, endsAtMs } = useSleepTimerStore()
   const { mode } = player.session
-  const small = mode === 'pip' && findPlayback(player.playbacks, SMALL_SLOT_INDEX)
+  const smallPlayback = mode === 'pip' && findPlayback(player.playbacks, SMALL_SLOT_INDEX)
   return (
     <Sheet
       title={t('player.controls.more')}
       subtitle={isSingleStreamMode(mode) ? undefined : focused.item.displayName}
       onClose={player.closePanel}
     >
-      {small && <SmallStreamActions player={player} small={small} />}
+      {smallPlayback && <SmallStreamActions player={player} playback={smallPlayback} />}
       {mode === 'multi' && <GridActions player={player} focused={focused} />}
       <OptionRow
         icon="message-square"
@@ -60,12 +60,13 @@ export function MoreSheet({ player, focused }: PlayerSectionProps) {
   )
 }
 
-function SmallStreamActions({ player, small }: { player: Player; small: SlotPlayback }) {
+function SmallStreamActions({ player, playback }: { player: Player; playback: SlotPlayback }) {
   const { t } = useTranslation()
-  const { slotIndex, controller } = small
+  const { item, slotIndex, controller } = playback
+  const canRetry = useStore(controller.store, isFinished)
   return (
     <>
-      {useStore(controller.store, isFinished) && (
+      {canRetry && (
         <OptionRow
           icon="refresh-cw"
           label={t('player.actions.retrySmall')}
@@ -78,7 +79,7 @@ function SmallStreamActions({ player, small }: { player: Player; small: SlotPlay
       <OptionRow
         icon="repeat"
         label={t('player.actions.swap')}
-        onPress={() => player.openItem(small.item)}
+        onPress={() => player.openItem(item)}
       />
       <OptionRow
         icon="plus-square"

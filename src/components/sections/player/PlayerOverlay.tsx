@@ -34,12 +34,12 @@ function OverlayContent({ player, focused }: PlayerSectionProps) {
   const styles = useStyles()
   const { item, controller } = focused
   const isPaused = useStore(controller.store, (state) => state.status === 'paused')
-  const isCovered = useLayerStore((state) => state.layers.size > 1)
+  const hasLayerAbove = useLayerStore((state) => state.layers.size > 1)
   const restartTimeout = useIdleTimeout(
-    isPaused || isCovered ? undefined : player.closeOverlay,
+    isPaused || hasLayerAbove ? undefined : player.closeOverlay,
     HIDE_TIMEOUT_MS,
   )
-  useEffect(() => (isCovered ? undefined : lowerToasts()), [isCovered])
+  useEffect(() => (hasLayerAbove ? undefined : lowerToasts()), [hasLayerAbove])
 
   const timelineProps = {
     controller,

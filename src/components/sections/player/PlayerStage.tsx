@@ -30,7 +30,7 @@ export function PlayerStage({ player, focused, layout }: Props) {
   const { mode } = player.session
   const chatTint = layout.isChatOverVideo ? colors.canvas : colors.raised
   const chatColor = { backgroundColor: applyOpacity(chatTint, chatOpacity / 100) }
-  const isUncovered = !player.overlayFocus && !player.panel
+  const areControlsHidden = !player.overlayFocus && !player.panel
   return (
     <>
       <View style={styles.videos}>
@@ -61,10 +61,10 @@ export function PlayerStage({ player, focused, layout }: Props) {
           />
         </View>
       )}
-      {isUncovered && !hasMessage && (
+      {areControlsHidden && !hasMessage && (
         <ModeHints mode={mode} isSeekable={item.kind !== 'live'} area={layout.clearArea} />
       )}
-      {isUncovered && item.kind !== 'live' && (
+      {areControlsHidden && item.kind !== 'live' && (
         <SeekIndicator
           item={item}
           controller={controller}
