@@ -12,7 +12,7 @@ import {
   selectControl,
 } from '../support/player'
 import { deferRequest } from '../support/requests'
-import { expectVideoToAdvance, waitForPlayback } from '../support/video'
+import { expectVideoToAdvance, setFrameDropRate, waitForPlayback } from '../support/video'
 
 const REGION_REFUSAL = { status: 403, json: { code: 'region_blocked', message: '' } }
 
@@ -146,11 +146,7 @@ test('dropped frames, with a long title', async ({ page, remote, platform }) => 
   await platform.sendControl('PATCH', '/channels/1001', {
     title: '星空の下で山頂まで歩く'.repeat(8),
   })
-  await page.addInitScript(() => {
-    Object.defineProperty(VideoPlaybackQuality.prototype, 'droppedVideoFrames', {
-      get: () => Math.round(performance.now() / 100),
-    })
-  })
+  await setFrameDropRate(page, 10)
   await openFirstStream(page, remote)
   await expect(page.getByText('The video is stuttering')).toBeVisible({ timeout: 60_000 })
   await remote.press('ok', 'up')

@@ -7,7 +7,7 @@ import { expect, getButton, launchApp, saveScreenshot, test } from '../support/f
 import { typeText } from '../support/keyboard'
 import { expectVideosToAdvance, selectControl } from '../support/player'
 import { storeAppLanguage } from '../support/settings'
-import { waitForPlayback } from '../support/video'
+import { setFrameDropRate, waitForPlayback } from '../support/video'
 
 const TV_VIEWPORT = { width: 960, height: 540 }
 const PHONE_VIEWPORT = { width: 844, height: 390 }
@@ -26,6 +26,8 @@ for (const { name, language, messages, viewport } of VARIANTS) {
     test.use({ viewport })
 
     test.beforeEach(async ({ page, remote, platform }) => {
+      // Software decoding drops frames, and the resulting toast would cover the screenshots.
+      await setFrameDropRate(page, 0)
       await launchApp(page)
       await signIn({ page, remote, platform }, 'second_screen')
       await storeAppLanguage(page, language)
@@ -79,6 +81,7 @@ for (const { name, language, messages, viewport } of VARIANTS) {
         await remote.select(getButton(page, channelName))
       }
       await expectVideosToAdvance(page, 4)
+      await expect(page.getByText(player.hints.sound)).toBeHidden()
       await remote.press('left')
       await saveScreenshot(page, `tour-${name}-multistream`)
     })

@@ -10,7 +10,7 @@ type VideoState = {
 
 /** The Player's focusable video area. Multistream has one for each stream. */
 export function getVideoButtons(page: Page): Locator {
-  return page.getByRole('button', { name: /^Video: / })
+  return page.getByRole('button', { name: /^V[ií]deo: / })
 }
 
 export function getVideoState(video: Locator): Promise<VideoState> {
@@ -38,4 +38,13 @@ export async function waitForPlayback(page: Page): Promise<Locator> {
   const video = page.locator('video')
   await expectVideoToAdvance(video)
   return video
+}
+
+/** From the next launch, every video reports that it drops `framesPerSec`. */
+export async function setFrameDropRate(page: Page, framesPerSec: number): Promise<void> {
+  await page.addInitScript((rate) => {
+    Object.defineProperty(VideoPlaybackQuality.prototype, 'droppedVideoFrames', {
+      get: () => Math.round((performance.now() / 1000) * rate),
+    })
+  }, framesPerSec)
 }

@@ -7,15 +7,16 @@ import { SurfaceContext } from './surface'
 type Props = {
   /** From 0 to 1. */
   fraction: number
+  color?: string
   style?: StyleProp<ViewStyle>
 }
 
-export function ProgressBar({ fraction, style }: Props) {
+export function ProgressBar({ fraction, color = colors.accent, style }: Props) {
   const styles = useStyles()
   const percent = Math.min(1, Math.max(0, fraction)) * 100
   return (
     <View testID="progress-bar" style={[styles.track, styles[use(SurfaceContext)], style]}>
-      <View style={[styles.value, { width: `${percent}%` }]} />
+      <View style={[styles.value, { width: `${percent}%`, backgroundColor: color }]} />
     </View>
   )
 }
@@ -24,5 +25,5 @@ const useStyles = createStyles({
   track: { height: 3, overflow: 'hidden' },
   dark: { backgroundColor: colors.outline },
   inverse: { backgroundColor: colors.inverseOutline },
-  value: { height: '100%', backgroundColor: colors.accent },
+  value: { height: '100%' },
 })

@@ -7,6 +7,7 @@ import { scaleRect, type Rect } from '@/lib/player/layout'
 import { isSingleStreamMode } from '@/lib/player/session'
 import type { PlayerMode } from '@/lib/settings'
 import { markModeHinted, usePlayerPreferences } from '@/stores/playerPreferencesStore'
+import { lowerToasts } from '@/stores/toastStore'
 import { createStyles, useScale } from '@/tokens/styles'
 import { colors, layout, radius, spacing } from '@/tokens/theme'
 
@@ -25,6 +26,10 @@ export function ModeHints({ mode, isSeekable, area }: Props) {
     const timer = setTimeout(() => markModeHinted(mode), VISIBLE_DURATION_MS)
     return () => clearTimeout(timer)
   }, [mode, isHinted])
+
+  // The seek indicator and the labels of several streams take the bottom edge.
+  const isAtTop = isSeekable || !isSingleStreamMode(mode)
+  useEffect(() => (isAtTop && !isHinted ? lowerToasts() : undefined), [isAtTop, isHinted])
 
   function listHints(): KeyHint[] {
     const controls: KeyHint = { keys: 'ok', label: t('player.hints.controls') }
@@ -47,8 +52,6 @@ export function ModeHints({ mode, isSeekable, area }: Props) {
   }
 
   if (isHinted) return null
-  // The seek indicator and the labels of several streams take the bottom edge.
-  const isAtTop = isSeekable || !isSingleStreamMode(mode)
   return (
     <FocusTransparentView style={[styles.area, isAtTop && styles.top, scaleRect(area, scale)]}>
       <View style={styles.line}>

@@ -1,3 +1,4 @@
+import { Image } from 'expo-image'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, View } from 'react-native'
 import { useStore } from 'zustand'
@@ -25,6 +26,10 @@ type Props = {
 export function SlotVideo({ playback: { item, controller }, rect, isSmall, onItemChange }: Props) {
   const { VideoView } = useServices().video
   const styles = useStyles()
+  const isStarting = useStore(
+    controller.store,
+    ({ status, playedSec }) => status === 'loading' && playedSec === 0,
+  )
   useHistoryRecorder(item, controller)
   usePlaybackNotices(controller)
   useStreamPolling(item, { intervalMs: REFRESH_INTERVAL_MS, onStream: onItemChange })
@@ -39,6 +44,14 @@ export function SlotVideo({ playback: { item, controller }, rect, isSmall, onIte
         surfaceType={isSmall ? 'textureView' : 'surfaceView'}
         style={fill}
       />
+      {isStarting && (
+        <Image
+          source={item.thumbnailUrl}
+          cachePolicy="memory"
+          contentFit="contain"
+          style={styles.thumbnail}
+        />
+      )}
       <StatusBadge controller={controller} />
     </View>
   )
@@ -69,6 +82,7 @@ function StatusBadge({ controller }: { controller: PlaybackController }) {
 const useStyles = createStyles({
   slot: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
   small: { zIndex: 1, backgroundColor: colors.videoBackground },
+  thumbnail: { ...fill, opacity: 0.35 },
   badge: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,7 +4,7 @@ import { ProgressBar } from '@/components/primitives/ProgressBar'
 import { Text } from '@/components/primitives/Text'
 import { formatBytes } from '@/i18n/format'
 import { createStyles } from '@/tokens/styles'
-import { radius, spacing } from '@/tokens/theme'
+import { colors, radius, spacing } from '@/tokens/theme'
 
 type Props = {
   label: string
@@ -19,6 +19,7 @@ export function UsageBar({ label, description, usedBytes, budgetBytes, placehold
   const { t } = useTranslation()
   const styles = useStyles()
   const fraction = (usedBytes ?? 0) / budgetBytes
+  const isOverBudget = fraction > 1
   const usage =
     usedBytes === undefined
       ? placeholder
@@ -30,11 +31,15 @@ export function UsageBar({ label, description, usedBytes, budgetBytes, placehold
     <View accessible role="meter" aria-label={label} aria-valuetext={usage} style={styles.meter}>
       <View style={styles.header}>
         <Text variant="bodyMedium">{label}</Text>
-        <Text variant="figure" tone={fraction > 1 ? 'warning' : 'primary'}>
+        <Text variant="figure" tone={isOverBudget ? 'warning' : 'primary'}>
           {usage}
         </Text>
       </View>
-      <ProgressBar fraction={fraction} style={styles.bar} />
+      <ProgressBar
+        fraction={fraction}
+        color={isOverBudget ? colors.warning : colors.good}
+        style={styles.bar}
+      />
       <Text variant="caption" tone="muted">
         {description}
       </Text>
