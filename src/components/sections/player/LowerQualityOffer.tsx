@@ -6,7 +6,6 @@ import { Icon } from '@/components/primitives/Icon'
 import { Text } from '@/components/primitives/Text'
 import { findLowerQuality } from '@/lib/player/quality'
 import type { SlotPlayback } from '@/playback/syncPlaybacks'
-import type { Player } from '@/stores/playerStore'
 import { createStyles } from '@/tokens/styles'
 import { colors, radius, spacing } from '@/tokens/theme'
 
@@ -15,10 +14,10 @@ function findSuggestedQuality({ controller }: SlotPlayback): string | null {
   return state.notice === 'droppedFrames' ? findLowerQuality(state) : null
 }
 
-type Props = { player: Player }
+type Props = { playbacks: readonly SlotPlayback[] }
 
 /** Offers to lower, by one step, the quality of every slot that drops frames. */
-export function LowerQualityOffer({ player: { playbacks, chooseSource } }: Props) {
+export function LowerQualityOffer({ playbacks }: Props) {
   const { t } = useTranslation()
   const styles = useStyles()
   const subscribe = useCallback(
@@ -33,7 +32,7 @@ export function LowerQualityOffer({ player: { playbacks, chooseSource } }: Props
   function lowerQualities(): void {
     for (const playback of playbacks) {
       const quality = findSuggestedQuality(playback)
-      if (quality) chooseSource(playback.controller, { quality })
+      if (quality) playback.controller.setOptions({ quality })
     }
   }
 

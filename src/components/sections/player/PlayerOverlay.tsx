@@ -56,7 +56,7 @@ function OverlayContent({ player, focused }: PlayerSectionProps) {
         <View style={[styles.band, styles.bottomFill]} />
         <OverlayHeader item={item} />
         <View style={styles.spacer}>
-          <LowerQualityOffer player={player} />
+          <LowerQualityOffer playbacks={player.playbacks} />
         </View>
         <Readouts controller={controller} />
         {item.kind === 'live' ? (

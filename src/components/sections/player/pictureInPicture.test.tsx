@@ -1,12 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { getCard } from '@/testing/catalog'
-import { delayPlaybackReplies } from '@/testing/playbackReplies'
+import { delayPlaybackReplies, setPlaybackReplies } from '@/testing/playbackReplies'
 import {
   createLiveItems,
   findNativePlayer,
   listAudibleIds,
   listPlayingIds,
   pressButton,
+  pressControl,
   renderPlayer,
 } from '@/testing/player'
 import {
@@ -101,6 +102,25 @@ it('replaces the small stream', async () => {
 
   expect(listPlayingIds(services)).toEqual(['1', '3'])
   expect(listAudibleIds(services)).toEqual(['1'])
+})
+
+it('does not pass the lowered quality of the small stream to the next main one', async () => {
+  const services = await renderPlayer()
+  const qualities = [1080, 480, 160].map((height) => ({
+    name: `${height}p30`,
+    height,
+    frameRate: 30,
+  }))
+  setPlaybackReplies(services.api, { qualities })
+  await addSmallStream()
+  findNativePlayer(services, '2').droppedFramesPerSec = 10
+  await advanceTime(13_000)
+  await pressControl('Lower the quality')
+  await pressButton('Streams')
+
+  await pressButton(/^Stream 3 /)
+
+  expect(findNativePlayer(services, '3').url).toContain('quality=auto')
 })
 
 it('fills an empty small slot from the picker', async () => {
