@@ -16,6 +16,7 @@ import {
   type InitialRouteName,
 } from './profileStore'
 import { useGlobalSettings } from './settingsStore'
+import { setSleepTimer } from './sleepTimerStore'
 import { clearToasts } from './toastStore'
 
 /** Opens User Select, the default account or the guest. Accounts and settings must be loaded. */
@@ -46,6 +47,7 @@ export async function switchProfile(
   queryClient.clear()
   clearToasts()
   closeFollowNotice()
+  setSleepTimer(0)
   applyProfile()
 }
 
