@@ -12,7 +12,8 @@ import {
   createSignedInServices,
   selectUser,
 } from '@/testing/accounts'
-import { createNumbers } from '@/testing/catalog'
+import { createNumbers, hideChannel } from '@/testing/catalog'
+import { pressButton } from '@/testing/controls'
 import { advanceTime, getFocusedLabel, pressBack, pressOk, runAction } from '@/testing/remote'
 import { relaunchApp, renderApp } from '@/testing/renderApp'
 import { openSettingsSection, stepSetting } from '@/testing/settings'
@@ -138,9 +139,7 @@ describe('toasts', () => {
   })
 
   it('shows nothing for a hidden channel', async () => {
-    await runAction(() =>
-      setSubjectHidden({ kind: 'channel', id: '7', name: 'Channel7', login: 'channel7' }, true),
-    )
+    await hideChannel(7)
 
     await emitNotification(createNotification(7))
 
@@ -317,7 +316,7 @@ describe('denied permission', () => {
   })
 
   it('leads to the device’s settings', async () => {
-    await pressOk(screen.getByRole('button', { name: 'Open device settings' }))
+    await pressButton('Open device settings')
 
     expect(Linking.openSettings).toHaveBeenCalled()
   })

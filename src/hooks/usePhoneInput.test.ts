@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { openGame, openHomeTab } from '@/navigation/actions'
 import { loadProfile } from '@/stores/profileStore'
+import { getButton } from '@/testing/controls'
 import { connectPhone, openPhoneLink, PHONE_LINK_URL, pressKeyboardKeys } from '@/testing/keyboard'
 import { advanceTime, getFocusedLabel, pressBack, runAction } from '@/testing/remote'
 import { getSearchField, listSearchTexts, renderSearchTab } from '@/testing/search'
@@ -83,7 +84,7 @@ describe('the link', () => {
     await pressBack()
 
     expect(services.sockets.listSockets(SOCKET_PATH)).toHaveLength(1)
-    expect(screen.getByRole('button', { name: 'Type on your phone' })).toBeOnTheScreen()
+    expect(getButton('Type on your phone')).toBeOnTheScreen()
   })
 
   it('is replaced when the viewer asks for a new code', async () => {

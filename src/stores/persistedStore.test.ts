@@ -20,8 +20,6 @@ function createSavedStore() {
   return { storage, store: createPersistedStore('sample', schema) }
 }
 
-beforeEach(() => useToastStore.setState({ queue: [] }))
-
 it('loads the record without writing it back', async () => {
   const { storage, store } = createSavedStore()
   const setItem = jest.spyOn(storage, 'setItem')

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import type { LivePage } from '@/api/schema.gen'
 import { encodeRecord } from '@/lib/storedRecord'
+import { listCardTitles } from '@/testing/catalog'
 import { createLivePage, createPage, createStream } from '@/testing/fixtures'
 import { advanceTime, getFocusedLabel, runAction } from '@/testing/remote'
 import { relaunchApp, renderApp } from '@/testing/renderApp'
@@ -9,11 +10,7 @@ import { updateSettings } from './settingsStore'
 
 const STORAGE_KEY = 'cache.livePage'
 const REPLY_DELAY_MS = 500
-
-const listCardTitles = () =>
-  screen
-    .queryAllByRole('button', { name: /^Stream/ })
-    .map((card) => card.props.accessibilityLabel.split(' · ')[0])
+const HEADER_DELAY_MS = 150
 
 let services: TestServices
 beforeEach(async () => {
@@ -46,7 +43,7 @@ it('refreshes without reordering the cards under the focus', async () => {
 
   await advanceTime(REPLY_DELAY_MS)
 
-  expect(listCardTitles()).toEqual(['Stream 1', 'Stream 3', 'Stream 4'])
+  expect(listCardTitles('Stream')).toEqual(['Stream 1', 'Stream 3', 'Stream 4'])
   expect(getFocusedLabel()).toMatch(/^Stream 1/)
 })
 
@@ -73,6 +70,7 @@ it('refreshes the header of the focused card', async () => {
   await relaunchApp(services)
 
   await advanceTime(REPLY_DELAY_MS)
+  await advanceTime(HEADER_DELAY_MS)
 
   expect(screen.getByRole('heading', { name: 'New title' })).toBeOnTheScreen()
 })
@@ -111,7 +109,7 @@ it('drops a damaged stream alone', async () => {
 
   await relaunchApp(services)
 
-  expect(listCardTitles()).toEqual(['Stream 2'])
+  expect(listCardTitles('Stream')).toEqual(['Stream 2'])
 })
 
 it('shows the reply and no warning when the list cannot be saved', async () => {
@@ -120,6 +118,6 @@ it('shows the reply and no warning when the list cannot be saved', async () => {
 
   await relaunchApp(services)
 
-  expect(listCardTitles()).toEqual(['Stream 4'])
+  expect(listCardTitles('Stream')).toEqual(['Stream 4'])
   expect(screen.queryByRole('alert')).toBeNull()
 })

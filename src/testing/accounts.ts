@@ -1,10 +1,9 @@
-import { screen } from '@testing-library/react-native'
 import type { FollowIds, FollowsPage, Notification, SignIn, User } from '@/api/schema.gen'
 import type { Account } from '@/lib/account'
 import { openAccountRecords } from '@/stores/accountRecords'
+import { pressButton, pressMenuItem } from './controls'
 import type { FakeApi, RecordedRequest } from './FakeApi'
 import { createChannel, createPage, createStream } from './fixtures'
-import { pressOk } from './remote'
 import { renderApp } from './renderApp'
 import { createTestServices, type TestServices } from './testServices'
 
@@ -105,6 +104,6 @@ export async function renderSignedInApp(): Promise<TestServices> {
 
 /** From Home, opens User Select and presses the tile or button labelled `name`. */
 export async function selectUser(name: string | RegExp): Promise<void> {
-  await pressOk(screen.getByRole('menuitem', { name: 'Users' }))
-  await pressOk(screen.getByRole('button', { name }))
+  await pressMenuItem('Users')
+  await pressButton(name)
 }

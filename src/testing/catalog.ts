@@ -10,10 +10,8 @@ import {
   createStream,
   createVideo,
 } from './fixtures'
-import { advanceTime, runAction } from './remote'
+import { advanceTime, runAction, type Element } from './remote'
 import { createTestServices, type TestServices } from './testServices'
-
-type Element = ReturnType<typeof screen.getByRole>
 
 const VIEWPORT = { width: 876, height: 474 }
 const LIST_SETTLE_MS = 500

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 import { DeviceEventEmitter } from 'react-native'
 import type { FocusableView } from '@/services/remote/types'
 
-type Element = ReturnType<typeof screen.getByRole>
+export type Element = ReturnType<typeof screen.getByRole>
 
 // Jest has no focus engine, so these helpers send the focus and blur events that a TV would.
 let focusedElement: Element | null = null

@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native'
 import type { AppVersion } from '@/api/schema.gen'
 import { openHomeTab } from '@/navigation/actions'
+import { focusTab } from './controls'
 import type { FakeApi } from './FakeApi'
-import { moveFocusTo, pressKey, pressOk, runAction } from './remote'
+import { pressKey, pressOk, runAction } from './remote'
 
 /** Opens the Settings tab and focuses the section labelled `name`. */
 export async function openSettingsSection(name: string): Promise<void> {
   await runAction(() => openHomeTab('settings'))
-  await moveFocusTo(screen.getByRole('tab', { name }))
+  await focusTab(name)
 }
 
 /** Edits the Settings stepper labelled `name`: OK, one arrow, OK. */

@@ -4,6 +4,7 @@ import { MAX_STACK_DEPTH } from '@/lib/routeStack'
 import { navigationRef, openChannel } from '@/navigation/actions'
 import { createFollowIds, createSignedInServices } from '@/testing/accounts'
 import { createChannelDetail, createNumbers, getCard, scrollList } from '@/testing/catalog'
+import { getButton, pressButton } from '@/testing/controls'
 import { createChannel, createPage, createVideo } from '@/testing/fixtures'
 import {
   getFocusedLabel,
@@ -128,7 +129,7 @@ describe('rows', () => {
   it('gives way to a notice when the channel is hidden', async () => {
     await renderChannel()
 
-    await pressOk(screen.getByRole('button', { name: 'Hide' }))
+    await pressButton('Hide')
 
     expect(listHeadings()).toEqual(['Channel1', 'This channel is hidden'])
   })
@@ -147,8 +148,8 @@ describe('follow controls', () => {
 
     await renderChannel()
 
-    expect(screen.getByRole('button', { name: 'Following' })).toBeOnTheScreen()
-    expect(screen.getByRole('button', { name: 'Notifications on' })).toBeOnTheScreen()
+    expect(getButton('Following')).toBeOnTheScreen()
+    expect(getButton('Notifications on')).toBeOnTheScreen()
   })
 })
 
@@ -169,7 +170,7 @@ describe('navigation', () => {
     await renderChannel()
     await holdOk(getCard('Stream 1'))
 
-    await pressOk(screen.getByRole('button', { name: 'Go to Channel1' }))
+    await pressButton('Go to Channel1')
 
     expect(listRouteNames()).toEqual(['Home', 'Channel'])
   })

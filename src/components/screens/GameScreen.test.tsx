@@ -10,6 +10,7 @@ import {
   listCardTitles,
   scrollList,
 } from '@/testing/catalog'
+import { getButton, pressButton } from '@/testing/controls'
 import { createClip, createPage } from '@/testing/fixtures'
 import { getFocusedLabel, holdOk, pressOk, runAction } from '@/testing/remote'
 import { renderApp } from '@/testing/renderApp'
@@ -29,7 +30,6 @@ async function renderGame(overrides?: Partial<GameDetail>, streamLanguages: stri
   await runAction(() => openGame('1'))
 }
 
-const pressButton = (name: string) => pressOk(screen.getByRole('button', { name }))
 const selectPeriod = (name: string) => pressOk(screen.getByRole('radio', { name }))
 const listParams = (route: string) => services.api.getRequests(route).map(({ params }) => params)
 
@@ -101,7 +101,7 @@ describe('Watch the top 4', () => {
   it('names the count when fewer are live', async () => {
     await renderGame({ streams: createStreamPage([1, 2]) })
 
-    expect(screen.getByRole('button', { name: 'Watch the top 2' })).toBeOnTheScreen()
+    expect(getButton('Watch the top 2')).toBeOnTheScreen()
   })
 
   it('is absent for a single stream', async () => {

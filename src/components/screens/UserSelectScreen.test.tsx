@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { queryClient } from '@/api/queryClient'
 import { updateGlobalSettings } from '@/stores/settingsStore'
+import { setSleepTimer, useSleepTimerStore } from '@/stores/sleepTimerStore'
 import {
   createAccount,
   createFollowsPage,
@@ -8,11 +9,10 @@ import {
   createUser,
   selectUser,
 } from '@/testing/accounts'
+import { pressButton, pressMenuItem } from '@/testing/controls'
 import { advanceTime, getFocusedLabel, pressBack, pressOk, runAction } from '@/testing/remote'
 import { relaunchApp, renderApp } from '@/testing/renderApp'
 import type { TestServices } from '@/testing/testServices'
-
-const selectMenuItem = (name: string) => pressOk(screen.getByRole('menuitem', { name }))
 
 let services: TestServices
 beforeEach(async () => {
@@ -63,7 +63,7 @@ describe('grid', () => {
   it('focuses "Add account" when there are no accounts', async () => {
     await renderApp()
 
-    await selectMenuItem('Users')
+    await pressMenuItem('Users')
 
     expect(getFocusedLabel()).toBe('Add account')
   })
@@ -73,7 +73,7 @@ describe('grid', () => {
     await renderApp(await createSignedInServices(accounts))
     await selectUser('Viewer30')
 
-    await selectMenuItem('Users')
+    await pressMenuItem('Users')
 
     expect(screen.getAllByRole('button', { name: /^Viewer/ })).toHaveLength(30)
     expect(getFocusedLabel()).toBe('Viewer30')
@@ -81,7 +81,7 @@ describe('grid', () => {
 
   it('returns to the same account on Back', async () => {
     await renderApp(services)
-    await selectMenuItem('Users')
+    await pressMenuItem('Users')
 
     await pressBack()
 
@@ -97,11 +97,11 @@ describe('switching', () => {
   })
 
   it('shows none of the previous account’s follows while the next one’s load', async () => {
-    await selectMenuItem('Following')
+    await pressMenuItem('Following')
     services.api.setNoReply('GET /follows')
 
     await selectUser('Viewer2')
-    await selectMenuItem('Following')
+    await pressMenuItem('Following')
 
     expect(screen.queryByText(/Stream 7|1 live/, { includeHiddenElements: true })).toBeNull()
   })
@@ -114,6 +114,14 @@ describe('switching', () => {
       .getAll()
       .flatMap(({ queryKey }) => queryKey)
     expect(keyParts).not.toContain('user-1')
+  })
+
+  it('ends the previous account’s sleep timer', async () => {
+    setSleepTimer(30)
+
+    await selectUser('Viewer2')
+
+    expect(useSleepTimerStore.getState().endsAtMs).toBeNull()
   })
 
   it('checks each opened account with one request', async () => {
@@ -157,7 +165,7 @@ describe('a second press while the chosen profile is read', () => {
   })
 
   it('opens the account that was chosen last', async () => {
-    await pressOk(screen.getByRole('button', { name: /^Viewer1/ }))
+    await pressButton(/^Viewer1/)
 
     await advanceTime(READ_DURATION_MS)
 
@@ -174,7 +182,7 @@ describe('a second press while the chosen profile is read', () => {
 
     await advanceTime(READ_DURATION_MS / 2)
     await advanceTime(READ_DURATION_MS / 2)
-    await selectMenuItem('Following')
+    await pressMenuItem('Following')
     await advanceTime(READ_DURATION_MS)
     expect(getFocusedLabel()).toMatch(/^Stream 7/)
     expect(services.api.getRequests('GET /follows')).toHaveLength(2)
@@ -193,14 +201,14 @@ describe('expired sign-in', () => {
   })
 
   it('leaves the public screens usable', async () => {
-    await pressOk(screen.getByRole('button', { name: 'Not now' }))
+    await pressButton('Not now')
 
     expect(getFocusedLabel()).toMatch(/^Stream 1/)
     expect(screen.queryByRole('menuitem', { name: 'Following' })).toBeNull()
   })
 
   it('marks that account alone on User Select', async () => {
-    await pressOk(screen.getByRole('button', { name: 'Switch user' }))
+    await pressButton('Switch user')
 
     expect(screen.getByLabelText('Viewer1 · Sign-in expired')).toBeOnTheScreen()
     expect(screen.getByLabelText('Viewer2')).toBeOnTheScreen()

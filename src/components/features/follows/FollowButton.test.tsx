@@ -8,7 +8,8 @@ import {
   selectUser,
 } from '@/testing/accounts'
 import { addCatalogReplies } from '@/testing/catalog'
-import { advanceTime, getFocusedLabel, pressBack, pressOk, runAction } from '@/testing/remote'
+import { pressButton, pressMenuItem } from '@/testing/controls'
+import { advanceTime, getFocusedLabel, pressBack, runAction } from '@/testing/remote'
 import { relaunchApp, renderApp } from '@/testing/renderApp'
 import type { TestServices } from '@/testing/testServices'
 
@@ -30,7 +31,6 @@ async function openChannelScreen() {
   await runAction(() => openChannel('1'))
 }
 
-const pressButton = (name: string) => pressOk(screen.getByRole('button', { name }))
 const listChanges = () =>
   services.api.requests.map(({ route }) => route).filter((route) => CHANGE_ROUTES.includes(route))
 
@@ -99,7 +99,7 @@ describe('a change', () => {
     await pressButton('Follow')
     await pressButton('Got it')
     await pressBack()
-    await pressOk(screen.getByRole('menuitem', { name: 'Following' }))
+    await pressMenuItem('Following')
 
     expect(getFocusedLabel()).toMatch(/^Stream 7/)
   })

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { millisecondsInDay } from 'date-fns/constants'
 import { MAINTENANCE_DELAY_MS } from '@/maintenance/schedule'
+import { pressButton } from '@/testing/controls'
 import { advanceTime, getFocusedLabel, pressBack, pressOk } from '@/testing/remote'
 import { relaunchApp, renderApp } from '@/testing/renderApp'
 import { announceRelease, DOWNLOAD_URL } from '@/testing/settings'
@@ -69,7 +70,7 @@ it('returns focus to the card on Back', async () => {
 
 it('leaves only the notice once it has been closed', async () => {
   await waitForCheck()
-  await pressOk(screen.getByRole('button', { name: 'Later' }))
+  await pressButton('Later')
 
   await relaunchNextDay()
 

@@ -4,15 +4,9 @@ import { REFRESH_INTERVAL_MS } from '@/hooks/useScreenQuery'
 import { openHomeTab } from '@/navigation/actions'
 import { updateSettings } from '@/stores/settingsStore'
 import { createFeatured, createStreamPage, getCard, listCardTitles } from '@/testing/catalog'
+import { pressButton } from '@/testing/controls'
 import { createPage } from '@/testing/fixtures'
-import {
-  advanceTime,
-  getFocusedLabel,
-  holdOk,
-  moveFocusTo,
-  pressOk,
-  runAction,
-} from '@/testing/remote'
+import { advanceTime, getFocusedLabel, holdOk, moveFocusTo, runAction } from '@/testing/remote'
 import { renderApp } from '@/testing/renderApp'
 import type { TestServices } from '@/testing/testServices'
 
@@ -100,7 +94,7 @@ describe('the spotlight', () => {
     await openFeatured()
     await holdOk(getCard('Stream 12'))
 
-    await pressOk(screen.getByRole('button', { name: 'Hide Channel12' }))
+    await pressButton('Hide Channel12')
 
     expect(screen.getByRole('heading', { name: 'Stream 13' })).toBeOnTheScreen()
     expect(getFocusedLabel()).toMatch(/^Stream 13 /)
@@ -119,7 +113,7 @@ describe('a failed row', () => {
     await openFeatured({ clips: null })
     setFeatured()
 
-    await pressOk(screen.getByRole('button', { name: 'Retry' }))
+    await pressButton('Retry')
 
     expect(getFocusedLabel()).toMatch(/^Clip 1 /)
   })

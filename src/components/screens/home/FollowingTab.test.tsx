@@ -4,6 +4,7 @@ import type { Video } from '@/api/schema.gen'
 import { REFRESH_INTERVAL_MS } from '@/hooks/useScreenQuery'
 import { createFollowsPage, createSignedInServices } from '@/testing/accounts'
 import { createNumbers, getCard, hideChannel } from '@/testing/catalog'
+import { pressButton, pressMenuItem } from '@/testing/controls'
 import { createChannel, createGame, createPage, createVideo } from '@/testing/fixtures'
 import {
   advanceTime,
@@ -26,7 +27,7 @@ beforeEach(async () => {
 
 async function openTab() {
   await renderApp(services)
-  await pressOk(screen.getByRole('menuitem', { name: 'Following' }))
+  await pressMenuItem('Following')
 }
 
 describe('rows', () => {
@@ -248,7 +249,7 @@ describe('states', () => {
     services.api.setError('GET /follows', 401, 'sign_in_expired')
 
     await advanceTime(REFRESH_INTERVAL_MS)
-    await pressOk(screen.getByRole('button', { name: 'Not now' }))
+    await pressButton('Not now')
 
     expect(getFocusedLabel()).toMatch(/^Stream 1/)
   })

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import type { HistoryEntry } from '@/lib/history'
 import { navigationRef, openHomeTab } from '@/navigation/actions'
+import { focusTab, getButton, pressButton, pressMenuItem } from '@/testing/controls'
 import { createPage, createStream, createVideo } from '@/testing/fixtures'
 import {
   createClipItem,
@@ -21,7 +22,6 @@ import {
 import { renderApp } from '@/testing/renderApp'
 import { createTestServices, type TestServices } from '@/testing/testServices'
 
-const getButton = (name: string | RegExp) => screen.getByRole('button', { name })
 const getTab = (name: string) => screen.getByRole('tab', { name })
 const createVideoEntries = (count: number) =>
   Array.from({ length: count }, (_, index) =>
@@ -42,7 +42,7 @@ beforeEach(() => {
 async function openHistory(entries: HistoryEntry[]): Promise<void> {
   seedHistory(services.storage, entries)
   await renderApp(services)
-  await pressOk(screen.getByRole('menuitem', { name: 'History' }))
+  await pressMenuItem('History')
 }
 
 describe('lists', () => {
@@ -70,7 +70,7 @@ describe('lists', () => {
   it('stays on its tab when focus first enters the tab bar', async () => {
     await openHistory(createVideoEntries(1))
 
-    await moveFocusTo(getTab('Live'))
+    await focusTab('Live')
 
     expect(getFocusedLabel()).toBe('Videos')
   })
@@ -98,7 +98,7 @@ describe('lists', () => {
     services.connectivity.setOnline(false)
     await renderApp(services)
 
-    await pressOk(getButton('History'))
+    await pressButton('History')
 
     expect(getFocusedLabel()).toMatch(/^Video 1/)
     expect(services.api.requests).toEqual([])
@@ -109,7 +109,7 @@ describe('deleting', () => {
   it('deletes one entry by its button, and focuses the next button', async () => {
     await openHistory(createVideoEntries(3))
 
-    await pressOk(getButton('Delete Video 2'))
+    await pressButton('Delete Video 2')
 
     expect(listEntryTitles()).toEqual(['Video 1', 'Video 3'])
     expect(getFocusedLabel()).toBe('Delete Video 3')
@@ -119,7 +119,7 @@ describe('deleting', () => {
     await openHistory(createVideoEntries(3))
     await holdOk(getButton(/^Video 3/))
 
-    await pressOk(getButton('Delete'))
+    await pressButton('Delete')
 
     expect(listEntryTitles()).toEqual(['Video 1', 'Video 2'])
     expect(getFocusedLabel()).toMatch(/^Video 2/)
@@ -129,7 +129,7 @@ describe('deleting', () => {
     await openHistory(createVideoEntries(2))
     await holdOk()
 
-    await pressOk(getButton('Delete all'))
+    await pressButton('Delete all')
 
     expect(screen.getByText('Delete all your history?')).toBeOnTheScreen()
     expect(getFocusedLabel()).toBe('Cancel')
@@ -137,7 +137,7 @@ describe('deleting', () => {
 
   it('keeps everything when OK is pressed twice on Delete all', async () => {
     await openHistory(createVideoEntries(2))
-    await pressOk(getButton('Delete all'))
+    await pressButton('Delete all')
 
     await pressOk()
 
@@ -146,9 +146,9 @@ describe('deleting', () => {
 
   it('empties the other tabs too once Delete all is confirmed', async () => {
     await openHistory([...createVideoEntries(2), createHistoryEntry(createClipItem(1), 28, 60)])
-    await pressOk(getButton('Delete all'))
+    await pressButton('Delete all')
 
-    await pressOk(getButton('Delete all'))
+    await pressButton('Delete all')
     await pressOk(getTab('Clips'))
 
     expect(screen.getByText('No clips watched yet')).toBeOnTheScreen()
@@ -157,7 +157,7 @@ describe('deleting', () => {
   it('keeps Delete all while focus passes over an empty tab', async () => {
     await openHistory(createVideoEntries(1))
 
-    await moveFocusTo(getTab('Clips'))
+    await focusTab('Clips')
 
     expect(getButton('Delete all')).toBeOnTheScreen()
   })
@@ -165,7 +165,7 @@ describe('deleting', () => {
   it('focuses a way forward after the last entry', async () => {
     await openHistory(createVideoEntries(1))
 
-    await pressOk(getButton('Delete Video 1'))
+    await pressButton('Delete Video 1')
 
     expect(getFocusedLabel()).toBe('Find something to watch')
   })
@@ -174,7 +174,7 @@ describe('deleting', () => {
     await openHistory(createVideoEntries(2))
     jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('disk is full'))
 
-    await pressOk(getButton('Delete Video 1'))
+    await pressButton('Delete Video 1')
 
     expect(screen.getByText('Your last change wasn’t saved')).toBeOnTheScreen()
   })
@@ -194,7 +194,7 @@ describe('a video entry', () => {
 
   it('moves to the top with its focus after it is watched again', async () => {
     await openHistory(createVideoEntries(3))
-    await pressOk(getButton(/^Video 3/))
+    await pressButton(/^Video 3/)
     await advanceTime(20_000)
 
     await pressBack()
@@ -260,7 +260,7 @@ describe('a live entry', () => {
     ])
     await pressOk(getTab('Live'))
 
-    await pressOk(getButton(/^Stream 1/))
+    await pressButton(/^Stream 1/)
 
     expect(navigationRef.getCurrentRoute()?.params).toMatchObject({ startPositionSec: 2400 })
   })

@@ -1,18 +1,10 @@
 import { screen } from '@testing-library/react-native'
+import { REFRESH_INTERVAL_MS } from '@/hooks/useScreenQuery'
+import { getCard, listCardTitles } from '@/testing/catalog'
 import { createLivePage, createPage, createStream } from '@/testing/fixtures'
 import { advanceTime, getFocusedLabel, moveFocusTo, pressOk, runAction } from '@/testing/remote'
 import { renderApp } from '@/testing/renderApp'
 import { createTestServices, type TestServices } from '@/testing/testServices'
-
-const REFRESH_INTERVAL_MS = 120_000
-
-const getCard = (number: number) =>
-  screen.getByRole('button', { name: new RegExp(`^Stream ${number} `) })
-
-const listCardTitles = () =>
-  screen
-    .getAllByRole('button', { name: /^Stream/ })
-    .map((card) => card.props.accessibilityLabel.split(' · ')[0])
 
 let services: TestServices
 beforeEach(() => {
@@ -29,7 +21,7 @@ describe('content', () => {
   it('shows the focused card in the header', async () => {
     await renderApp(services)
 
-    await moveFocusTo(getCard(2))
+    await moveFocusTo(getCard('Stream 2'))
     await advanceTime(150)
 
     expect(screen.getByRole('heading', { name: 'Stream 2' })).toBeOnTheScreen()
@@ -38,9 +30,9 @@ describe('content', () => {
   it('leaves the header alone while focus passes over cards', async () => {
     await renderApp(services)
 
-    await moveFocusTo(getCard(2))
+    await moveFocusTo(getCard('Stream 2'))
     await advanceTime(100)
-    await moveFocusTo(getCard(3))
+    await moveFocusTo(getCard('Stream 3'))
     await advanceTime(100)
 
     expect(screen.getByRole('heading', { name: 'Stream 1' })).toBeOnTheScreen()
@@ -53,7 +45,7 @@ describe('content', () => {
     await renderApp(services)
 
     expect(screen.getByRole('heading', { name: 'Chess' })).toBeOnTheScreen()
-    expect(getCard(9)).toBeOnTheScreen()
+    expect(getCard('Stream 9')).toBeOnTheScreen()
   })
 })
 
@@ -64,12 +56,12 @@ describe('refresh', () => {
 
     await advanceTime(REFRESH_INTERVAL_MS)
 
-    expect(listCardTitles()).toEqual(['Stream 1', 'Stream 2', 'Stream 3', 'Stream 4'])
+    expect(listCardTitles('Stream')).toEqual(['Stream 1', 'Stream 2', 'Stream 3', 'Stream 4'])
   })
 
   it('moves focus to the nearest card when the focused stream ends', async () => {
     await renderApp(services)
-    await moveFocusTo(getCard(2))
+    await moveFocusTo(getCard('Stream 2'))
     services.api.setReply('GET /live', createLivePage([1, 3]))
 
     await advanceTime(REFRESH_INTERVAL_MS)
@@ -83,7 +75,7 @@ describe('refresh', () => {
 
     await advanceTime(REFRESH_INTERVAL_MS)
 
-    expect(listCardTitles()).toHaveLength(3)
+    expect(listCardTitles('Stream')).toHaveLength(3)
   })
 })
 
@@ -142,7 +134,7 @@ describe('states', () => {
 
     await advanceTime(20_000)
 
-    expect(getCard(1)).toBeOnTheScreen()
+    expect(getCard('Stream 1')).toBeOnTheScreen()
   })
 
   it('covers the screen while offline', async () => {
@@ -156,7 +148,7 @@ describe('states', () => {
 
   it('returns to the same card when the connection returns', async () => {
     await renderApp(services)
-    await moveFocusTo(getCard(3))
+    await moveFocusTo(getCard('Stream 3'))
     await runAction(() => services.connectivity.setOnline(false))
 
     await runAction(() => services.connectivity.setOnline(true))

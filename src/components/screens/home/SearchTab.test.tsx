@@ -5,16 +5,11 @@ import { REFRESH_INTERVAL_MS } from '@/hooks/useScreenQuery'
 import { openHomeTab } from '@/navigation/actions'
 import { loadProfile } from '@/stores/profileStore'
 import { addRecentSearch } from '@/stores/recentSearchStore'
+import { hideChannel } from '@/testing/catalog'
+import { focusTab, getButton, pressButton } from '@/testing/controls'
 import { createChannel, createGame, createPage, createStream } from '@/testing/fixtures'
 import { pressKeyboardKeys, typeText } from '@/testing/keyboard'
-import {
-  advanceTime,
-  getFocusedLabel,
-  moveFocusTo,
-  pressBack,
-  pressOk,
-  runAction,
-} from '@/testing/remote'
+import { advanceTime, getFocusedLabel, pressBack, runAction } from '@/testing/remote'
 import { relaunchApp } from '@/testing/renderApp'
 import {
   createSearchResults,
@@ -27,9 +22,6 @@ import {
 import type { TestServices } from '@/testing/testServices'
 
 const EMPTY_PAGE = createPage([])
-
-const getButton = (name: string | RegExp) => screen.getByRole('button', { name })
-const selectTab = (name: string) => moveFocusTo(screen.getByRole('tab', { name }))
 
 let services: TestServices
 beforeEach(async () => {
@@ -115,7 +107,7 @@ describe.each([
   it('shows its matches without another request', async () => {
     await searchFor('ne')
 
-    await selectTab(tab)
+    await focusTab(tab)
 
     expect(screen.getByText(`${title}7`)).toBeOnTheScreen()
     expect(listSearchTexts(services)).toEqual(['ne'])
@@ -129,7 +121,7 @@ describe.each([
     )
     services.api.setReply(route, createPage([createItem(8)]))
     await searchFor('ne')
-    await selectTab(tab)
+    await focusTab(tab)
 
     await runAction(() => fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached'))
 
@@ -147,7 +139,7 @@ describe.each([
     })
     await searchFor('zq')
 
-    await selectTab(tab)
+    await focusTab(tab)
 
     expect(screen.getByText('No matches')).toBeOnTheScreen()
   })
@@ -156,7 +148,7 @@ describe.each([
     services.api.setReply('GET /search', createSearchResults(7, { [category]: null }))
     await searchFor('ne')
 
-    await selectTab(tab)
+    await focusTab(tab)
 
     expect(screen.getByText('This didn’t load')).toBeOnTheScreen()
   })
@@ -184,10 +176,19 @@ describe('states', () => {
     services.api.setReply('GET /search', createSearchResults(7, { streams: EMPTY_PAGE }))
     await searchFor('ne')
 
-    await pressOk(getButton('Show channels'))
+    await pressButton('Show channels')
 
     expect(getFocusedLabel()).toBe('Channels')
     expect(getButton(/^Channel7/)).toBeOnTheScreen()
+  })
+
+  it('does not lead to a tab whose matches are all hidden', async () => {
+    services.api.setReply('GET /search', createSearchResults(7, { streams: EMPTY_PAGE }))
+    await hideChannel(7)
+
+    await searchFor('ne')
+
+    expect(getButton(/^Show /)).toHaveAccessibleName('Show games')
   })
 
   it('keeps focus on the key when a search fails', async () => {
@@ -204,7 +205,7 @@ describe('states', () => {
     await searchFor('ne')
     services.api.setReply('GET /search', createSearchResults())
 
-    await pressOk(getButton('Retry'))
+    await pressButton('Retry')
 
     expect(getButton(/^Stream 7/)).toBeOnTheScreen()
     expect(getFocusedLabel()).toBe('Streams')
@@ -259,8 +260,8 @@ describe('states', () => {
 
   it('keeps the text, the tab and the focus after Back from a result', async () => {
     await searchFor('ne')
-    await selectTab('Games')
-    await pressOk(getButton('Game 7'))
+    await focusTab('Games')
+    await pressButton('Game 7')
 
     await pressBack()
 
@@ -272,8 +273,8 @@ describe('states', () => {
 describe('recent searches', () => {
   it('lists a search whose result was opened, also after a relaunch', async () => {
     await searchFor('ne')
-    await selectTab('Games')
-    await pressOk(getButton('Game 7'))
+    await focusTab('Games')
+    await pressButton('Game 7')
 
     await relaunchApp(services)
     await runAction(() => openHomeTab('search'))
@@ -292,7 +293,7 @@ describe('recent searches', () => {
   it('repeats a search at once and focuses its first result', async () => {
     await runAction(() => addRecentSearch('chess'))
 
-    await pressOk(getButton('chess'))
+    await pressButton('chess')
     await advanceTime(0)
 
     expect(listSearchTexts(services)).toEqual(['chess'])
@@ -301,10 +302,10 @@ describe('recent searches', () => {
 
   it('leaves focus on the tabs after a repeated search', async () => {
     await runAction(() => addRecentSearch('chess'))
-    await pressOk(getButton('chess'))
+    await pressButton('chess')
     await advanceTime(0)
 
-    await selectTab('Channels')
+    await focusTab('Channels')
 
     expect(getFocusedLabel()).toBe('Channels')
   })
@@ -312,7 +313,7 @@ describe('recent searches', () => {
   it('returns focus to the keyboard when they are cleared', async () => {
     await runAction(() => addRecentSearch('chess'))
 
-    await pressOk(getButton('Clear recent searches'))
+    await pressButton('Clear recent searches')
 
     expect(screen.queryByText('chess')).not.toBeOnTheScreen()
     expect(getFocusedLabel()).toBe('a')

@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native'
 import { openChannel, openHomeTab } from '@/navigation/actions'
 import { createSignedInServices } from '@/testing/accounts'
 import { addCatalogReplies, getCard } from '@/testing/catalog'
+import { pressButton } from '@/testing/controls'
 import { createLivePage, createStream } from '@/testing/fixtures'
-import { getFocusedLabel, holdOk, pressBack, pressOk, runAction } from '@/testing/remote'
+import { getFocusedLabel, holdOk, pressBack, runAction } from '@/testing/remote'
 import { renderApp } from '@/testing/renderApp'
 import type { TestServices } from '@/testing/testServices'
 
@@ -55,7 +56,7 @@ it.each(['Channel1', 'Game 1'])('goes to %s', async (name) => {
   await renderApp(services)
   await holdOk()
 
-  await pressOk(screen.getByRole('button', { name: `Go to ${name}` }))
+  await pressButton(`Go to ${name}`)
 
   expect(screen.getByRole('heading', { name })).toBeOnTheScreen()
 })
@@ -72,7 +73,7 @@ it('closes onto its card on Back', async () => {
 it('stays closed on return from the screen that it opened', async () => {
   await renderApp(services)
   await holdOk(getCard('Stream 2'))
-  await pressOk(screen.getByRole('button', { name: 'Go to Game 1' }))
+  await pressButton('Go to Game 1')
 
   await pressBack()
 
@@ -89,15 +90,15 @@ describe('for a signed-in viewer', () => {
   })
 
   it('follows the channel', async () => {
-    await pressOk(screen.getByRole('button', { name: 'Follow Channel2' }))
+    await pressButton('Follow Channel2')
 
     expect(services.api.getRequests('PUT /follows/channels/2')).toHaveLength(1)
   })
 
   it('closes when the notice of the first follow opens', async () => {
-    await pressOk(screen.getByRole('button', { name: 'Follow Channel2' }))
+    await pressButton('Follow Channel2')
 
-    await pressOk(screen.getByRole('button', { name: 'Got it' }))
+    await pressButton('Got it')
 
     expect(screen.queryByRole('button', { name: 'Go to Channel2' })).not.toBeOnTheScreen()
   })

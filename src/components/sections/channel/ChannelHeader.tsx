@@ -4,6 +4,7 @@ import { HideButton } from '@/components/features/catalog/HideButton'
 import { LiveTag } from '@/components/features/catalog/LiveTag'
 import { FollowButton } from '@/components/features/follows/FollowButton'
 import { NotificationButton } from '@/components/features/follows/NotificationButton'
+import { createBackAction } from '@/components/features/status/commonActions'
 import { Button, type Action } from '@/components/primitives/Button'
 import { FocusGroup } from '@/components/primitives/FocusGroup'
 import { Text } from '@/components/primitives/Text'
@@ -12,7 +13,7 @@ import type { ChannelOverview } from '@/hooks/useChannelOverview'
 import { formatAge, formatCount } from '@/i18n/format'
 import { joinDetails } from '@/lib/format'
 import { getChannelSubject } from '@/lib/hiddenSubjects'
-import { goBack, openItem } from '@/navigation/actions'
+import { openItem } from '@/navigation/actions'
 import { createStyles } from '@/tokens/styles'
 import { spacing, typography } from '@/tokens/theme'
 
@@ -28,7 +29,7 @@ export function ChannelHeader({ overview }: Props) {
 
   function getMainAction(): Action {
     const item = stream ?? latestBroadcast
-    if (!item) return { label: t('common.goBack'), icon: 'arrow-left', onPress: goBack }
+    if (!item) return createBackAction()
     const label = t(stream ? 'catalog.channel.watchLive' : 'catalog.channel.watchLatest')
     return { label, icon: 'play', onPress: () => openItem(item) }
   }

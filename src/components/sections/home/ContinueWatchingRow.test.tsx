@@ -1,11 +1,10 @@
 import { screen, within } from '@testing-library/react-native'
 import type { HistoryEntry } from '@/lib/history'
+import { getCard } from '@/testing/catalog'
 import { createClipItem, createHistoryEntry, createVideoItem, seedHistory } from '@/testing/history'
 import { getFocusedLabel, pressOk } from '@/testing/remote'
 import { renderApp } from '@/testing/renderApp'
 import { createTestServices, type TestServices } from '@/testing/testServices'
-
-const getVideoCard = () => screen.getByRole('button', { name: /^Video 1/ })
 
 function renderHome(entries: HistoryEntry[]): Promise<TestServices> {
   const services = createTestServices()
@@ -17,7 +16,7 @@ it('shows an unfinished video with its progress', async () => {
   await renderHome([createHistoryEntry(createVideoItem(1))])
 
   expect(screen.getByRole('heading', { name: 'Continue watching' })).toBeOnTheScreen()
-  expect(within(getVideoCard()).getByTestId('progress-bar')).toBeOnTheScreen()
+  expect(within(getCard('Video 1')).getByTestId('progress-bar')).toBeOnTheScreen()
 })
 
 it('leaves the first focus on the first live card', async () => {
@@ -38,7 +37,7 @@ it('is absent with only finished videos and clips', async () => {
 it('resumes a video at its position', async () => {
   const { video } = await renderHome([createHistoryEntry(createVideoItem(1), 900)])
 
-  await pressOk(getVideoCard())
+  await pressOk(getCard('Video 1'))
 
   expect(video.getNativePlayer().currentTime).toBe(900)
 })

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native'
+import { REFRESH_INTERVAL_MS } from '@/hooks/useScreenQuery'
 import type { ProfileSettings } from '@/lib/settings'
 import { openChannel, openHomeTab, openItem } from '@/navigation/actions'
 import { getHistoryEntries } from '@/stores/historyStore'
 import { updateSettings } from '@/stores/settingsStore'
+import { getCard } from '@/testing/catalog'
 import { createLivePage } from '@/testing/fixtures'
 import { createHistoryEntry, createVideoItem, seedHistory } from '@/testing/history'
 import {
@@ -16,7 +18,6 @@ import {
 import { renderApp } from '@/testing/renderApp'
 import { createTestServices, type TestServices } from '@/testing/testServices'
 
-const getCard = (title: string) => screen.getByRole('button', { name: new RegExp(`^${title} `) })
 const listOpenPlayers = () => services.video.nativePlayers.filter((player) => !player.isReleased)
 
 let services: TestServices
@@ -88,7 +89,7 @@ describe('starting', () => {
     const items = page.items.map((stream) => ({ ...stream, viewerCount: 5 }))
     services.api.setReply('GET /live', { ...page, items })
 
-    await advanceTime(120_000)
+    await advanceTime(REFRESH_INTERVAL_MS)
 
     expect(services.video.nativePlayers).toMatchObject([{ isReleased: false }])
   })

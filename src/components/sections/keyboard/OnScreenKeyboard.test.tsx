@@ -3,6 +3,7 @@ import { useState } from 'react'
 import { FocusScope } from '@/components/primitives/FocusScope'
 import { LayerHost } from '@/components/primitives/LayerHost'
 import { ServicesContext } from '@/services/services'
+import { getButton } from '@/testing/controls'
 import { dictateText, pressKeyboardKeys, typeText } from '@/testing/keyboard'
 import { advanceTime, getFocusedLabel, holdOk, pressBack, runAction } from '@/testing/remote'
 import { createTestServices } from '@/testing/testServices'
@@ -100,7 +101,7 @@ describe('keys', () => {
   it('clears the text when Delete is held', async () => {
     await renderEditor('gg wp')
 
-    await holdOk(screen.getByRole('button', { name: 'Delete' }))
+    await holdOk(getButton('Delete'))
 
     expect(screen.getByText('Say something')).toBeOnTheScreen()
   })

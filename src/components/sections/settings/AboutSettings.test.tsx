@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native'
 import { MAINTENANCE_DELAY_MS } from '@/maintenance/schedule'
+import { getButton, pressButton } from '@/testing/controls'
 import { advanceTime, pressBack, pressOk } from '@/testing/remote'
 import { renderApp } from '@/testing/renderApp'
 import { announceRelease, DOWNLOAD_URL, openSettingsSection } from '@/testing/settings'
 import type { TestServices } from '@/testing/testServices'
 
-const getCheckButton = () => screen.getByRole('button', { name: 'Check for updates' })
+const getCheckButton = () => getButton('Check for updates')
 
 let services: TestServices
 beforeEach(async () => {
@@ -38,7 +39,7 @@ it('offers the download after the pop-up has been closed', async () => {
   await pressOk(getCheckButton())
   await pressBack()
 
-  await pressOk(screen.getByRole('button', { name: 'How to update' }))
+  await pressButton('How to update')
 
   expect(screen.getByLabelText(DOWNLOAD_URL)).toBeOnTheScreen()
 })

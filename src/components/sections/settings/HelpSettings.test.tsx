@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native'
 import { processColor } from 'react-native'
+import { focusTab } from '@/testing/controls'
 import { moveFocusTo } from '@/testing/remote'
 import { renderApp } from '@/testing/renderApp'
 import { openSettingsSection } from '@/testing/settings'
 import { colors } from '@/tokens/theme'
-
-const focusTab = (name: string) => moveFocusTo(screen.getByRole('tab', { name }))
 
 const listHighlightedButtons = () =>
   screen

@@ -8,8 +8,9 @@ import {
   listCardTitles,
   scrollList,
 } from '@/testing/catalog'
+import { pressButton } from '@/testing/controls'
 import { createLivePage, createPage, createStream } from '@/testing/fixtures'
-import { getFocusedLabel, holdOk, pressOk, runAction } from '@/testing/remote'
+import { getFocusedLabel, holdOk, runAction } from '@/testing/remote'
 import { relaunchApp, renderApp } from '@/testing/renderApp'
 import { openSettingsSection } from '@/testing/settings'
 import type { TestServices } from '@/testing/testServices'
@@ -21,7 +22,7 @@ beforeEach(() => {
 
 async function hideFromCard(cardTitle: string, name: string) {
   await holdOk(getCard(cardTitle))
-  await pressOk(screen.getByRole('button', { name: `Hide ${name}` }))
+  await pressButton(`Hide ${name}`)
 }
 
 function createGameStream(number: number, gameId: string) {
@@ -155,7 +156,7 @@ describe('the Settings section', () => {
     await hideFromCard('Stream 2', 'Channel2')
     await openSettingsSection('Hidden')
 
-    await pressOk(screen.getByRole('button', { name: 'Channel2' }))
+    await pressButton('Channel2')
 
     await runAction(() => openHomeTab('live'))
     expect(listCardTitles('Stream')).toEqual(['Stream 2', 'Stream 3'])
@@ -165,7 +166,7 @@ describe('the Settings section', () => {
     await hideFromCard('Stream 1', 'Channel1')
     await openSettingsSection('Hidden')
 
-    await pressOk(screen.getByRole('button', { name: 'Channel1' }))
+    await pressButton('Channel1')
 
     expect(getFocusedLabel()).toBe('Hidden')
   })

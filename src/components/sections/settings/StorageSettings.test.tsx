@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native'
 import { MAINTENANCE_DELAY_MS } from '@/maintenance/schedule'
+import { getButton } from '@/testing/controls'
 import { advanceTime, pressOk, runAction } from '@/testing/remote'
 import { renderApp } from '@/testing/renderApp'
 import { openSettingsSection } from '@/testing/settings'
 import type { TestServices } from '@/testing/testServices'
 
-const getCleanButton = () => screen.getByRole('button', { name: 'Clean now' })
+const getCleanButton = () => getButton('Clean now')
 const getMeter = (name: string) => screen.getByRole('meter', { name })
 
 let services: TestServices

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { updateSettings } from '@/stores/settingsStore'
 import { createAccount, createSignedInServices } from '@/testing/accounts'
+import { pressButton } from '@/testing/controls'
 import { getFocusedLabel, pressOk, runAction } from '@/testing/remote'
 import { relaunchApp, renderApp } from '@/testing/renderApp'
 import { openSettingsSection } from '@/testing/settings'
@@ -15,7 +16,7 @@ beforeEach(async () => {
 })
 
 async function pressButtons(...names: string[]) {
-  for (const name of names) await pressOk(screen.getByRole('button', { name }))
+  for (const name of names) await pressButton(name)
 }
 
 const dumpStorage = () =>
