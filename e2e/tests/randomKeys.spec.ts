@@ -12,9 +12,9 @@ const KEY_WEIGHTS: [Key | 'holdOk', number][] = [
   ['up', 14],
   ['down', 22],
   ['left', 14],
-  ['right', 20],
-  ['ok', 18],
-  ['back', 10],
+  ['right', 18],
+  ['ok', 17],
+  ['back', 13],
   ['playPause', 1],
   ['holdOk', 1],
 ]
