@@ -9,6 +9,10 @@ const WARNING_LEAD_MS = 60_000
 
 type SleepTimerState = { hasExpired: boolean; clearExpiry: () => void }
 
+function subscribeToForeground(listener: () => void): () => void {
+  return focusManager.subscribe(listener)
+}
+
 function showWarning(): void {
   showToast({
     icon: 'moon',
@@ -22,9 +26,7 @@ export function useSleepTimer(): SleepTimerState {
   const [hasExpired, setHasExpired] = useState(false)
   const isVisible = useIsScreenVisible()
   // Timers stand still during standby, so they are set again on waking.
-  const isInForeground = useSyncExternalStore(focusManager.subscribe, () =>
-    focusManager.isFocused(),
-  )
+  const isInForeground = useSyncExternalStore(subscribeToForeground, () => focusManager.isFocused())
 
   useEffect(() => {
     if (endsAtMs === null || !isVisible || !isInForeground) return
