@@ -1,4 +1,4 @@
-import { API_URL } from '../support/environment'
+import { API_URL, FAKE_PLATFORM_URL } from '../support/environment'
 import { APP_URL, expect, launchApp, saveScreenshot, test } from '../support/fixtures'
 
 test('Live tab and menu', async ({ page, remote }) => {
@@ -38,6 +38,19 @@ test('rate limited', async ({ page }) => {
   await page.goto(APP_URL)
   await expect(page.getByText('Twitch is busy')).toBeVisible()
   await saveScreenshot(page, 'home-rate-limited')
+})
+
+test('missing images', async ({ page }) => {
+  await page.route(`${FAKE_PLATFORM_URL}/**`, (route) => route.abort())
+  await launchApp(page)
+  await saveScreenshot(page, 'home-missing-images')
+})
+
+test('unreachable server', async ({ page }) => {
+  await page.route(`${API_URL}/live`, (route) => route.abort())
+  await page.goto(APP_URL)
+  await expect(page.getByText('No connection')).toBeVisible()
+  await saveScreenshot(page, 'home-unreachable')
 })
 
 test('offline', async ({ page, context }) => {

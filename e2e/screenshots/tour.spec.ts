@@ -57,6 +57,15 @@ for (const { name, language, messages, viewport } of VARIANTS) {
       await typeText(page, remote, 'neon')
       await expect(getButton(page, /apex_yuna/)).toBeVisible()
       await saveScreenshot(page, `tour-${name}-search`)
+      await remote.selectMenuItem(common.menu.settings)
+      await remote.select(page.getByRole('tab', { name: settings.sections.player }))
+      await saveScreenshot(page, `tour-${name}-settings`)
+      await remote.press('back')
+      await remote.selectMenuItem(common.menu.users)
+      await saveScreenshot(page, `tour-${name}-users`)
+      await remote.select(getButton(page, messages.accounts.add))
+      await expect(page.getByTestId('user-code')).toBeVisible()
+      await saveScreenshot(page, `tour-${name}-add-account`)
     })
 
     test('watching', async ({ page, remote, platform }) => {
@@ -72,8 +81,8 @@ for (const { name, language, messages, viewport } of VARIANTS) {
       await saveScreenshot(page, `tour-${name}-composer`)
       await remote.press('back')
       await selectControl(page, remote, player.controls.mode)
-      await remote.select(page.getByRole('radio', { name: settings.modes.multi }))
       await saveScreenshot(page, `tour-${name}-mode`)
+      await remote.select(page.getByRole('radio', { name: settings.modes.multi }))
       await remote.press('back')
       for (const channelName of [/apex_yuna/, /CaptainVesper/, /lowtide_lena/]) {
         await selectControl(page, remote, player.controls.streams)
@@ -84,6 +93,10 @@ for (const { name, language, messages, viewport } of VARIANTS) {
       await expect(page.getByText(player.hints.sound)).toBeHidden()
       await remote.press('left')
       await saveScreenshot(page, `tour-${name}-multistream`)
+      await selectControl(page, remote, player.controls.streams)
+      await remote.select(getButton(page, /AmaraAfterDark/))
+      await expect(page.getByText(player.gridFull.title)).toBeVisible()
+      await saveScreenshot(page, `tour-${name}-multistream-full`)
     })
   })
 }

@@ -92,5 +92,5 @@ test('1,200 follows on overlapping pages give exactly the 230 that are live', as
   await signIn({ page, remote, platform }, 'late_night_lurk')
   await remote.press('back')
 
-  await expect(page.getByText('230 live')).toBeVisible()
+  await expect(page.getByLabel('230 live')).toBeVisible()
 })

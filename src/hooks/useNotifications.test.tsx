@@ -160,7 +160,7 @@ describe('toasts', () => {
 
     await emitNotification(createNotification(7))
 
-    expect(screen.getByText('1 live')).toBeOnTheScreen()
+    expect(screen.getByLabelText('1 live')).toBeOnTheScreen()
   })
 })
 
@@ -209,7 +209,7 @@ describe('socket', () => {
     await pressBack()
 
     expect(screen.getByLabelText('Signed in as Viewer1')).toBeOnTheScreen()
-    expect(screen.getByText('2 live')).toBeOnTheScreen()
+    expect(screen.getByLabelText('2 live')).toBeOnTheScreen()
     expect(services.api.getRequests('POST /auth/refresh')).toHaveLength(1)
     expect(listSockets()).toHaveLength(2)
     expect(getSocket().receivedEvents).toMatchObject([{ accessToken: 'refreshed-access-1' }])

@@ -1,7 +1,7 @@
 import { skipToken, useInfiniteQuery } from '@tanstack/react-query'
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react'
 import { getRetryDelay } from '@/api/client'
-import type { CatalogItem, PagedList } from '@/lib/catalogItem'
+import { getItemKey, type CatalogItem, type PagedList } from '@/lib/catalogItem'
 import { removeDuplicates } from '@/lib/itemOrder'
 import { useIsScreenVisible } from './useIsScreenVisible'
 import { REFRESH_INTERVAL_MS } from './useScreenQuery'
@@ -28,6 +28,7 @@ export function getLaterPagesKey(listKey: PagedList['key']): unknown[] {
 export function usePagedItems<Item extends CatalogItem>(
   { key, firstPage, fetchPage }: PagedList<Item>,
   itemsPerLine = 1,
+  excludedKeys?: readonly string[],
 ): PagedItems<Item> {
   const firstCursor = firstPage.nextCursor ?? ''
   const { data, hasNextPage, isFetching, fetchNextPage } = useInfiniteQuery({
@@ -50,8 +51,10 @@ export function usePagedItems<Item extends CatalogItem>(
   const hasLaterPages = firstPage.nextCursor !== null
   const loadedItems = useMemo(() => {
     const pages = hasLaterPages && data ? [firstPage, ...data.pages] : [firstPage]
-    return removeDuplicates(pages.flatMap((page) => page.items))
-  }, [firstPage, hasLaterPages, data])
+    return removeDuplicates(pages.flatMap((page) => page.items)).filter(
+      (item) => !excludedKeys?.includes(getItemKey(item)),
+    )
+  }, [firstPage, hasLaterPages, data, excludedKeys])
   const items = useVisibleItems(loadedItems)
   const lastItem = items.at(-1)
   const trailingHiddenCount =

@@ -1,3 +1,4 @@
+import { View } from 'react-native'
 import type { FocusPriority } from '@/lib/FocusTracker'
 import { createStyles } from '@/tokens/styles'
 import { spacing } from '@/tokens/theme'
@@ -16,11 +17,9 @@ export function ActionBar({ actions, focusPriority = 'default', isCentered = fal
   return (
     <FocusGroup style={[styles.bar, isCentered && styles.centered]}>
       {actions.map((action, index) => (
-        <Button
-          key={action.label}
-          {...action}
-          focusPriority={index === 0 ? focusPriority : undefined}
-        />
+        <View key={action.label} style={styles.action}>
+          <Button {...action} focusPriority={index === 0 ? focusPriority : undefined} />
+        </View>
       ))}
     </FocusGroup>
   )
@@ -29,5 +28,11 @@ export function ActionBar({ actions, focusPriority = 'default', isCentered = fal
 const useStyles = createStyles({
   bar: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.lg },
   // The group keeps the full width, because tvOS moves focus only along a straight line.
-  centered: { alignSelf: 'stretch', justifyContent: 'center' },
+  centered: {
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    // In the Player, Up and Down open layers, so a second line would be unreachable.
+    flexWrap: 'nowrap',
+  },
+  action: { flexShrink: 1 },
 })

@@ -5,6 +5,7 @@ import { View } from 'react-native'
 import { createStyles, useScale } from '@/tokens/styles'
 import { colors, fill, radius } from '@/tokens/theme'
 import { Icon, type IconName } from './Icon'
+import { SurfaceContext } from './surface'
 
 type Props = {
   url: string
@@ -44,7 +45,9 @@ export function Artwork({
           style={fill}
         />
       ) : (
-        <Icon name={fallbackIcon} size={Math.min(28, height / 2)} tone="subtle" />
+        <SurfaceContext value="dark">
+          <Icon name={fallbackIcon} size={Math.min(28, height / 2)} tone="subtle" />
+        </SurfaceContext>
       )}
       {children}
     </View>

@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.canvas,
+    backgroundColor: colors.videoBackground,
   },
-  frame: { overflow: 'hidden' },
+  frame: { overflow: 'hidden', backgroundColor: colors.canvas },
 })

@@ -103,7 +103,8 @@ describe('switching', () => {
     await selectUser('Viewer2')
     await pressMenuItem('Following')
 
-    expect(screen.queryByText(/Stream 7|1 live/, { includeHiddenElements: true })).toBeNull()
+    expect(screen.queryByText('Stream 7', { includeHiddenElements: true })).toBeNull()
+    expect(screen.queryByLabelText('1 live', { includeHiddenElements: true })).toBeNull()
   })
 
   it('drops the previous account from the query cache', async () => {

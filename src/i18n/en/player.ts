@@ -70,7 +70,7 @@ export const player = {
     add: 'Add',
     addBeside: 'Add beside this stream',
     empty: {
-      following: 'You follow no live channels',
+      following: 'No other channel you follow is live',
       sameGame: 'Nobody else is streaming this game',
       recent: 'What you watch for 30 seconds appears here',
     },

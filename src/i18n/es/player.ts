@@ -72,7 +72,7 @@ export const player: Messages['player'] = {
     add: 'Añadir',
     addBeside: 'Añadir junto a este directo',
     empty: {
-      following: 'Ningún canal que sigues está en directo',
+      following: 'Ningún otro canal que sigues está en directo',
       sameGame: 'Nadie más emite este juego',
       recent: 'Lo que veas durante 30 segundos aparece aquí',
     },

@@ -1,4 +1,6 @@
+import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { AccentDot } from '@/components/primitives/AccentDot'
 import { Focusable, useHasFocus, type FocusProps } from '@/components/primitives/Focusable'
 import { Icon, type IconName } from '@/components/primitives/Icon'
 import { SurfaceContext } from '@/components/primitives/surface'
@@ -9,8 +11,8 @@ import { colors, radius, spacing } from '@/tokens/theme'
 type ContentProps = {
   label: string
   icon: IconName
-  /** A short figure at the end of the expanded item. */
-  detail?: string
+  /** How many streams are live. The expanded item shows it unless it is 0. */
+  liveCount?: number
   isExpanded: boolean
   isSelected?: boolean
 }
@@ -24,7 +26,7 @@ type Props = ContentProps & FocusProps & { onPress: () => void }
 export function MenuItem({
   label,
   icon,
-  detail,
+  liveCount,
   isExpanded,
   isSelected,
   ...focusableProps
@@ -42,7 +44,7 @@ export function MenuItem({
       <MenuItemContent
         label={label}
         icon={icon}
-        detail={detail}
+        liveCount={liveCount}
         isExpanded={isExpanded}
         isSelected={isSelected}
       />
@@ -50,7 +52,8 @@ export function MenuItem({
   )
 }
 
-function MenuItemContent({ label, icon, detail, isExpanded, isSelected }: ContentProps) {
+function MenuItemContent({ label, icon, liveCount = 0, isExpanded, isSelected }: ContentProps) {
+  const { t } = useTranslation()
   const styles = useStyles()
   const hasFocus = useHasFocus()
   const tone = hasFocus || isSelected ? 'primary' : 'muted'
@@ -70,10 +73,17 @@ function MenuItemContent({ label, icon, detail, isExpanded, isSelected }: Conten
             {label}
           </Text>
         )}
-        {isExpanded && detail !== undefined && (
-          <Text variant="figure" tone={tone}>
-            {detail}
-          </Text>
+        {isExpanded && liveCount > 0 && (
+          <View
+            role="img"
+            aria-label={t('follows.liveCount', { value: liveCount })}
+            style={styles.liveCount}
+          >
+            <AccentDot />
+            <Text variant="figure" tone={tone}>
+              {liveCount}
+            </Text>
+          </View>
         )}
       </SurfaceContext>
     </View>
@@ -94,4 +104,5 @@ const useStyles = createStyles({
   selected: { backgroundColor: colors.panel },
   focused: { backgroundColor: colors.inverse },
   label: { flex: 1 },
+  liveCount: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 })

@@ -22,6 +22,7 @@ export function LiveTimeline({ controller, focusPriority, onPress }: Props) {
   const styles = useStyles()
   const [isFocused, setIsFocused] = useState(false)
   const isBehindLive = useStore(controller.store, (state) => state.isBehindLive)
+  const hasEnded = useStore(controller.store, (state) => state.status === 'ended')
   const behindSec = useStore(controller.store, (state) =>
     state.isBehindLive ? state.edgeLatencySec : null,
   )
@@ -36,7 +37,7 @@ export function LiveTimeline({ controller, focusPriority, onPress }: Props) {
         variant="bare"
         role="slider"
         label={t('player.timeline.label')}
-        aria-valuetext={isBehindLive ? behindText : t('common.live')}
+        aria-valuetext={isBehindLive ? behindText : t(hasEnded ? 'common.offline' : 'common.live')}
         listIndex={0}
         focusPriority={focusPriority}
         onFocus={() => setIsFocused(true)}
@@ -57,7 +58,7 @@ export function LiveTimeline({ controller, focusPriority, onPress }: Props) {
           />
         </>
       ) : (
-        <LiveTag />
+        <LiveTag isLive={!hasEnded} />
       )}
     </FocusGroup>
   )

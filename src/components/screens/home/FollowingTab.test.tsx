@@ -42,7 +42,7 @@ describe('rows', () => {
 
     await pressBack()
 
-    expect(screen.getByText('2 live')).toBeOnTheScreen()
+    expect(screen.getByLabelText('2 live')).toBeOnTheScreen()
   })
 
   it('leaves a hidden channel out of that count', async () => {
@@ -51,7 +51,7 @@ describe('rows', () => {
 
     await pressBack()
 
-    expect(screen.getByText('1 live')).toBeOnTheScreen()
+    expect(screen.getByLabelText('1 live')).toBeOnTheScreen()
   })
 
   it('has exactly 230 cards for 230 live channels, one of which is listed twice', async () => {

@@ -21,6 +21,8 @@ const LOOKAHEAD_CARD_COUNT = 20
 /** The callbacks must keep their identity between renders, or every card renders again. */
 export type CardListProps = {
   list: PagedList
+  /** The `getItemKey` values of items to leave out. */
+  excludedKeys?: readonly string[]
   /** Applies to the first card. */
   focusPriority?: FocusPriority
   onItemFocus?: (item: CatalogItem) => void
@@ -41,6 +43,7 @@ type Props = CardListProps & {
 /** A virtualized, paged list of cards. It starts `layout.focusInset` before its first card. */
 export function CardList({
   list,
+  excludedKeys,
   columnCount,
   cardWidth,
   header,
@@ -57,7 +60,7 @@ export function CardList({
   const cardsPerLine = columnCount ?? 1
   const visibleLineCount = VISIBLE_LINE_COUNTS[isRow ? 'row' : 'grid']
 
-  const { items, isEmpty, loadUpTo } = usePagedItems(list, cardsPerLine)
+  const { items, isEmpty, loadUpTo } = usePagedItems(list, cardsPerLine, excludedKeys)
   const cardSize = getCardSize(items[0]?.kind ?? 'live', cardWidth)
   const lineLength = ((isRow ? cardSize.width : cardSize.height) + CARD_GAP) * scale
   const { listRef, orderedItems, indexShift, mount, recordFocus } = useStableOrder(items, {

@@ -29,7 +29,6 @@ export function SideMenu({ tabs, selectedTab }: Props) {
   const selectedItemRef = useRef<FocusHandle>(null)
   useBackKey(hasFocus ? undefined : () => selectedItemRef.current?.requestFocus())
   const liveCount = useVisibleItems(useFollows().data?.streams.firstPage.items).length
-  const followingDetail = liveCount > 0 ? t('follows.liveCount', { value: liveCount }) : undefined
 
   return (
     <>
@@ -56,7 +55,7 @@ export function SideMenu({ tabs, selectedTab }: Props) {
             ref={id === selectedTab ? selectedItemRef : undefined}
             label={t(`common.menu.${id}`)}
             icon={icon}
-            detail={id === 'following' ? followingDetail : undefined}
+            liveCount={id === 'following' ? liveCount : undefined}
             isExpanded={isExpanded}
             isSelected={id === selectedTab}
             focusPriority={id === selectedTab ? 'fallback' : undefined}

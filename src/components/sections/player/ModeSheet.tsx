@@ -16,6 +16,7 @@ import {
   PLAYER_MODES,
 } from '@/lib/settings'
 import type { Player } from '@/stores/playerStore'
+import { useSettings } from '@/stores/settingsStore'
 import { createStyles } from '@/tokens/styles'
 
 type Props = { player: Player }
@@ -23,8 +24,14 @@ type Props = { player: Player }
 export function ModeSheet({ player }: Props) {
   const { t } = useTranslation()
   const styles = useStyles()
+  const smallSide = useSettings(({ pipCorner }) => (pipCorner.endsWith('Left') ? 'left' : 'right'))
+  const visibleSide = player.session.mode === 'pip' && !player.isChatVisible ? smallSide : undefined
   return (
-    <SheetOppositeChat title={t('player.controls.mode')} onClose={player.closePanel}>
+    <SheetOppositeChat
+      visibleSide={visibleSide}
+      title={t('player.controls.mode')}
+      onClose={player.closePanel}
+    >
       <FocusGroup role="radiogroup" trap={['left', 'right']} style={styles.tiles}>
         {PLAYER_MODES.map((mode) => (
           <ModeTile

@@ -14,6 +14,8 @@ import type { PagedList } from '@/lib/catalogItem'
 
 export type PickerHandlers = Pick<CardListProps, 'onItemPress' | 'onItemLongPress'>
 
+type TabProps = PickerHandlers & Pick<CardListProps, 'excludedKeys'>
+
 type Props<Data> = Omit<CardListProps, 'list' | 'emptyState'> & {
   query: UseQueryResult<Data>
   /** Returns null when that part of the reply failed. */
@@ -51,11 +53,11 @@ export function PickerList<Data>({ query, selectList, emptyText, ...listProps }:
   )
 }
 
-export function FollowedStreams(handlers: PickerHandlers) {
+export function FollowedStreams(listProps: TabProps) {
   const { t } = useTranslation()
   return (
     <PickerList
-      {...handlers}
+      {...listProps}
       query={useFollows()}
       selectList={({ streams }) => streams}
       emptyText={t('player.picker.empty.following')}
@@ -64,11 +66,11 @@ export function FollowedStreams(handlers: PickerHandlers) {
   )
 }
 
-export function LiveStreams(handlers: PickerHandlers) {
+export function LiveStreams(listProps: TabProps) {
   const { t } = useTranslation()
   return (
     <PickerList
-      {...handlers}
+      {...listProps}
       query={useLiveOverview()}
       selectList={({ topStreams }) => topStreams}
       emptyText={t('common.noLiveStreams.title')}
@@ -77,11 +79,11 @@ export function LiveStreams(handlers: PickerHandlers) {
   )
 }
 
-export function GameStreams({ gameId, ...handlers }: PickerHandlers & { gameId: string }) {
+export function GameStreams({ gameId, ...listProps }: TabProps & { gameId: string }) {
   const { t } = useTranslation()
   return (
     <PickerList
-      {...handlers}
+      {...listProps}
       query={useGameOverview(gameId)}
       selectList={({ streams }) => streams}
       emptyText={t('player.picker.empty.sameGame')}
@@ -90,10 +92,10 @@ export function GameStreams({ gameId, ...handlers }: PickerHandlers & { gameId: 
   )
 }
 
-export function RecentItems(handlers: PickerHandlers) {
+export function RecentItems(listProps: TabProps) {
   const { t } = useTranslation()
   const items = useRecentItems()
   const list = useMemo(() => ({ key: ['recent'], firstPage: { items, nextCursor: null } }), [items])
   const emptyState = <RowMessage icon="clock" text={t('player.picker.empty.recent')} />
-  return <CardList {...handlers} list={list} emptyState={emptyState} />
+  return <CardList {...listProps} list={list} emptyState={emptyState} />
 }

@@ -70,8 +70,8 @@ function OverlayContent({ player, focused }: PlayerSectionProps) {
   )
 }
 
-const TOP_FILL_HEIGHT = 56
-const BOTTOM_FILL_HEIGHT = 104
+const TOP_FILL_HEIGHT = 64
+const BOTTOM_FILL_HEIGHT = 132
 
 const useStyles = createStyles({
   overlay: { ...fill, pointerEvents: 'box-none' },
@@ -84,8 +84,8 @@ const useStyles = createStyles({
   },
   band: { position: 'absolute', right: 0, left: 0 },
   topFill: { top: 0, height: TOP_FILL_HEIGHT, backgroundColor: colors.videoBackground },
-  topShade: { top: TOP_FILL_HEIGHT, right: 0, left: 0, height: 130 },
-  bottomShade: { right: 0, bottom: BOTTOM_FILL_HEIGHT, left: 0, height: 150 },
+  topShade: { top: TOP_FILL_HEIGHT, right: 0, left: 0, height: 90 },
+  bottomShade: { right: 0, bottom: BOTTOM_FILL_HEIGHT, left: 0, height: 110 },
   bottomFill: { bottom: 0, height: BOTTOM_FILL_HEIGHT, backgroundColor: colors.videoBackground },
   spacer: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
 })

@@ -31,10 +31,10 @@ async function renderPicker() {
 }
 
 describe('choosing', () => {
-  it('opens on the first card and leaves the video playing', async () => {
+  it('opens on the first other stream and leaves the video playing', async () => {
     const services = await renderPicker()
 
-    expect(getFocusedLabel()).toMatch(/^Stream 1 /)
+    expect(getFocusedLabel()).toMatch(/^Stream 2 /)
     expect(listAudibleIds(services)).toEqual(['1'])
   })
 
@@ -93,7 +93,7 @@ describe('tabs', () => {
 
     await pressKey('up')
 
-    expect(screen.getByText('You follow no live channels')).toBeOnTheScreen()
+    expect(screen.getByText('No other channel you follow is live')).toBeOnTheScreen()
     expect(getFocusedLabel()).toBe('Following')
   })
 

@@ -10,7 +10,7 @@ import { useActiveAccount } from '@/hooks/useActiveAccount'
 import { useFocusTracker } from '@/hooks/useFocusTracker'
 import { useIsOnline } from '@/hooks/useIsOnline'
 import { useMotion } from '@/hooks/useMotion'
-import { isMediaItem, type CatalogItem } from '@/lib/catalogItem'
+import { getItemKey, isMediaItem, type CatalogItem } from '@/lib/catalogItem'
 import { findDefaultSlotIndex } from '@/lib/player/session'
 import { createStyles } from '@/tokens/styles'
 import { colors, fadeIn, layout, spacing } from '@/tokens/theme'
@@ -28,7 +28,7 @@ const TAB_IDS = ['following', 'live', 'sameGame', 'recent', 'search'] as const
 
 type Props = PlayerSectionProps & { slotIndex?: number }
 
-/** Offers other streams over the playing video. */
+/** Offers other streams over the playing video. Only a search lists those that are open. */
 export function StreamPicker({ player, focused: { item }, slotIndex }: Props) {
   const { t } = useTranslation()
   const styles = useStyles()
@@ -36,6 +36,7 @@ export function StreamPicker({ player, focused: { item }, slotIndex }: Props) {
   const screenTracker = useFocusTracker()
   const isSignedIn = useActiveAccount() !== null
   const [tabId, setTabId] = useState<(typeof TAB_IDS)[number]>(isSignedIn ? 'following' : 'live')
+  const [openKeys] = useState(() => player.playbacks.map((playback) => getItemKey(playback.item)))
 
   const { session, openItem, openSmallItem } = player
   const gameId = item.kind === 'vod' ? '' : item.gameId
@@ -84,10 +85,12 @@ export function StreamPicker({ player, focused: { item }, slotIndex }: Props) {
           <TabBar tabs={tabs} selectedId={tabId} onSelect={setTabId} focusPriority="fallback" />
         </View>
         <View style={[styles.content, tabId !== 'search' && styles.list]}>
-          {tabId === 'following' && <FollowedStreams {...handlers} />}
-          {tabId === 'live' && <LiveStreams {...handlers} />}
-          {tabId === 'sameGame' && <GameStreams {...handlers} gameId={gameId} />}
-          {tabId === 'recent' && <RecentItems {...handlers} />}
+          {tabId === 'following' && <FollowedStreams {...handlers} excludedKeys={openKeys} />}
+          {tabId === 'live' && <LiveStreams {...handlers} excludedKeys={openKeys} />}
+          {tabId === 'sameGame' && (
+            <GameStreams {...handlers} excludedKeys={openKeys} gameId={gameId} />
+          )}
+          {tabId === 'recent' && <RecentItems {...handlers} excludedKeys={openKeys} />}
           {tabId === 'search' && <PickerSearch {...handlers} />}
         </View>
         <View style={styles.inset}>
