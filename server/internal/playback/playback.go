@@ -59,7 +59,7 @@ type Service struct {
 	store     Store
 	publicURL string
 	sources   *cache.Cache[Source]
-	rewriters cache.Map[*lowLatencyRewriter]
+	rewriters cache.Map[*rewriter]
 }
 
 // NewService returns a Service whose playback URLs start with publicURL.
@@ -69,7 +69,7 @@ func NewService(twitchClient *twitch.Client, store Store, publicURL string) *Ser
 		store:     store,
 		publicURL: publicURL,
 		sources:   cache.New[Source](sourceCacheOptions),
-		rewriters: cache.NewMap[*lowLatencyRewriter](maxCachedPlaybacks, time.Minute),
+		rewriters: cache.NewMap[*rewriter](maxCachedPlaybacks, time.Minute),
 	}
 }
 
@@ -125,11 +125,9 @@ func (s *Service) GetMediaPlaylist(
 	if err != nil {
 		return nil, err
 	}
-	if !lowLatency {
-		return rewriteMediaPlaylist(playlist), nil
-	}
-	rewriter := s.rewriters.GetOrCreate(fmt.Sprintf("%s/%d", playbackID, variantIndex), newLowLatencyRewriter)
-	return rewriter.rewritePlaylist(playlist), nil
+	key := fmt.Sprintf("%s/%d/%t", playbackID, variantIndex, lowLatency)
+	variantRewriter := s.rewriters.GetOrCreate(key, func() *rewriter { return newRewriter(lowLatency) })
+	return variantRewriter.rewritePlaylist(playlist), nil
 }
 
 // GetLiveEdge returns the end of a stream's newest complete segment.

@@ -4,7 +4,6 @@ import (
 	"bytes"
 	"fmt"
 	"maps"
-	"slices"
 	"strings"
 	"sync"
 	"time"
@@ -20,73 +19,105 @@ const (
 	lowLatencyStartOffset = 2 * time.Second
 )
 
-// rewriteMediaPlaylist returns playlist for normal latency.
-func rewriteMediaPlaylist(playlist twitch.MediaPlaylist) []byte {
-	return formatMediaPlaylist(playlist.Segments, playlist.TrailingTags, normalStartOffset)
-}
+const (
+	// minTargetDuration is the length of an ad's segments, which can enter any stream.
+	minTargetDuration = 2 * time.Second
+	// maxDurationDeviation is how far segments may differ from their mean for it to predict the next one.
+	maxDurationDeviation = 200 * time.Millisecond
+)
 
-// lowLatencyRewriter rewrites the successive playlists of one variant for one viewer. It lists
-// prefetch segments as regular ones, since stock players ignore Twitch's tag.
-type lowLatencyRewriter struct {
+// rewriter rewrites the successive playlists of one variant for one viewer. It has state because
+// HLS forbids a reload to change the target duration, or a segment that has been listed.
+type rewriter struct {
+	// lowLatency lists prefetch segments as regular ones, since stock players ignore Twitch's tag.
+	lowLatency bool
+
 	mutex sync.Mutex
-	// Twitch can rename a segment once it is complete, but HLS allows one URL for each sequence number.
-	prefetchURLBySequence map[int]string
+	// targetDuration replaces Twitch's 5 or 6 s, which make a player reload late and start 15 to 18 s
+	// back. It changes only for a segment that would exceed it.
+	targetDuration     time.Duration
+	prefetchBySequence map[int]twitch.Segment
 }
 
-func newLowLatencyRewriter() *lowLatencyRewriter {
-	return &lowLatencyRewriter{prefetchURLBySequence: map[int]string{}}
-}
-
-func (r *lowLatencyRewriter) rewritePlaylist(playlist twitch.MediaPlaylist) []byte {
-	// An ad has no prefetch segments, and the smaller offset would skip the start of a pre-roll.
-	startOffset := normalStartOffset
-	var prefetchSegments []twitch.Segment
-	if !playlist.IsInAdBreak() {
-		prefetchSegments = buildPrefetchSegments(playlist)
-		startOffset = lowLatencyStartOffset + lo.SumBy(prefetchSegments, getDuration)
+func newRewriter(lowLatency bool) *rewriter {
+	return &rewriter{
+		lowLatency:         lowLatency,
+		targetDuration:     minTargetDuration,
+		prefetchBySequence: map[int]twitch.Segment{},
 	}
-	segments := slices.Concat(playlist.Segments, prefetchSegments)
-	r.pinURLs(segments, playlist)
-	return formatMediaPlaylist(segments, playlist.TrailingTags, startOffset)
 }
 
-// pinURLs gives each of segments, ads aside, the URL under which it was first listed.
-func (r *lowLatencyRewriter) pinURLs(segments []twitch.Segment, playlist twitch.MediaPlaylist) {
+func (r *rewriter) rewritePlaylist(playlist twitch.MediaPlaylist) []byte {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
-	maps.DeleteFunc(r.prefetchURLBySequence, func(sequence int, _ string) bool {
+
+	segments, startOffset := r.pinSegments(playlist), normalStartOffset
+	// An ad has no prefetch segments, and the smaller offset would skip the start of a pre-roll.
+	if r.lowLatency && !playlist.IsInAdBreak() && !playlist.HasEnded() {
+		prefetchSegments := r.mergePrefetchSegments(playlist)
+		segments = append(segments, prefetchSegments...)
+		startOffset = lowLatencyStartOffset + lo.SumBy(prefetchSegments, getDuration)
+	}
+	for _, segment := range segments {
+		r.targetDuration = max(r.targetDuration, segment.Duration.Round(time.Second))
+	}
+	return formatMediaPlaylist(segments, playlist.TrailingTags, r.targetDuration, startOffset)
+}
+
+// pinSegments returns the complete segments. Each one, ads aside, keeps the URL and duration with
+// which it was listed as a prefetch segment.
+func (r *rewriter) pinSegments(playlist twitch.MediaPlaylist) []twitch.Segment {
+	maps.DeleteFunc(r.prefetchBySequence, func(sequence int, _ twitch.Segment) bool {
 		return sequence < playlist.MediaSequence
 	})
-	for index, segment := range segments {
-		sequence := playlist.MediaSequence + index
-		if pinnedURL, found := r.prefetchURLBySequence[sequence]; found && !segment.IsAd {
-			segments[index].URL = pinnedURL
-		} else if index >= len(playlist.Segments) {
-			// The URL is a substring, which would keep the whole playlist in memory.
-			r.prefetchURLBySequence[sequence] = strings.Clone(segment.URL)
+	return lo.Map(playlist.Segments, func(segment twitch.Segment, index int) twitch.Segment {
+		if listed, found := r.prefetchBySequence[playlist.MediaSequence+index]; found && !segment.IsAd {
+			segment.URL = listed.URL
+			return segment.WithDuration(listed.Duration)
 		}
-	}
-}
-
-// buildPrefetchSegments estimates each duration, which Twitch omits, as the mean of the stream's segments.
-func buildPrefetchSegments(playlist twitch.MediaPlaylist) []twitch.Segment {
-	streamSegments := lo.Reject(playlist.Segments, func(segment twitch.Segment, _ int) bool { return segment.IsAd })
-	duration := lo.MeanBy(streamSegments, getDuration).Round(time.Millisecond)
-	durationTags := []string{fmt.Sprintf("#EXTINF:%.3f,live", duration.Seconds())}
-	return lo.Map(playlist.PrefetchSegments, func(segment twitch.Segment, _ int) twitch.Segment {
-		return twitch.Segment{Tags: slices.Concat(segment.Tags, durationTags), URL: segment.URL, Duration: duration}
+		return segment
 	})
 }
 
-// formatMediaPlaylist copies every line but the target duration and the start offset. Twitch
-// declares 5 or 6 s for segments of 2 s, which makes a player reload late and start 15 to 18 s back.
-func formatMediaPlaylist(segments []twitch.Segment, trailingTags []string, startOffset time.Duration) []byte {
-	const estimatedTagBytes = 256
-	targetDuration, byteCount := time.Second, 0
-	for _, segment := range segments {
-		targetDuration = max(targetDuration, segment.Duration.Round(time.Second))
-		byteCount += len(segment.URL) + estimatedTagBytes
+// mergePrefetchSegments returns the incomplete segments of this playlist and of the earlier ones.
+func (r *rewriter) mergePrefetchSegments(playlist twitch.MediaPlaylist) []twitch.Segment {
+	firstSequence := playlist.MediaSequence + len(playlist.Segments)
+	if duration, isReliable := estimatePrefetchDuration(playlist); isReliable {
+		for index, segment := range playlist.PrefetchSegments {
+			if !lo.HasKey(r.prefetchBySequence, firstSequence+index) {
+				r.prefetchBySequence[firstSequence+index] = cloneSegment(segment).WithDuration(duration)
+			}
+		}
 	}
+	var segments []twitch.Segment
+	for sequence := firstSequence; lo.HasKey(r.prefetchBySequence, sequence); sequence++ {
+		segments = append(segments, r.prefetchBySequence[sequence])
+	}
+	return segments
+}
+
+// estimatePrefetchDuration returns the mean of the stream's segments, since Twitch omits the duration.
+func estimatePrefetchDuration(playlist twitch.MediaPlaylist) (mean time.Duration, isReliable bool) {
+	streamSegments := lo.Reject(playlist.Segments, func(segment twitch.Segment, _ int) bool { return segment.IsAd })
+	mean = lo.MeanBy(streamSegments, getDuration).Round(time.Millisecond)
+	return mean, lo.EveryBy(streamSegments, func(segment twitch.Segment) bool {
+		return (segment.Duration - mean).Abs() <= maxDurationDeviation
+	})
+}
+
+// cloneSegment copies the substrings that would keep a whole playlist in memory.
+func cloneSegment(segment twitch.Segment) twitch.Segment {
+	segment.URL = strings.Clone(segment.URL)
+	segment.Tags = lo.Map(segment.Tags, func(tag string, _ int) string { return strings.Clone(tag) })
+	return segment
+}
+
+// formatMediaPlaylist copies every line but the target duration and the start offset.
+func formatMediaPlaylist(
+	segments []twitch.Segment, trailingTags []string, targetDuration, startOffset time.Duration,
+) []byte {
+	const estimatedTagBytes = 256
+	byteCount := lo.SumBy(segments, func(segment twitch.Segment) int { return len(segment.URL) + estimatedTagBytes })
 	startOffset = min(startOffset, lo.SumBy(segments, getDuration))
 
 	output := bytes.NewBuffer(make([]byte, 0, byteCount))

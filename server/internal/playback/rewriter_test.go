@@ -70,7 +70,7 @@ func buildWindow(mediaSequence int) string {
 }
 
 func TestNormalLatencyStartsSixSecondsBackWithoutPrefetch(t *testing.T) {
-	actual := rewriteMediaPlaylist(parsePlaylist(t, buildWindow(0)))
+	actual := newRewriter(false).rewritePlaylist(parsePlaylist(t, buildWindow(0)))
 
 	assert.Contains(t, string(actual), "#EXT-X-TARGETDURATION:2\n#EXT-X-START:TIME-OFFSET=-6.000,PRECISE=YES\n")
 	assert.Len(t, listSegmentURLs(t, actual), 15)
@@ -92,7 +92,7 @@ https://cdn.example/11-early.mp4
 #EXTINF:2.000,live
 https://cdn.example/12-early.mp4
 `
-	actual := newLowLatencyRewriter().rewritePlaylist(parsePlaylist(t, streamPlaylist))
+	actual := newRewriter(true).rewritePlaylist(parsePlaylist(t, streamPlaylist))
 
 	assert.Equal(t, expected, string(actual))
 }
@@ -101,25 +101,25 @@ func TestLowLatencyWithoutPrefetchStartsTwoSecondsBack(t *testing.T) {
 	playlist := parsePlaylist(t, buildWindow(0))
 	playlist.PrefetchSegments = nil
 
-	actual := newLowLatencyRewriter().rewritePlaylist(playlist)
+	actual := newRewriter(true).rewritePlaylist(playlist)
 
 	assert.Contains(t, string(actual), "TIME-OFFSET=-2.000")
 }
 
 func TestTargetDurationCoversTheLongestSegment(t *testing.T) {
-	actual := rewriteMediaPlaylist(parsePlaylist(t, "#EXTM3U\n#EXTINF:1.1,live\n0.ts\n#EXTINF:3.6,live\n1.ts\n"))
+	actual := newRewriter(false).rewritePlaylist(parsePlaylist(t, "#EXTM3U\n#EXTINF:1.1,live\n0.ts\n#EXTINF:3.6,live\n1.ts\n"))
 
 	assert.Contains(t, string(actual), "#EXT-X-TARGETDURATION:4\n")
 }
 
 func TestStartOffsetStaysInsideAShortPlaylist(t *testing.T) {
-	actual := rewriteMediaPlaylist(parsePlaylist(t, streamPlaylist))
+	actual := newRewriter(false).rewritePlaylist(parsePlaylist(t, streamPlaylist))
 
 	assert.Contains(t, string(actual), "TIME-OFFSET=-2.000")
 }
 
 func TestEndOfStreamIsKept(t *testing.T) {
-	actual := rewriteMediaPlaylist(parsePlaylist(t, "#EXTM3U\n#EXTINF:2,live\n0.ts\n#EXT-X-ENDLIST\n"))
+	actual := newRewriter(false).rewritePlaylist(parsePlaylist(t, "#EXTM3U\n#EXTINF:2,live\n0.ts\n#EXT-X-ENDLIST\n"))
 
 	assert.Contains(t, string(actual), "0.ts\n#EXT-X-ENDLIST\n")
 }
@@ -128,22 +128,23 @@ func TestAdBreakPassesThroughInBothModes(t *testing.T) {
 	expected := "#EXTM3U\n#EXT-X-TARGETDURATION:2\n#EXT-X-START:TIME-OFFSET=-6.000,PRECISE=YES\n" + adBreak
 	playlist := parsePlaylist(t, preRollHeader+adBreak)
 
-	assert.Equal(t, expected, string(rewriteMediaPlaylist(playlist)))
-	assert.Equal(t, expected, string(newLowLatencyRewriter().rewritePlaylist(playlist)))
+	assert.Equal(t, expected, string(newRewriter(false).rewritePlaylist(playlist)))
+	assert.Equal(t, expected, string(newRewriter(true).rewritePlaylist(playlist)))
 }
 
 func TestRenamedPrefetchSegmentKeepsItsFirstURL(t *testing.T) {
-	rewriter := newLowLatencyRewriter()
+	rewriter := newRewriter(true)
 	rewriter.rewritePlaylist(parsePlaylist(t, streamPlaylist))
 	next := "#EXTM3U\n#EXT-X-MEDIA-SEQUENCE:11\n#EXTINF:2.000,live\nhttps://cdn.example/11-final.mp4\n"
 
 	actual := rewriter.rewritePlaylist(parsePlaylist(t, next))
 
-	assert.Equal(t, []string{"https://cdn.example/11-early.mp4"}, listSegmentURLs(t, actual))
+	expected := []string{"https://cdn.example/11-early.mp4", "https://cdn.example/12-early.mp4"}
+	assert.Equal(t, expected, listSegmentURLs(t, actual))
 }
 
 func TestPinnedURLNeverReplacesAnAd(t *testing.T) {
-	rewriter := newLowLatencyRewriter()
+	rewriter := newRewriter(true)
 	rewriter.rewritePlaylist(parsePlaylist(t, streamPlaylist))
 
 	actual := rewriter.rewritePlaylist(parsePlaylist(t, preRollHeader+adBreak))
@@ -152,13 +153,13 @@ func TestPinnedURLNeverReplacesAnAd(t *testing.T) {
 }
 
 func TestPinnedURLsLeaveWithTheWindow(t *testing.T) {
-	rewriter := newLowLatencyRewriter()
+	rewriter := newRewriter(true)
 
 	for mediaSequence := range 100 {
 		rewriter.rewritePlaylist(parsePlaylist(t, buildWindow(mediaSequence)))
 	}
 
-	assert.Len(t, rewriter.prefetchURLBySequence, 17)
+	assert.Len(t, rewriter.prefetchBySequence, 17)
 }
 
 func FuzzRewritePlaylist(f *testing.F) {
@@ -172,16 +173,18 @@ func FuzzRewritePlaylist(f *testing.F) {
 		}
 		expected := listSegmentURLs(t, []byte(text))
 
-		normal, lowLatency := rewriteMediaPlaylist(playlist), newLowLatencyRewriter().rewritePlaylist(playlist)
+		normal, lowLatency := newRewriter(false).rewritePlaylist(playlist), newRewriter(true).rewritePlaylist(playlist)
 
 		assert.Equal(t, expected, listSegmentURLs(t, normal))
-		assert.Len(t, listSegmentURLs(t, lowLatency), len(expected)+len(playlist.PrefetchSegments))
+		actual := listSegmentURLs(t, lowLatency)
+		assert.Equal(t, expected, actual[:len(expected)])
+		assert.Contains(t, []int{0, len(playlist.PrefetchSegments)}, len(actual)-len(expected))
 		assert.Equal(t, 1, strings.Count(string(lowLatency), "\n#EXT-X-START:"))
 	})
 }
 
 func BenchmarkRewritePlaylist(b *testing.B) {
-	text, rewriter := buildWindow(0), newLowLatencyRewriter()
+	text, rewriter := buildWindow(0), newRewriter(true)
 	b.SetBytes(int64(len(text)))
 	b.ReportAllocs()
 	for b.Loop() {

@@ -4,6 +4,7 @@ import (
 	"errors"
 	"fmt"
 	"regexp"
+	"slices"
 	"strconv"
 	"strings"
 	"time"
@@ -38,6 +39,16 @@ type Segment struct {
 	IsAd     bool
 }
 
+// WithDuration returns a copy of a segment of the stream, with a new or replaced EXTINF tag.
+func (s Segment) WithDuration(duration time.Duration) Segment {
+	if s.Duration == duration {
+		return s
+	}
+	tags := slices.DeleteFunc(slices.Clone(s.Tags), func(tag string) bool { return strings.HasPrefix(tag, "#EXTINF:") })
+	tags = append(tags, fmt.Sprintf("#EXTINF:%.3f,live", duration.Seconds()))
+	return Segment{Tags: tags, URL: s.URL, Duration: duration}
+}
+
 // MediaPlaylist is the sliding window of a live variant.
 type MediaPlaylist struct {
 	// MediaSequence is the sequence number of Segments[0].
@@ -55,6 +66,11 @@ type MediaPlaylist struct {
 // IsInAdBreak reports whether the newest segment belongs to an ad.
 func (p MediaPlaylist) IsInAdBreak() bool {
 	return p.Segments[len(p.Segments)-1].IsAd
+}
+
+// HasEnded reports whether the broadcast gets no further segment.
+func (p MediaPlaylist) HasEnded() bool {
+	return slices.Contains(p.TrailingTags, "#EXT-X-ENDLIST")
 }
 
 // parseVariants returns the video variants of a multivariant playlist. It reads only the
