@@ -6,6 +6,7 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"net"
 	"net/http"
 	"net/url"
 	"time"
@@ -16,6 +17,7 @@ const (
 	requestTimeout      = 4 * time.Second
 	maxReplyBytes       = 16 << 20
 	maxIdleConnsPerHost = 128
+	pingInterval        = 10 * time.Second
 )
 
 // ErrUnavailable matches every failure of an upstream service.
@@ -47,6 +49,10 @@ func NewHTTPClient() *http.Client {
 			ForceAttemptHTTP2:   true,
 			MaxIdleConnsPerHost: maxIdleConnsPerHost,
 			IdleConnTimeout:     90 * time.Second,
+			// A request's timeout ends neither its dial nor the HTTP/2 connection that later requests share.
+			DialContext:         (&net.Dialer{Timeout: requestTimeout}).DialContext,
+			TLSHandshakeTimeout: requestTimeout,
+			HTTP2:               &http.HTTP2Config{SendPingTimeout: pingInterval, PingTimeout: requestTimeout},
 		},
 	}
 }
