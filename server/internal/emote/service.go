@@ -114,10 +114,14 @@ func (s *Service) getSet(ctx context.Context, key setKey) setResult {
 	return setResult{key: key, set: set, err: err}
 }
 
+// loadSet only logs a failure of the store, which is a cache.
 func (s *Service) loadSet(ctx context.Context, key setKey) (emoteSet, error) {
 	set, found, err := s.store.FindSet(ctx, key)
-	if err != nil || found {
-		return set, err
+	if found {
+		return set, nil
+	}
+	if err != nil {
+		s.logger.Warn("stored emote set failed to load", "error", err)
 	}
 	set, err = s.providers[key.Source].fetchSet(ctx, key.Scope)
 	hasNoAccount := key.Scope != globalScope && upstream.HasStatus(err, http.StatusNotFound)
@@ -125,7 +129,10 @@ func (s *Service) loadSet(ctx context.Context, key setKey) (emoteSet, error) {
 		return emoteSet{}, err
 	}
 	set = sanitizeSet(key, set)
-	return set, s.store.SaveSet(ctx, key, set, setTTL)
+	if err := s.store.SaveSet(ctx, key, set, setTTL); err != nil {
+		s.logger.Warn("emote set was not stored", "error", err)
+	}
+	return set, nil
 }
 
 func mergeSets(results []setResult) api.EmoteList {

@@ -145,6 +145,16 @@ func ageSets(t *testing.T, server *testserver.Server, source, interval string) {
 		`UPDATE emote_sets SET expires_at = expires_at - $2::interval WHERE source = $1`, source, interval)
 }
 
+func TestListsEmotesDuringADatabaseOutage(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	server.DisconnectDatabase(t)
+
+	actual := testserver.Decode[api.EmoteList](t, server.Get(t, "/emotes?channel=global"))
+
+	assert.Empty(t, actual.FailedSources)
+}
+
 func TestFetchesASetAgainAfter24Hours(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)

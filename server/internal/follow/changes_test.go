@@ -104,6 +104,34 @@ func TestUnfollowAppliesToATwitchFollowNewerThanTheCachedList(t *testing.T) {
 	assert.NotContains(t, listLiveChannelIDs(t, session), fakeplatform.LiveChannelID)
 }
 
+func TestUnfollowOutlastsAnIncompleteListFromTwitch(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t, testserver.DisableCache)
+	session := server.SignIn(t, fakeplatform.CouchPilot)
+	unfollowChannel(t, session, fakeplatform.FollowedChannelID)
+	body := `{"total":7,"data":null,"pagination":{}}`
+	server.Fake.AddOverride(fakeplatform.Override{PathPrefix: "/helix/channels/followed", Body: body, Count: 1})
+
+	getIDs(t, session)
+
+	assert.NotContains(t, getIDs(t, session).ChannelIds, fakeplatform.FollowedChannelID)
+}
+
+func TestUnfollowIsDroppedOnceTwitchAgrees(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	session := server.SignIn(t, fakeplatform.CouchPilot)
+	unfollowChannel(t, session, fakeplatform.FollowedChannelID)
+	setTwitchFollow(t, server, fakeplatform.FollowedChannelID, false)
+
+	getIDs(t, session)
+
+	var actual int
+	const query = `SELECT count(*) FROM channel_overrides`
+	require.NoError(t, server.OpenDatabase(t).QueryRow(t.Context(), query).Scan(&actual))
+	assert.Zero(t, actual)
+}
+
 func TestGameFollowedTwiceIsListedOnce(t *testing.T) {
 	t.Parallel()
 	session := testserver.Start(t).SignIn(t, fakeplatform.CouchPilot)

@@ -92,13 +92,13 @@ func (s *Service) getFollows(ctx context.Context, accountID string) (Set, error)
 		return Set{}, err
 	}
 	twitchFollows, err := s.twitchFollows.Get(ctx, accountID, func(ctx context.Context) (followTimes, error) {
-		follows, err := s.twitch.ListFollows(ctx, s.auth.GetTokenSource(accountID), accountID)
+		follows, isComplete, err := s.twitch.ListFollows(ctx, s.auth.GetTokenSource(accountID), accountID)
 		if err != nil {
 			return nil, fmt.Errorf("list follows of account %q: %w", accountID, err)
 		}
 		twitchFollows := indexFollows(follows)
 		obsolete := lo.Filter(overrides, func(override postgres.ChannelOverride, _ int) bool {
-			return isObsolete(override, twitchFollows)
+			return isObsolete(override, twitchFollows, isComplete)
 		})
 		return twitchFollows, s.store.DeleteOverrides(ctx, accountID, obsolete)
 	})

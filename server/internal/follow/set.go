@@ -52,10 +52,13 @@ func mergeFollows(twitchFollows followTimes, overrides []postgres.ChannelOverrid
 	return set
 }
 
-// isObsolete reports whether Twitch agrees with override or has a newer follow.
-func isObsolete(override postgres.ChannelOverride, twitchFollows followTimes) bool {
-	followedAt, isFollowed := twitchFollows[override.ChannelID]
-	return isFollowed == override.IsFollowed || followedAt.After(override.ChangedAt)
+// isObsolete reports whether Twitch agrees with override or has a newer follow. Only a complete list
+// proves that a channel is not followed.
+func isObsolete(override postgres.ChannelOverride, twitchFollows followTimes, isComplete bool) bool {
+	if followedAt, isFollowed := twitchFollows[override.ChannelID]; isFollowed {
+		return override.IsFollowed || followedAt.After(override.ChangedAt)
+	}
+	return !override.IsFollowed && isComplete
 }
 
 func indexFollows(follows []twitch.Follow) followTimes {

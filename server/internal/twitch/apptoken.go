@@ -42,7 +42,7 @@ func newAppTokenSource(credentials config.Twitch, endpoints config.Endpoints, ht
 	}
 }
 
-// recordRateLimit makes GetAccessToken return err until its reset time, if err is a 429 that has one.
+// recordRateLimit makes GetAccessToken return err until its reset time, if err is a 429 of the bucket.
 func (s *appTokenSource) recordRateLimit(err error) {
 	if resetAt, isKnown := parseRateLimitReset(err); isKnown {
 		s.rateLimit.Store(&rateLimit{resetAt: resetAt, err: err})

@@ -16,9 +16,13 @@ type Follow struct {
 	FollowedAt time.Time `json:"followed_at"`
 }
 
-// ListFollows returns all of a user's follows. One can occur twice.
-func (c *Client) ListFollows(ctx context.Context, tokens TokenSource, userID string) ([]Follow, error) {
-	return listAllPages[Follow](ctx, c, newFollowsRequest(tokens, userID))
+// ListFollows returns a user's follows. isComplete is false when Twitch has omitted some.
+func (c *Client) ListFollows(
+	ctx context.Context, tokens TokenSource, userID string,
+) (follows []Follow, isComplete bool, err error) {
+	list, err := listAllPages[Follow](ctx, c, newFollowsRequest(tokens, userID))
+	follows = lo.UniqBy(list.Data, func(follow Follow) string { return follow.ChannelID })
+	return follows, len(follows) >= list.Total, err
 }
 
 // ListRecentFollows returns the newest follows of a user, as many as one request gives.
@@ -43,7 +47,7 @@ func (c *Client) ListFollowedStreams(
 	if err != nil {
 		return nil, err
 	}
-	return convertStreams(append(followed, extra...)), nil
+	return convertStreams(append(followed.Data, extra...)), nil
 }
 
 // ListLatestVideos returns the archives and highlights among the latest count videos of channel.

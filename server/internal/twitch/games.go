@@ -43,7 +43,7 @@ func (c *Client) listGames(
 	page, err := listPage[helixGame](ctx, c, path, query, request)
 	games := convertGames(page.Items)
 	for _, game := range games {
-		c.games.records.Set(game.ID, game)
+		c.games.setRecord(game.ID, game, recordTTL)
 	}
 	return Page[api.Game]{Items: games, NextCursor: page.NextCursor}, err
 }

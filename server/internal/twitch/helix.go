@@ -45,6 +45,8 @@ type helixPage[T any] struct {
 	Pagination struct {
 		Cursor string `json:"cursor"`
 	} `json:"pagination"`
+	// Total is the length of the whole list. Only the lists of follows have it.
+	Total int `json:"total"`
 }
 
 // callHelix sends request. As Twitch advises, it retries once after a 401 or a 503. A POST is
@@ -103,6 +105,10 @@ func wrapRateLimit(err error) error {
 func parseRateLimitReset(err error) (resetAt time.Time, isKnown bool) {
 	statusErr, ok := errors.AsType[*upstream.StatusError](err)
 	if !ok || statusErr.StatusCode != http.StatusTooManyRequests {
+		return time.Time{}, false
+	}
+	// The headers describe the bucket. While it has points, the 429 comes from another limit.
+	if remaining := statusErr.Header.Get("Ratelimit-Remaining"); remaining != "" && remaining != "0" {
 		return time.Time{}, false
 	}
 	unixSeconds, parseErr := strconv.ParseInt(statusErr.Header.Get("Ratelimit-Reset"), 10, 64)

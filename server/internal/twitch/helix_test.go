@@ -69,6 +69,18 @@ func TestSendsNothingUntilTheRateLimitResets(t *testing.T) {
 	assert.Equal(t, 1, fake.CountRequests("/helix"))
 }
 
+func TestRateLimitOfOneEndpointDoesNotBlockTheOthers(t *testing.T) {
+	client, fake := startClient(t)
+	headers := map[string]string{"Ratelimit-Reset": fmt.Sprint(time.Now().Unix() + 50), "Ratelimit-Remaining": "130"}
+	fake.AddOverride(fakeplatform.Override{PathPrefix: topGamesPath, Status: http.StatusTooManyRequests, Headers: headers})
+	_, err := client.ListTopGames(t.Context(), firstPage)
+	require.Error(t, err)
+
+	_, err = client.GetUser(t.Context(), fakeplatform.LiveChannelID)
+
+	assert.NoError(t, err)
+}
+
 func TestWrongCredentialsAreAnOutageThatNamesItsCause(t *testing.T) {
 	fake := testserver.StartFake(t)
 	client := twitch.NewClient(config.Twitch{ClientID: "unknown"}, fake.Endpoints(), upstream.NewHTTPClient())

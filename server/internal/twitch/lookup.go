@@ -18,6 +18,11 @@ import (
 const (
 	maxCachedRecords = 100_000
 	recordTTL        = time.Hour
+	// staleRecordTTL is how long a record is kept for an outage of Helix, during which playback and chat
+	// still work if the channel's login is known.
+	staleRecordTTL = 24 * time.Hour
+	// staleRetryDelay is how long an expired record is returned without a new fetch after one has failed.
+	staleRetryDelay = time.Minute
 )
 
 // lookup finds records that rarely change by their id.
@@ -25,12 +30,21 @@ type lookup[V any] struct {
 	// kind names a record in an error.
 	kind    string
 	fetch   func(ctx context.Context, ids []string) (map[string]V, error)
-	records cache.Map[V]
+	records cache.Map[cachedRecord[V]]
 	loads   singleflight.Group
 }
 
+type cachedRecord[V any] struct {
+	value     V
+	refreshAt time.Time
+}
+
 func newLookup[V any](kind string, fetch func(context.Context, []string) (map[string]V, error)) *lookup[V] {
-	return &lookup[V]{kind: kind, fetch: fetch, records: cache.NewMap[V](maxCachedRecords, recordTTL)}
+	return &lookup[V]{kind: kind, fetch: fetch, records: cache.NewMap[cachedRecord[V]](maxCachedRecords, staleRecordTTL)}
+}
+
+func (l *lookup[V]) setRecord(id string, record V, ttl time.Duration) {
+	l.records.Set(id, cachedRecord[V]{value: record, refreshAt: time.Now().Add(ttl)})
 }
 
 // getRecords has no entry for an unknown id. With an error, it still returns the cached records.
@@ -52,8 +66,11 @@ func (l *lookup[V]) getRecords(ctx context.Context, ids []string) (map[string]V,
 func (l *lookup[V]) getRecord(ctx context.Context, id string) (V, error) {
 	records, err := l.getRecords(ctx, []string{id})
 	record, found := records[id]
+	if found {
+		return record, nil
+	}
 	// Helix replies 400 to a malformed id.
-	if (err == nil && !found) || upstream.HasStatus(err, http.StatusBadRequest) {
+	if err == nil || upstream.HasStatus(err, http.StatusBadRequest) {
 		return record, apierror.New(api.ErrorCodeNotFound, "%s %.64q does not exist", l.kind, id)
 	}
 	return record, err
@@ -62,8 +79,8 @@ func (l *lookup[V]) getRecord(ctx context.Context, id string) (V, error) {
 func (l *lookup[V]) findCached(ids []string) (records map[string]V, missingIDs []string) {
 	records = make(map[string]V, len(ids))
 	for _, id := range ids {
-		if record, found := l.records.Get(id); found {
-			records[id] = record
+		if record, found := l.records.Get(id); found && time.Now().Before(record.refreshAt) {
+			records[id] = record.value
 		} else {
 			missingIDs = append(missingIDs, id)
 		}
@@ -76,7 +93,14 @@ func (l *lookup[V]) loadMissing(ctx context.Context, ids []string) error {
 	_, missingIDs := l.findCached(ids)
 	records, err := l.fetch(ctx, missingIDs)
 	for id, record := range records {
-		l.records.Set(id, record)
+		l.setRecord(id, record, recordTTL)
+	}
+	if err != nil {
+		for _, id := range missingIDs {
+			if stale, found := l.records.Get(id); found {
+				l.setRecord(id, stale.value, staleRetryDelay)
+			}
+		}
 	}
 	return err
 }

@@ -58,21 +58,22 @@ func listPage[T any](
 	}
 }
 
-// listAllPages follows the cursor to the end of a list. An item can occur on several pages.
-func listAllPages[T any](ctx context.Context, c *Client, request helixRequest) ([]T, error) {
-	var items []T
+// listAllPages joins the pages of a list. An item can occur on several pages, or on none.
+func listAllPages[T any](ctx context.Context, c *Client, request helixRequest) (helixPage[T], error) {
+	var joined helixPage[T]
 	seenCursors := map[string]bool{}
 	for cursor := ""; !seenCursors[cursor]; {
 		seenCursors[cursor] = true
 		request.query = addPaging(request.query, PageRequest{Size: maxPageSize, Cursor: cursor})
 		reply, err := callHelix[T](ctx, c, request)
 		if err != nil {
-			return nil, err
+			return helixPage[T]{}, err
 		}
-		items = append(items, reply.Data...)
+		joined.Data = append(joined.Data, reply.Data...)
+		joined.Total = max(joined.Total, reply.Total)
 		cursor = reply.Pagination.Cursor
 	}
-	return items, nil
+	return joined, nil
 }
 
 // fetchInBatches calls fetch with as many distinct ids as Helix accepts at once. It never passes

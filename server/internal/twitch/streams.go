@@ -63,7 +63,8 @@ func (c *Client) GetStreams(ctx context.Context, channelIDs []string) ([]api.Str
 func (c *Client) fetchStreams(ctx context.Context, tokens TokenSource, channelIDs []string) ([]helixStream, error) {
 	return fetchInBatches(ctx, channelIDs, func(ctx context.Context, batch []string) ([]helixStream, error) {
 		request := helixRequest{tokens: tokens, path: "/streams", query: url.Values{"user_id": batch}}
-		return listAllPages[helixStream](ctx, c, request)
+		streams, err := listAllPages[helixStream](ctx, c, request)
+		return streams.Data, err
 	})
 }
 
