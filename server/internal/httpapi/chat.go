@@ -7,7 +7,7 @@ import (
 )
 
 func (s *Server) OpenChatSocket(c *gin.Context) {
-	s.Sockets.Serve(c.Writer, c.Request, s.Chat.ServeSocket)
+	s.serveSocket(c, s.Chat.ServeSocket)
 }
 
 func (s *Server) ListReplayMessages(c *gin.Context, videoID api.VideoID, params api.ListReplayMessagesParams) {

@@ -7,24 +7,19 @@ import (
 	"log/slog"
 	"net/http"
 	"runtime/debug"
-	"strings"
 	"time"
 
 	"github.com/gin-contrib/cors"
 	"github.com/gin-gonic/gin"
-	"golang.org/x/time/rate"
 
 	"tallylight/server/api"
 	"tallylight/server/internal/apierror"
-	"tallylight/server/internal/cache"
 )
 
 const (
 	maxBodyBytes = 1 << 20
 	// requestTimeout is below the app's 10 s timeout, so that the app learns the cause.
 	requestTimeout = 9 * time.Second
-	// burstSeconds is how many seconds' worth of requests one address may send at once.
-	burstSeconds = 4
 )
 
 var errBodyTooLarge = apierror.New(api.ErrorCodeRequestTooLarge, "request body exceeds %d bytes", maxBodyBytes)
@@ -66,21 +61,4 @@ func limitRequest(c *gin.Context) {
 	c.Request = c.Request.WithContext(ctx)
 	c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, maxBodyBytes)
 	c.Next()
-}
-
-// limitRequestRate gives each client address a token bucket. Playlists are exempt, because a
-// player does not wait for a reset time.
-func limitRequestRate(requestsPerSecond int) gin.HandlerFunc {
-	limiters := cache.NewMap[*rate.Limiter](100_000, burstSeconds*time.Second)
-	newLimiter := func() *rate.Limiter {
-		return rate.NewLimiter(rate.Limit(requestsPerSecond), requestsPerSecond*burstSeconds)
-	}
-	return func(c *gin.Context) {
-		if strings.HasSuffix(c.FullPath(), ".m3u8") {
-			return
-		}
-		if !limiters.GetOrCreate(c.ClientIP(), newLimiter).Allow() {
-			writeError(c, apierror.NewRateLimited(time.Now().Add(time.Second)))
-		}
-	}
 }

@@ -7,6 +7,7 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -23,6 +24,10 @@ const (
 
 func allowOneRequestASecond(cfg *config.Config) {
 	cfg.RequestsPerSecond = 1
+}
+
+func trustLoopbackProxy(cfg *config.Config) {
+	cfg.TrustedProxies = []string{"127.0.0.0/8"}
 }
 
 func getWithHeader(t *testing.T, server *testserver.Server, target, name, value string) testserver.Response {
@@ -100,13 +105,56 @@ func TestForwardedAddressOfAnUntrustedPeerIsIgnored(t *testing.T) {
 
 func TestClientsOfATrustedProxyHaveSeparateRateLimits(t *testing.T) {
 	t.Parallel()
-	server := testserver.Start(t, allowOneRequestASecond, func(cfg *config.Config) {
-		cfg.TrustedProxies = []string{"127.0.0.0/8"}
-	})
+	server := testserver.Start(t, allowOneRequestASecond, trustLoopbackProxy)
 
 	exhaustRateLimit(t, server, getFixedAddress)
 
 	getWithHeader(t, server, versionPath, "X-Forwarded-For", "192.0.2.2").RequireStatus(t, http.StatusOK)
+}
+
+func TestAddressesOfOneIPv6NetworkShareARateLimit(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t, allowOneRequestASecond, trustLoopbackProxy)
+	address := netip.MustParseAddr("2001:db8::")
+
+	actual := exhaustRateLimit(t, server, func() string {
+		address = address.Next()
+		return address.String()
+	})
+
+	actual.RequireStatus(t, http.StatusTooManyRequests)
+}
+
+// openMaxSockets opens as many sockets as one address may have, and returns the first.
+func openMaxSockets(t *testing.T) (*testserver.Server, *testserver.Socket) {
+	t.Helper()
+	server := testserver.Start(t, allowOneRequestASecond)
+	sockets := lo.Times(4, func(int) *testserver.Socket { return server.Dial(t, "/chat") })
+	return server, sockets[0]
+}
+
+func TestSocketAboveTheLimitOfAnAddressIsRefused(t *testing.T) {
+	t.Parallel()
+	server, _ := openMaxSockets(t)
+
+	var actual testserver.Response
+	testserver.WaitUntil(t, func() bool {
+		actual = server.Get(t, "/notifications")
+		return !strings.Contains(string(actual.Body), "rate limit exceeded")
+	})
+
+	assert.Contains(t, actual.RequireError(t, http.StatusTooManyRequests, api.ErrorCodeRateLimited).Message, "4 open")
+}
+
+func TestClosedSocketAndRefusedHandshakeDoNotCountTowardTheLimit(t *testing.T) {
+	t.Parallel()
+	server, socket := openMaxSockets(t)
+
+	require.NoError(t, socket.Conn.Close())
+
+	for range 2 {
+		testserver.WaitUntil(t, func() bool { return server.Get(t, "/chat").Status == http.StatusBadRequest })
+	}
 }
 
 func TestNoOtherOriginIsAllowedByDefault(t *testing.T) {

@@ -7,7 +7,7 @@ import (
 )
 
 func (s *Server) OpenNotificationSocket(c *gin.Context) {
-	s.Sockets.Serve(c.Writer, c.Request, s.Notifications.ServeSocket)
+	s.serveSocket(c, s.Notifications.ServeSocket)
 }
 
 func (s *Server) PutRegistration(c *gin.Context) {

@@ -29,7 +29,7 @@ func (s *Server) OpenPhoneInputSocket(c *gin.Context, params api.OpenPhoneInputS
 		writeError(c, apierror.New(api.ErrorCodeInvalidRequest, "field must be search or chat, but is %q", params.Field))
 		return
 	}
-	s.Sockets.Serve(c.Writer, c.Request, func(conn *socket.Conn) {
+	s.serveSocket(c, func(conn *socket.Conn) {
 		s.PhoneInput.ServeTV(conn, params.Field, lo.FromPtr(params.Language))
 	})
 }
@@ -68,7 +68,7 @@ func (s *Server) OpenPhonePageSocket(c *gin.Context, linkID string) {
 		writeError(c, apierror.New(api.ErrorCodeInvalidRequest, "cookie %s is missing", phoneKeyCookie))
 		return
 	}
-	s.Sockets.Serve(c.Writer, c.Request, func(conn *socket.Conn) {
+	s.serveSocket(c, func(conn *socket.Conn) {
 		s.PhoneInput.ServePhone(conn, linkID, phoneKey)
 	})
 }

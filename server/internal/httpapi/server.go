@@ -40,6 +40,8 @@ type Server struct {
 	Chat           *chat.Relay
 	Replay         *chat.Replay
 	Emotes         *emote.Service
+
+	openSockets socketCounter
 }
 
 // NewRouter returns the handler of every route.

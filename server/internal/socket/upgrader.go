@@ -43,15 +43,19 @@ func NewUpgrader(allowedOrigins []string, logger *slog.Logger) *Upgrader {
 }
 
 // Serve upgrades request and starts handle, at whose end the connection closes. It replies to a
-// refused handshake itself.
-func (u *Upgrader) Serve(writer http.ResponseWriter, request *http.Request, handle func(*Conn)) {
+// refused handshake itself, and then returns false.
+func (u *Upgrader) Serve(writer http.ResponseWriter, request *http.Request, handle func(*Conn)) bool {
 	// Counted before the hijack, after which http.Server.Shutdown no longer waits for the request.
 	u.handlers.Add(1)
 	defer u.handlers.Done()
-	if ws, err := u.upgrader.Upgrade(writer, request, nil); err == nil {
-		// A new goroutine frees the request's buffers and stack.
-		u.handlers.Go(func() { u.runHandler(openConn(ws, u.shutdown), handle) })
+
+	ws, err := u.upgrader.Upgrade(writer, request, nil)
+	if err != nil {
+		return false
 	}
+	// A new goroutine frees the request's buffers and stack.
+	u.handlers.Go(func() { u.runHandler(openConn(ws, u.shutdown), handle) })
+	return true
 }
 
 func (u *Upgrader) runHandler(conn *Conn, handle func(*Conn)) {
