@@ -107,7 +107,9 @@ func TestLowLatencyWithoutPrefetchStartsTwoSecondsBack(t *testing.T) {
 }
 
 func TestTargetDurationCoversTheLongestSegment(t *testing.T) {
-	actual := newRewriter(false).rewritePlaylist(parsePlaylist(t, "#EXTM3U\n#EXTINF:1.1,live\n0.ts\n#EXTINF:3.6,live\n1.ts\n"))
+	playlist := parsePlaylist(t, "#EXTM3U\n#EXTINF:1.1,live\n0.ts\n#EXTINF:3.6,live\n1.ts\n")
+
+	actual := newRewriter(false).rewritePlaylist(playlist)
 
 	assert.Contains(t, string(actual), "#EXT-X-TARGETDURATION:4\n")
 }

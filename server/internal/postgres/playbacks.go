@@ -2,11 +2,9 @@ package postgres
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
-	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"tallylight/server/internal/playback"
@@ -35,15 +33,16 @@ func (s *PlaybackStore) InsertSource(ctx context.Context, id string, source play
 // RenewSource returns a source and keeps it for at least ttl more, or returns playback.ErrExpired.
 func (s *PlaybackStore) RenewSource(ctx context.Context, id string, ttl time.Duration) (playback.Source, error) {
 	var source playback.Source
-	err := s.pool.QueryRow(ctx, `
+	row := s.pool.QueryRow(ctx, `
 		UPDATE playbacks SET expires_at = greatest(expires_at, now() + $2)
 		WHERE id = $1 AND expires_at > now()
-		RETURNING source`, id, ttl).Scan(&source)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return source, playback.ErrExpired
-	}
+		RETURNING source`, id, ttl)
+	found, err := scanOptionalRow(row, &source)
 	if err != nil {
 		return source, fmt.Errorf("renew playback: %w", err)
+	}
+	if !found {
+		return source, playback.ErrExpired
 	}
 	return source, nil
 }
