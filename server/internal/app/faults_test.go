@@ -182,14 +182,15 @@ func TestFaultDuringBackgroundJobsKeepsTheSignInAndTheNotification(t *testing.T)
 		require.NoError(t, f.server.Fake.UpdateChannel(fakeplatform.OfflineChannelID, goLive))
 
 		repair := f.breakPaths(t, "/oauth2/validate", "/helix/streams/followed")
-		// A replica validates every token when it starts.
+		// A replica validates every token when it starts. The first one's scheduler must not claim the poll.
+		f.server.Stop()
 		replica := f.server.StartReplica(t)
 		require.Error(t, replica.App.PollFollows(t.Context()))
 		testserver.WaitUntil(t, func() bool { return f.server.Fake.CountRequests("/oauth2/validate") > 0 })
 		repair()
 		require.NoError(t, replica.App.PollFollows(t.Context()))
 
-		socket := f.session.DialWithToken(t, "/notifications")
+		socket := replica.WithToken(f.session.AccessToken).DialWithToken(t, "/notifications")
 		actual := testserver.ReadEvent[api.NotificationSummaryEvent](t, socket, "summary")
 		require.Len(t, actual.Notifications, 1)
 		assert.EqualValues(t, 1, actual.ID, "id of the last stored notification")

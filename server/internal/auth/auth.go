@@ -9,6 +9,8 @@ import (
 	"log/slog"
 	"time"
 
+	"github.com/cenkalti/backoff/v5"
+
 	"tallylight/server/api"
 	"tallylight/server/internal/apierror"
 	"tallylight/server/internal/postgres"
@@ -17,6 +19,7 @@ import (
 
 const (
 	maxDeviceCodeBytes = 512
+	maxProfileAttempts = 3
 	// revocationTimeout is below the app's 10 s timeout, so that a deletion is always confirmed.
 	revocationTimeout  = 6 * time.Second
 	maxSessionIdleTime = 180 * 24 * time.Hour
@@ -53,7 +56,10 @@ func (s *Service) ExchangeDeviceCode(ctx context.Context, deviceCode string) (ap
 	if err != nil {
 		return api.SignIn{}, err
 	}
-	user, err := s.Twitch.GetTokenUser(ctx, staticTokenSource(token.AccessToken))
+	// The exchange has used up deviceCode, so after a failure the user has to approve a new one.
+	user, err := backoff.Retry(ctx, func() (twitch.TokenUser, error) {
+		return s.Twitch.GetTokenUser(ctx, staticTokenSource(token.AccessToken))
+	}, backoff.WithMaxTries(maxProfileAttempts))
 	if err != nil {
 		return api.SignIn{}, err
 	}

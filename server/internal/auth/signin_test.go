@@ -78,6 +78,16 @@ func TestSignInSucceedsAfterPendingPoll(t *testing.T) {
 	assert.Equal(t, actual.User, testserver.Decode[api.User](t, server.WithToken(actual.AccessToken).Get(t, sessionPath)))
 }
 
+func TestApprovedSignInOutlastsOneFailedProfileRequest(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	server.Fake.AddOverride(fakeplatform.Override{PathPrefix: "/helix/users", Status: http.StatusBadGateway, Count: 1})
+
+	actual := server.SignIn(t, fakeplatform.CouchPilot)
+
+	assert.Equal(t, fakeplatform.CouchPilot, actual.User.Login)
+}
+
 func TestMalformedBodyIsRefused(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)

@@ -252,8 +252,9 @@ func TestValidationAtStartExpiresARevokedAccount(t *testing.T) {
 	testserver.WaitUntil(t, func() bool { return refreshSession(t, session).Status == http.StatusUnauthorized })
 }
 
-func TestValidationChecksEachOverdueTokenOnce(t *testing.T) {
-	t.Parallel()
+// prepareValidation stores one token that is overdue and one that is not. No server is running.
+func prepareValidation(t *testing.T) (*auth.TokenManager, *fakeplatform.Platform) {
+	t.Helper()
 	server := testserver.Start(t)
 	overdue := server.SignIn(t, fakeplatform.CouchPilot)
 	server.SignIn(t, fakeplatform.SecondScreen)
@@ -263,11 +264,28 @@ func TestValidationChecksEachOverdueTokenOnce(t *testing.T) {
 		`UPDATE grants SET validated_at = now() - interval '2 hours' WHERE account_id = $1`, overdue.User.ID)
 	require.NoError(t, err)
 	client := twitch.NewClient(server.Config.Twitch, server.Config.Endpoints, http.DefaultClient)
-	tokens := auth.NewTokenManager(postgres.NewGrantStore(database), client, server.Config.TokenEncryptionKey)
+	return auth.NewTokenManager(postgres.NewGrantStore(database), client, server.Config.TokenEncryptionKey), server.Fake
+}
+
+func TestValidationChecksEachOverdueTokenOnce(t *testing.T) {
+	t.Parallel()
+	tokens, fake := prepareValidation(t)
 
 	for range 2 {
 		require.NoError(t, tokens.ValidateTokens(t.Context(), time.Now().Add(-time.Hour)))
 	}
 
-	assert.Equal(t, 1, server.Fake.CountRequests(validatePath))
+	assert.Equal(t, 1, fake.CountRequests(validatePath))
+}
+
+func TestFailedValidationIsRepeatedByTheNextRun(t *testing.T) {
+	t.Parallel()
+	tokens, fake := prepareValidation(t)
+	fake.AddOverride(fakeplatform.Override{PathPrefix: validatePath, Status: http.StatusBadGateway, Count: 1})
+	require.Error(t, tokens.ValidateTokens(t.Context(), time.Now().Add(-time.Hour)))
+	fake.ClearRequestCounts()
+
+	require.NoError(t, tokens.ValidateTokens(t.Context(), time.Now().Add(-time.Hour)))
+
+	assert.Equal(t, 1, fake.CountRequests(validatePath))
 }

@@ -6,30 +6,24 @@ import (
 	"fmt"
 	"time"
 
-	"golang.org/x/sync/errgroup"
+	"tallylight/server/internal/workqueue"
 )
 
 const validationConcurrency = 16
 
 // ValidateTokens checks with Twitch, as its terms require, each token that was last validated before
-// cutoff. Replicas share the work. A failed account does not stop the others; the first error is returned.
+// cutoff. Replicas share the work. A failed account does not stop the others, and is due again at any
+// later cutoff.
 func (m *TokenManager) ValidateTokens(ctx context.Context, cutoff time.Time) error {
-	var group errgroup.Group
-	group.SetLimit(validationConcurrency)
-	for {
-		accountIDs, err := m.grants.ClaimValidations(ctx, cutoff, validationConcurrency)
-		if err != nil || len(accountIDs) == 0 {
-			return errors.Join(err, group.Wait())
+	claimAccounts := func(limit int) ([]string, error) { return m.grants.ClaimValidations(ctx, cutoff, limit) }
+	return workqueue.ProcessAll(validationConcurrency, claimAccounts, func(accountID string) error {
+		err := m.validateToken(ctx, accountID)
+		if err == nil || errors.Is(err, errSignInExpired) {
+			return nil
 		}
-		for _, accountID := range accountIDs {
-			group.Go(func() error {
-				if err := m.validateToken(ctx, accountID); err != nil && !errors.Is(err, errSignInExpired) {
-					return fmt.Errorf("validate token of account %q: %w", accountID, err)
-				}
-				return nil
-			})
-		}
-	}
+		err = errors.Join(err, m.grants.ReleaseValidation(ctx, accountID, cutoff))
+		return fmt.Errorf("validate token of account %q: %w", accountID, err)
+	})
 }
 
 func (m *TokenManager) validateToken(ctx context.Context, accountID string) error {

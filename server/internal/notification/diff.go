@@ -14,7 +14,7 @@ import (
 // change is a difference between a stream and its snapshot.
 type change struct {
 	postgres.StreamChange
-	// since is the earliest time at which it can have happened. For a later follow it is only a baseline.
+	// since is when the stream was last known to be unchanged. For a later follow the change is a baseline.
 	since time.Time
 }
 
@@ -24,8 +24,8 @@ func diffSnapshots(
 ) (updated []postgres.FollowSnapshot, changes []change) {
 	unmatched := lo.KeyBy(snapshots, func(snapshot postgres.FollowSnapshot) string { return snapshot.ChannelID })
 	for _, stream := range streams {
-		// PostgreSQL's text type cannot hold U+0000.
-		stream.Title = strings.TrimSpace(strings.ReplaceAll(stream.Title, "\x00", ""))
+		stream.Title, stream.GameName = sanitizeText(stream.Title), sanitizeText(stream.GameName)
+		stream.DisplayName = sanitizeText(stream.DisplayName)
 		previous := unmatched[stream.ChannelID]
 		delete(unmatched, stream.ChannelID)
 		if current := applyStream(previous, stream); current != previous {
@@ -41,6 +41,11 @@ func diffSnapshots(
 		}
 	}
 	return updated, changes
+}
+
+// sanitizeText removes U+0000, which PostgreSQL's text type cannot hold, and outer spaces.
+func sanitizeText(text string) string {
+	return strings.TrimSpace(strings.ReplaceAll(text, "\x00", ""))
 }
 
 // applyStream keeps a title or a game that becomes empty during a stream, which is nothing to announce.
@@ -63,12 +68,14 @@ func listChanges(previous, current postgres.FollowSnapshot, stream api.Stream) [
 	if current.StreamID != previous.StreamID {
 		return []change{newChange(api.NotificationKindLive, stream.StartedAt)}
 	}
+	// CheckedAt is as old as the snapshot's last change, but the previous poll confirmed a live snapshot.
+	since := lo.Ternary(previous.IsLive, time.Now(), previous.CheckedAt)
 	var changes []change
 	if current.GameID != previous.GameID {
-		changes = append(changes, newChange(api.NotificationKindGame, previous.CheckedAt))
+		changes = append(changes, newChange(api.NotificationKindGame, since))
 	}
 	if current.Title != previous.Title {
-		changes = append(changes, newChange(api.NotificationKindTitle, previous.CheckedAt))
+		changes = append(changes, newChange(api.NotificationKindTitle, since))
 	}
 	return changes
 }

@@ -3,6 +3,7 @@
 package notification
 
 import (
+	"cmp"
 	"context"
 	"log/slog"
 	"time"
@@ -38,7 +39,12 @@ func (s *Service) SaveRegistration(ctx context.Context, session auth.Session, re
 	if len(kinds) == 0 {
 		return s.DeleteRegistration(ctx, session)
 	}
-	return s.Store.SaveRegistration(ctx, session, kinds, time.Duration(registration.PollMinutes)*time.Minute)
+	err := s.Store.SaveRegistration(ctx, session, kinds, time.Duration(registration.PollMinutes)*time.Minute)
+	if err != nil {
+		// A session that ends during the request fails a foreign key.
+		return cmp.Or(s.Auth.CheckSession(ctx, session), err)
+	}
+	return nil
 }
 
 // DeleteRegistration stops a device's notifications. An account without a registration is not polled.

@@ -2,18 +2,17 @@ package notification
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"sync"
 	"time"
 
 	"github.com/samber/lo"
-	"golang.org/x/sync/errgroup"
 
 	"tallylight/server/api"
 	"tallylight/server/internal/apierror"
 	"tallylight/server/internal/follow"
 	"tallylight/server/internal/postgres"
+	"tallylight/server/internal/workqueue"
 )
 
 const (
@@ -60,22 +59,13 @@ func (p *Poller) DeleteExpiredRows(ctx context.Context) error {
 }
 
 func (p *Poller) pollClaims(ctx context.Context) error {
-	var group errgroup.Group
-	group.SetLimit(pollConcurrency)
-	for {
-		claims, err := p.Store.ClaimPolls(ctx, pollConcurrency, retryDelay)
-		if err != nil || len(claims) == 0 {
-			return errors.Join(err, group.Wait())
+	claimPolls := func(limit int) ([]postgres.PollClaim, error) { return p.Store.ClaimPolls(ctx, limit, retryDelay) }
+	return workqueue.ProcessAll(pollConcurrency, claimPolls, func(claim postgres.PollClaim) error {
+		if err := p.pollAccount(ctx, claim); err != nil && !apierror.HasCode(err, api.ErrorCodeSignInExpired) {
+			return fmt.Errorf("poll account %q: %w", claim.AccountID, err)
 		}
-		for _, claim := range claims {
-			group.Go(func() error {
-				if err := p.pollAccount(ctx, claim); err != nil && !apierror.HasCode(err, api.ErrorCodeSignInExpired) {
-					return fmt.Errorf("poll account %q: %w", claim.AccountID, err)
-				}
-				return nil
-			})
-		}
-	}
+		return nil
+	})
 }
 
 func (p *Poller) pollAccount(ctx context.Context, claim postgres.PollClaim) error {

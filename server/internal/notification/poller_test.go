@@ -123,6 +123,32 @@ func TestNewFollowOnTwitchStartsWithABaseline(t *testing.T) {
 	assert.Equal(t, []string{"title " + unfollowedID}, listMissed(t, session))
 }
 
+func TestFollowingAgainBetweenTwoPollsLosesNoChange(t *testing.T) {
+	t.Parallel()
+	server, session := startWithBaseline(t)
+	session.Put(t, "/follows/channels/"+unfollowedID, nil)
+	pollFollows(t, server)
+	server.ExecuteSQL(t, `UPDATE follow_snapshots SET checked_at = now() - interval '1 hour'`)
+
+	session.Delete(t, "/follows/channels/"+unfollowedID)
+	session.Put(t, "/follows/channels/"+unfollowedID, nil)
+	pollFollows(t, server)
+	updateAndPoll(t, server, unfollowedID, changeTitle)
+
+	assert.Equal(t, []string{"title " + unfollowedID}, listMissed(t, session))
+}
+
+func TestNULInAStreamsNamesDoesNotFailThePoll(t *testing.T) {
+	t.Parallel()
+	server, session := startWithBaseline(t)
+	server.Fake.AddOverride(fakeplatform.Override{PathPrefix: followedStreamsPath, Body: `{"data":[
+		{"id":"1","user_id":"7","user_name":"a\u0000","game_id":"2","game_name":"b\u0000"}]}`})
+
+	pollFollows(t, server)
+
+	assert.Equal(t, []string{"live 7"}, listMissed(t, session))
+}
+
 func TestOldFollowUnfollowedInTheAppIsNotNotified(t *testing.T) {
 	t.Parallel()
 	server, session := startWithBaseline(t)
@@ -237,12 +263,15 @@ func TestDatabaseOutageDuringAPollLosesAndDoublesNothing(t *testing.T) {
 	server, session := startWithBaseline(t)
 	require.NoError(t, server.Fake.UpdateChannel(offlineID, goLive))
 	isPaused, resume := make(chan struct{}), make(chan struct{})
-	replica := server.StartReplicaBehindProxy(t, followedChannelsPath, func() {
+	// The first replica's scheduler must not claim the poll.
+	server.Stop()
+	server = server.StartReplicaBehindProxy(t, followedChannelsPath, sync.OnceFunc(func() {
 		close(isPaused)
 		<-resume
-	})
+	}))
+	session.Client = server.WithToken(session.AccessToken)
 	var poll errgroup.Group
-	poll.Go(func() error { return replica.App.PollFollows(t.Context()) })
+	poll.Go(func() error { return server.App.PollFollows(t.Context()) })
 	<-isPaused
 
 	restoreDatabase := server.DisconnectDatabase(t)

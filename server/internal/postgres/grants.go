@@ -73,3 +73,9 @@ func (s *GrantStore) ClaimValidations(ctx context.Context, cutoff time.Time, lim
 		cutoff, limit)
 	return pgx.CollectRows(rows, pgx.RowTo[string])
 }
+
+// ReleaseValidation lets ClaimValidations return the account again, once its cutoff is after this one.
+func (s *GrantStore) ReleaseValidation(ctx context.Context, accountID string, cutoff time.Time) error {
+	_, err := s.pool.Exec(ctx, `UPDATE grants SET validated_at = $2 WHERE account_id = $1`, accountID, cutoff)
+	return err
+}

@@ -42,6 +42,8 @@ func (s *NotificationStore) SaveRegistration(
 ) error {
 	var batch pgx.Batch
 	batch.Queue(lockAccountStatement, session.AccountID)
+	// A sign-out locks the grant, the session and then the poll, so the poll must not be locked first.
+	batch.Queue(`SELECT FROM grants WHERE account_id = $1 FOR KEY SHARE`, session.AccountID)
 	// Snapshots went stale while no device was registered, so the account needs a new baseline.
 	batch.Queue(`
 		DELETE FROM polls WHERE account_id = $1 AND NOT EXISTS (SELECT FROM registrations WHERE account_id = $1)`,
