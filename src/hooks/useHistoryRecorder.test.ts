@@ -2,12 +2,8 @@ import { renderHook } from '@testing-library/react-native'
 import { getContentId, type MediaItem } from '@/lib/catalogItem'
 import { getHistoryEntries, saveHistoryEntry } from '@/stores/historyStore'
 import { GUEST_PROFILE_ID, loadProfile } from '@/stores/profileStore'
-import {
-  createClipItem,
-  createHistoryEntry,
-  createLiveItem,
-  createVideoItem,
-} from '@/testing/history'
+import { createClipItem, createLiveItem, createVideoItem } from '@/testing/fixtures'
+import { createHistoryEntry } from '@/testing/history'
 import { advanceSeconds, openPlayback } from '@/testing/openPlayback'
 import { createMemoryStorage } from '@/testing/testServices'
 import { useHistoryRecorder } from './useHistoryRecorder'

@@ -1,4 +1,4 @@
-import { includesSubject, type Subject } from '@/lib/hiddenSubjects'
+import { includesSubject, type Subject } from '@/lib/subjects'
 import { useHiddenStore } from '@/stores/hiddenStore'
 
 export function useIsHidden(subject: Subject): boolean {

@@ -5,14 +5,14 @@ import { configureHttpClient } from '@/api/client'
 import { queryClient } from '@/api/queryClient'
 import type { HistoryEntry } from '@/lib/history'
 import { GUEST_PROFILE_ID, loadProfile } from '@/stores/profileStore'
-import { createPage, createStream } from '@/testing/fixtures'
 import {
   createClipItem,
-  createHistoryEntry,
   createLiveItem,
+  createPage,
+  createStream,
   createVideoItem,
-  seedHistory,
-} from '@/testing/history'
+} from '@/testing/fixtures'
+import { createHistoryEntry, seedHistory } from '@/testing/history'
 import { advanceTime } from '@/testing/remote'
 import { createTestServices, type TestServices } from '@/testing/testServices'
 import { useRecentItems } from './useRecentItems'

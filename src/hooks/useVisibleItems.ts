@@ -1,6 +1,6 @@
 import { useMemo } from 'react'
 import type { CatalogItem } from '@/lib/catalogItem'
-import { removeHiddenItems } from '@/lib/hiddenSubjects'
+import { removeHiddenItems } from '@/lib/subjects'
 import { useHiddenStore } from '@/stores/hiddenStore'
 
 /** Returns `items` without those of the channels and games that the profile has hidden. */

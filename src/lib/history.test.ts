@@ -1,9 +1,5 @@
-import {
-  createClipItem,
-  createHistoryEntry,
-  createLiveItem,
-  createVideoItem,
-} from '@/testing/history'
+import { createClipItem, createLiveItem, createVideoItem } from '@/testing/fixtures'
+import { createHistoryEntry } from '@/testing/history'
 import { getWatchedFraction, shouldRecordPlayback, upsertEntry } from './history'
 
 const stream = createLiveItem(1)

@@ -1,6 +1,6 @@
 import * as v from 'valibot'
 import { create } from 'zustand'
-import type { Subject } from '@/lib/hiddenSubjects'
+import type { Subject } from '@/lib/subjects'
 import { createPersistedStore } from './persistedStore'
 
 export const useFollowNoticeRecord = createPersistedStore(
@@ -8,18 +8,18 @@ export const useFollowNoticeRecord = createPersistedStore(
   v.object({ wasShown: v.fallback(v.boolean(), false) }),
 )
 
-/** `target` is the subject of the open notice. */
-export const useFollowNoticeStore = create<{ target: Subject | null }>(() => ({
-  target: null,
+/** `subject` is null while the notice is closed. */
+export const useFollowNoticeStore = create<{ subject: Subject | null }>(() => ({
+  subject: null,
 }))
 
 /** Explains, once for each profile, that a follow in Tallylight does not reach Twitch. */
-export function showFollowNoticeOnce(target: Subject): void {
+export function showFollowNoticeOnce(subject: Subject): void {
   if (useFollowNoticeRecord.getState().wasShown) return
   useFollowNoticeRecord.setState({ wasShown: true })
-  useFollowNoticeStore.setState({ target })
+  useFollowNoticeStore.setState({ subject })
 }
 
 export function closeFollowNotice(): void {
-  useFollowNoticeStore.setState({ target: null })
+  useFollowNoticeStore.setState({ subject: null })
 }

@@ -1,4 +1,4 @@
-import { getSubjectKey, hiddenSubjectsSchema, type Subject } from '@/lib/hiddenSubjects'
+import { getSubjectKey, hiddenSubjectsSchema, type Subject } from '@/lib/subjects'
 import { createPersistedStore } from './persistedStore'
 
 /** The channels and games that the active profile has hidden, newest first. */

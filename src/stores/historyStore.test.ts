@@ -1,11 +1,6 @@
 import { encodeRecord } from '@/lib/storedRecord'
-import {
-  createClipItem,
-  createHistoryEntry,
-  createLiveItem,
-  createVideoItem,
-  seedHistory,
-} from '@/testing/history'
+import { createClipItem, createLiveItem, createVideoItem } from '@/testing/fixtures'
+import { createHistoryEntry, seedHistory } from '@/testing/history'
 import { createMemoryStorage } from '@/testing/testServices'
 import {
   clearHistory,

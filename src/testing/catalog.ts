@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import type { ChannelDetail, Featured, GameDetail } from '@/api/schema.gen'
-import { getChannelSubject } from '@/lib/hiddenSubjects'
+import { getChannelSubject } from '@/lib/subjects'
 import { setSubjectHidden } from '@/stores/hiddenStore'
 import {
   createChannel,

@@ -1,5 +1,5 @@
 import type { Channel, Clip, Game, LivePage, Stream, Video } from '@/api/schema.gen'
-import type { Page } from '@/lib/catalogItem'
+import type { ClipItem, LiveItem, Page, VideoItem } from '@/lib/catalogItem'
 
 function createChannelFields(number: number) {
   return {
@@ -57,6 +57,18 @@ export function createClip(number: number, overrides?: Partial<Clip>): Clip {
     source: { videoId: 'video-1', offsetSec: 600 },
     ...overrides,
   }
+}
+
+export function createLiveItem(number: number, overrides?: Partial<Stream>): LiveItem {
+  return { ...createStream(number, overrides), kind: 'live' }
+}
+
+export function createVideoItem(number: number, overrides?: Partial<Video>): VideoItem {
+  return { ...createVideo(number, overrides), kind: 'vod' }
+}
+
+export function createClipItem(number: number, overrides?: Partial<Clip>): ClipItem {
+  return { ...createClip(number, overrides), kind: 'clip' }
 }
 
 export function createGame(number: number): Game {

@@ -1,21 +1,7 @@
-import type { Clip, Stream, Video } from '@/api/schema.gen'
-import type { ClipItem, LiveItem, MediaItem, VideoItem } from '@/lib/catalogItem'
+import type { MediaItem } from '@/lib/catalogItem'
 import { HISTORY_KINDS, type HistoryEntry } from '@/lib/history'
 import { encodeRecord } from '@/lib/storedRecord'
-import { createClip, createStream, createVideo } from './fixtures'
 import type { TestServices } from './testServices'
-
-export function createLiveItem(number: number, overrides?: Partial<Stream>): LiveItem {
-  return { ...createStream(number, overrides), kind: 'live' }
-}
-
-export function createVideoItem(number: number, overrides?: Partial<Video>): VideoItem {
-  return { ...createVideo(number, overrides), kind: 'vod' }
-}
-
-export function createClipItem(number: number, overrides?: Partial<Clip>): ClipItem {
-  return { ...createClip(number, overrides), kind: 'clip' }
-}
 
 export function createHistoryEntry(item: MediaItem, positionSec = 900, ageSec = 0): HistoryEntry {
   return {

@@ -3,8 +3,9 @@ import type { LiveItem, MediaItem } from '@/lib/catalogItem'
 import type { ProfileSettings } from '@/lib/settings'
 import { openPlayer } from '@/navigation/actions'
 import { updateSettings } from '@/stores/settingsStore'
+import { pressButton } from './controls'
 import type { FakeNativePlayer } from './FakeNativePlayer'
-import { createLiveItem, createVideoItem } from './history'
+import { createLiveItem, createVideoItem } from './fixtures'
 import { advanceTime, pressKey, pressOk, runAction } from './remote'
 import { renderApp } from './renderApp'
 import { createTestServices, type TestServices } from './testServices'
@@ -27,10 +28,6 @@ export async function renderPlayer(
   await runAction(() => openPlayer({ items }))
   await advanceTime(0)
   return services
-}
-
-export function pressButton(name: string | RegExp): Promise<void> {
-  return pressOk(screen.getByRole('button', { name }))
 }
 
 export function openStream(number: number): Promise<void> {

@@ -4,13 +4,13 @@ import { Profiler } from 'react'
 import { App } from '@/App'
 import { PLAYER_MODES } from '@/lib/settings'
 import { navigationRef, openPlayer } from '@/navigation/actions'
+import { getButton, pressButton } from '@/testing/controls'
 import { createPage, createStream, createVideo } from '@/testing/fixtures'
 import { delayPlaybackReplies, setPlaybackReplies } from '@/testing/playbackReplies'
 import {
   createLiveItems,
   listAudibleIds,
   openStream,
-  pressButton,
   pressControl,
   renderPlayer,
   VIDEO_ITEM,
@@ -317,7 +317,7 @@ describe('endings', () => {
 
     await pressKey(key)
 
-    expect(screen.getByRole('button', { name: 'Watch again' })).toBeOnTheScreen()
+    expect(getButton('Watch again')).toBeOnTheScreen()
   })
 
   it('plays a finished video again from the start', async () => {

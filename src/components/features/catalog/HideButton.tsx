@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/primitives/Button'
 import { useIsHidden } from '@/hooks/useIsHidden'
-import type { Subject } from '@/lib/hiddenSubjects'
+import type { Subject } from '@/lib/subjects'
 import { setSubjectHidden } from '@/stores/hiddenStore'
 
 type Props = { subject: Subject }

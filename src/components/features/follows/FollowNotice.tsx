@@ -6,15 +6,17 @@ const TWITCH_URL = 'https://www.twitch.tv'
 
 export function FollowNotice() {
   const { t } = useTranslation()
-  const target = useFollowNoticeStore((state) => state.target)
-  if (!target) return null
+  const subject = useFollowNoticeStore((state) => state.subject)
+  if (!subject) return null
   return (
     <Dialog
       label={t('common.menu.following')}
       title={t('follows.notice.title')}
-      body={t(`follows.notice.${target.kind}Body`, { name: target.name })}
+      body={t(`follows.notice.${subject.kind}Body`, { name: subject.name })}
       qrCodeUrl={
-        target.kind === 'channel' ? `${TWITCH_URL}/${encodeURIComponent(target.login)}` : undefined
+        subject.kind === 'channel'
+          ? `${TWITCH_URL}/${encodeURIComponent(subject.login)}`
+          : undefined
       }
       actions={[{ label: t('follows.notice.confirm'), onPress: closeFollowNotice }]}
       onClose={closeFollowNotice}

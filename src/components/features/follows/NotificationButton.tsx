@@ -3,18 +3,18 @@ import { Button } from '@/components/primitives/Button'
 import type { FocusProps } from '@/components/primitives/Focusable'
 import { useFollow } from '@/hooks/useFollow'
 import { useFollowMembership } from '@/hooks/useFollowMembership'
-import type { Subject } from '@/lib/hiddenSubjects'
+import type { Subject } from '@/lib/subjects'
 
-type Props = FocusProps & { target: Subject & { kind: 'channel' } }
+type Props = FocusProps & { subject: Subject & { kind: 'channel' } }
 
 /** Turns one channel's notifications on or off. Renders nothing unless the account follows it. */
-export function NotificationButton({ target, ...buttonProps }: Props) {
+export function NotificationButton({ subject, ...buttonProps }: Props) {
   const { t } = useTranslation()
-  const follow = useFollow(target)
+  const follow = useFollow(subject)
   const mute = useFollowMembership({
     setName: 'mutedChannelIds',
-    id: target.id,
-    getFailureTitle: () => t('follows.failure.notifications', { name: target.name }),
+    id: subject.id,
+    getFailureTitle: () => t('follows.failure.notifications', { name: subject.name }),
   })
   if (!follow?.isFollowing || !mute) return null
   return (

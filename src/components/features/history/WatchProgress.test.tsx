@@ -2,7 +2,8 @@ import { act, render, screen } from '@testing-library/react-native'
 import { Profiler } from 'react'
 import { ProgressBar } from '@/components/primitives/ProgressBar'
 import { clearHistory, saveHistoryEntry } from '@/stores/historyStore'
-import { createHistoryEntry, createVideoItem } from '@/testing/history'
+import { createVideoItem } from '@/testing/fixtures'
+import { createHistoryEntry } from '@/testing/history'
 import { WatchProgress } from './WatchProgress'
 
 const video = createVideoItem(1)

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { StatusMessage } from '@/components/primitives/StatusMessage'
-import type { Subject } from '@/lib/hiddenSubjects'
+import type { Subject } from '@/lib/subjects'
 import { openHomeTab } from '@/navigation/actions'
 import { createBackAction } from './commonActions'
 

@@ -2,14 +2,15 @@ import { screen } from '@testing-library/react-native'
 import type { HistoryEntry } from '@/lib/history'
 import { navigationRef, openHomeTab } from '@/navigation/actions'
 import { focusTab, getButton, pressButton, pressMenuItem } from '@/testing/controls'
-import { createPage, createStream, createVideo } from '@/testing/fixtures'
 import {
   createClipItem,
-  createHistoryEntry,
   createLiveItem,
+  createPage,
+  createStream,
+  createVideo,
   createVideoItem,
-  seedHistory,
-} from '@/testing/history'
+} from '@/testing/fixtures'
+import { createHistoryEntry, seedHistory } from '@/testing/history'
 import {
   advanceTime,
   getFocusedLabel,

@@ -6,7 +6,7 @@ import { FocusGroup } from '@/components/primitives/FocusGroup'
 import { OptionRow } from '@/components/primitives/OptionRow'
 import { useFollow } from '@/hooks/useFollow'
 import type { CatalogItem } from '@/lib/catalogItem'
-import { listSubjects, type Subject } from '@/lib/hiddenSubjects'
+import { listSubjects, type Subject } from '@/lib/subjects'
 import { openChannel, openGame } from '@/navigation/actions'
 import { useFollowNoticeStore } from '@/stores/followNoticeStore'
 import { setSubjectHidden } from '@/stores/hiddenStore'
@@ -26,7 +26,7 @@ export function CardMenu({ item, onClose }: Props) {
   // The server leaves a clip's game name empty when its lookup fails.
   const subjects = listSubjects(item).filter(({ name }) => name !== '')
 
-  const isFollowNoticeOpen = useFollowNoticeStore(({ target }) => target !== null)
+  const isFollowNoticeOpen = useFollowNoticeStore(({ subject }) => subject !== null)
   useEffect(() => {
     if (isFollowNoticeOpen) onClose()
   }, [isFollowNoticeOpen, onClose])

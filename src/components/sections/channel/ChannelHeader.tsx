@@ -12,7 +12,7 @@ import { SubjectArt } from '@/components/sections/subject/SubjectArt'
 import type { ChannelOverview } from '@/hooks/useChannelOverview'
 import { formatAge, formatCount } from '@/i18n/format'
 import { joinDetails } from '@/lib/format'
-import { getChannelSubject } from '@/lib/hiddenSubjects'
+import { getChannelSubject } from '@/lib/subjects'
 import { openItem } from '@/navigation/actions'
 import { createStyles } from '@/tokens/styles'
 import { spacing, typography } from '@/tokens/theme'
@@ -60,8 +60,8 @@ export function ChannelHeader({ overview }: Props) {
         </Text>
         <FocusGroup trap={['left', 'right']} style={styles.buttons}>
           <Button {...getMainAction()} focusPriority="default" />
-          <FollowButton target={subject} />
-          <NotificationButton target={subject} />
+          <FollowButton subject={subject} />
+          <NotificationButton subject={subject} />
           <HideButton subject={subject} />
         </FocusGroup>
       </View>

@@ -9,7 +9,7 @@ import { ROWS_END_PADDING } from '@/components/sections/subject/SubjectLayout'
 import type { ChannelOverview } from '@/hooks/useChannelOverview'
 import { useIsHidden } from '@/hooks/useIsHidden'
 import { useVisibleItems } from '@/hooks/useVisibleItems'
-import { getChannelSubject } from '@/lib/hiddenSubjects'
+import { getChannelSubject } from '@/lib/subjects'
 import { ChannelLiveRow } from './ChannelLiveRow'
 
 const CARD_ROWS = ['broadcasts', 'highlights', 'clips'] as const

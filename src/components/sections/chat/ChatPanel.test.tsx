@@ -19,8 +19,9 @@ import {
   createMessages,
   createReplayPage,
 } from '@/testing/chatFixtures'
-import { createClipItem, createVideoItem } from '@/testing/history'
-import { pressButton, pressControl, renderPlayer, VIDEO_ITEM } from '@/testing/player'
+import { pressButton } from '@/testing/controls'
+import { createClipItem, createVideoItem } from '@/testing/fixtures'
+import { pressControl, renderPlayer, VIDEO_ITEM } from '@/testing/player'
 import {
   advanceTime,
   getFocusedLabel,

@@ -7,7 +7,7 @@ import { FocusGroup } from '@/components/primitives/FocusGroup'
 import { Text } from '@/components/primitives/Text'
 import { GAME_COVER_SIZE, SubjectArt } from '@/components/sections/subject/SubjectArt'
 import type { GameItem, LiveItem } from '@/lib/catalogItem'
-import { listSubjects } from '@/lib/hiddenSubjects'
+import { listSubjects } from '@/lib/subjects'
 import { SLOT_COUNTS } from '@/lib/player/session'
 import { openPlayer } from '@/navigation/actions'
 import { useSettings } from '@/stores/settingsStore'
@@ -42,7 +42,7 @@ export function GameHeader({ game, streams }: Props) {
           </Text>
         )}
         <FocusGroup trap={['left', 'right']} style={styles.buttons}>
-          <FollowButton target={subject} />
+          <FollowButton subject={subject} />
           {topStreams.length > 1 && (
             <Button
               label={t('catalog.game.watchTop', { streamCount: topStreams.length })}

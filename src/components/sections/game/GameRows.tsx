@@ -5,7 +5,7 @@ import { HiddenMessage } from '@/components/sections/subject/HiddenMessage'
 import { ROWS_END_PADDING } from '@/components/sections/subject/SubjectLayout'
 import type { GameOverview } from '@/hooks/useGameOverview'
 import { useIsHidden } from '@/hooks/useIsHidden'
-import { listSubjects } from '@/lib/hiddenSubjects'
+import { listSubjects } from '@/lib/subjects'
 import { GameClipsRow } from './GameClipsRow'
 
 type Props = { overview: GameOverview; onRetry: () => void }

@@ -5,8 +5,8 @@ import { openChannel, openHomeTab, openItem } from '@/navigation/actions'
 import { getHistoryEntries } from '@/stores/historyStore'
 import { updateSettings } from '@/stores/settingsStore'
 import { getCard } from '@/testing/catalog'
-import { createLivePage } from '@/testing/fixtures'
-import { createHistoryEntry, createVideoItem, seedHistory } from '@/testing/history'
+import { createLivePage, createVideoItem } from '@/testing/fixtures'
+import { createHistoryEntry, seedHistory } from '@/testing/history'
 import {
   advanceTime,
   getFocusedLabel,

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native'
+import { pressButton } from '@/testing/controls'
 import {
   chooseOption,
   createLiveItems,
   listAudibleIds,
   listPlayingIds,
-  pressButton,
   pressControl,
   renderPlayer,
 } from '@/testing/player'

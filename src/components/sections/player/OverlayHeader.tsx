@@ -33,7 +33,7 @@ export function OverlayHeader({ item }: Props) {
           {joinDetails(displayName, ...details)}
         </Text>
       </View>
-      <FollowButton target={{ kind: 'channel', id: channelId, name: displayName, login }} />
+      <FollowButton subject={{ kind: 'channel', id: channelId, name: displayName, login }} />
       <Button label={t('player.channel')} icon="user" onPress={() => openChannel(channelId)} />
       {item.kind !== 'vod' && item.gameName !== '' && (
         <Button label={item.gameName} icon="grid" onPress={() => openGame(item.gameId)} />

@@ -1,14 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { navigationRef } from '@/navigation/actions'
 import { createSignedInServices } from '@/testing/accounts'
-import { createPage, createStream } from '@/testing/fixtures'
-import { createClipItem } from '@/testing/history'
+import { getButton, pressButton } from '@/testing/controls'
+import { createClipItem, createPage, createStream } from '@/testing/fixtures'
 import { setPlaybackReplies } from '@/testing/playbackReplies'
 import {
   chooseOption,
   createLiveItems,
   listPlayingIds,
-  pressButton,
   pressControl,
   renderPlayer,
   VIDEO_ITEM,
@@ -207,7 +206,7 @@ describe('controls', () => {
 
     await pressControl('Write')
 
-    expect(screen.getByRole('button', { name: 'Send' })).toBeOnTheScreen()
+    expect(getButton('Send')).toBeOnTheScreen()
   })
 })
 
@@ -351,7 +350,7 @@ describe('links', () => {
     await advanceTime(120_000)
     await pressOk()
 
-    expect(screen.getByRole('button', { name: 'Chess' })).toBeOnTheScreen()
+    expect(getButton('Chess')).toBeOnTheScreen()
     expect(video.getNativePlayer().loadedUrls).toHaveLength(1)
   })
 })

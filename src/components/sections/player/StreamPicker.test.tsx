@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { createFollowsPage, createSignedInServices } from '@/testing/accounts'
 import { getCard } from '@/testing/catalog'
+import { focusTab, getButton, pressButton } from '@/testing/controls'
 import { createGame, createPage, createStream } from '@/testing/fixtures'
 import {
   chooseOption,
@@ -8,7 +9,6 @@ import {
   findNativePlayer,
   listAudibleIds,
   listPlayingIds,
-  pressButton,
   pressControl,
   renderPlayer,
 } from '@/testing/player'
@@ -16,13 +16,10 @@ import {
   advanceTime,
   getFocusedLabel,
   holdOk,
-  moveFocusTo,
   pressBack,
   pressKey,
   runAction,
 } from '@/testing/remote'
-
-const selectTab = (name: string) => moveFocusTo(screen.getByRole('tab', { name }))
 
 async function renderPicker() {
   const services = await renderPlayer()
@@ -102,7 +99,7 @@ describe('tabs', () => {
     const streams = createPage([createStream(8)])
     api.setReply('GET /games/1', { game: createGame(1), streams, clips: createPage([]) })
 
-    await selectTab('Same game')
+    await focusTab('Same game')
 
     expect(getCard('Stream 8')).toBeOnTheScreen()
   })
@@ -111,9 +108,9 @@ describe('tabs', () => {
     const { api } = await renderPicker()
     api.setError('GET /games/1', 502, 'upstream_unavailable')
 
-    await selectTab('Same game')
+    await focusTab('Same game')
 
-    expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen()
+    expect(getButton('Retry')).toBeOnTheScreen()
   })
 
   it('lists a stream that was watched before', async () => {
@@ -124,7 +121,7 @@ describe('tabs', () => {
     await pressButton(/^Stream 2 /)
     await pressKey('up')
 
-    await selectTab('Recent')
+    await focusTab('Recent')
 
     expect(getCard('Stream 9')).toBeOnTheScreen()
   })
@@ -133,7 +130,7 @@ describe('tabs', () => {
     const { api } = await renderPicker()
     const streams = createPage([createStream(6)])
     api.setReply('GET /search', { streams, channels: createPage([]), games: createPage([]) })
-    await selectTab('Search')
+    await focusTab('Search')
 
     await pressButton('a')
     await pressButton('b')

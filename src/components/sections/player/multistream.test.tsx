@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native'
 import { navigationRef } from '@/navigation/actions'
 import { createSignedInServices } from '@/testing/accounts'
+import { getButton, pressButton } from '@/testing/controls'
 import { createLivePage } from '@/testing/fixtures'
 import {
   createLiveItems,
   findNativePlayer,
   listAudibleIds,
   listPlayingIds,
-  pressButton,
   renderPlayer,
 } from '@/testing/player'
 import {
@@ -22,7 +22,7 @@ import {
 } from '@/testing/remote'
 import { createTestServices, type TestServices } from '@/testing/testServices'
 
-const getSlot = (number: number) => screen.getByRole('button', { name: `Video: Channel${number}` })
+const getSlot = (number: number) => getButton(`Video: Channel${number}`)
 const countLoads = ({ video }: TestServices) =>
   video.nativePlayers.map(({ loadedUrls }) => loadedUrls.length)
 
@@ -73,7 +73,7 @@ describe('sound', () => {
     const services = await renderGrid(1, 2, 3)
     await moveFocusTo(getSlot(3))
 
-    await moveFocusTo(screen.getByRole('button', { name: 'Add a stream' }))
+    await moveFocusTo(getButton('Add a stream'))
 
     expect(listAudibleIds(services)).toEqual(['3'])
   })

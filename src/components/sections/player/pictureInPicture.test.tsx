@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { getCard } from '@/testing/catalog'
+import { pressButton } from '@/testing/controls'
 import { delayPlaybackReplies, setPlaybackReplies } from '@/testing/playbackReplies'
 import {
   createLiveItems,
   findNativePlayer,
   listAudibleIds,
   listPlayingIds,
-  pressButton,
   pressControl,
   renderPlayer,
 } from '@/testing/player'

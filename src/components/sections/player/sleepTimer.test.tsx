@@ -1,13 +1,8 @@
 import { focusManager } from '@tanstack/react-query'
 import { screen } from '@testing-library/react-native'
 import { setSleepTimer } from '@/stores/sleepTimerStore'
-import {
-  listAudibleIds,
-  openStream,
-  pressButton,
-  pressControl,
-  renderPlayer,
-} from '@/testing/player'
+import { pressButton } from '@/testing/controls'
+import { listAudibleIds, openStream, pressControl, renderPlayer } from '@/testing/player'
 import {
   advanceTime,
   getFocusedLabel,

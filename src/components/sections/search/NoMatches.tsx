@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { StatusMessage } from '@/components/primitives/StatusMessage'
 import type { SearchLists } from '@/hooks/useSearchResults'
 import type { CatalogItem } from '@/lib/catalogItem'
-import { removeHiddenItems } from '@/lib/hiddenSubjects'
+import { removeHiddenItems } from '@/lib/subjects'
 import { SEARCH_CATEGORIES, type SearchCategory } from '@/lib/search'
 import { useHiddenStore } from '@/stores/hiddenStore'
 

@@ -6,7 +6,7 @@ import { Icon } from '@/components/primitives/Icon'
 import { OptionRow } from '@/components/primitives/OptionRow'
 import { StatusMessage } from '@/components/primitives/StatusMessage'
 import { Text } from '@/components/primitives/Text'
-import { getSubjectKey } from '@/lib/hiddenSubjects'
+import { getSubjectKey } from '@/lib/subjects'
 import { setSubjectHidden, useHiddenStore } from '@/stores/hiddenStore'
 
 export function HiddenSettings() {

@@ -1,6 +1,6 @@
 import { Artwork } from '@/components/primitives/Artwork'
 import { Avatar } from '@/components/primitives/Avatar'
-import type { Subject } from '@/lib/hiddenSubjects'
+import type { Subject } from '@/lib/subjects'
 
 export const GAME_COVER_SIZE = { width: 108, height: 144 }
 

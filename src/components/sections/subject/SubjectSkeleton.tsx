@@ -5,7 +5,7 @@ import { LoadingRegion } from '@/components/features/status/LoadingRegion'
 import { ActionBar } from '@/components/primitives/ActionBar'
 import { Skeleton } from '@/components/primitives/Skeleton'
 import { RowSkeleton } from '@/components/sections/catalog/RowSkeleton'
-import type { Subject } from '@/lib/hiddenSubjects'
+import type { Subject } from '@/lib/subjects'
 import { SubjectArt } from './SubjectArt'
 import { SubjectLayout } from './SubjectLayout'
 

@@ -1,4 +1,4 @@
-import { hiddenSubjectsSchema } from './hiddenSubjects'
+import { hiddenSubjectsSchema } from './subjects'
 import { decodeRecord, encodeRecord } from './storedRecord'
 
 it('drops a damaged stored entry alone', () => {
