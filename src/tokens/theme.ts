@@ -116,8 +116,6 @@ export const layout = {
   sheetWidth: 300,
 }
 
-export const backdropBlurRadius = 24
-
 export const motion = { focusMs: 120, layerMs: 250 }
 
 export const fill = { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 } as const

@@ -49,5 +49,5 @@ const useStyles = createStyles({
   },
   dark: { borderColor: colors.outline },
   inverse: { borderColor: colors.inverseOutline },
-  body: { maxWidth: 360 },
+  body: { maxWidth: 376 },
 })

@@ -26,7 +26,9 @@ export function HeroHeader({ item, isLiveCardFocused }: Props) {
   const shownItem = useDebouncedValue(item, UPDATE_DELAY_MS)
   return (
     <View style={styles.header}>
-      <HeroBackdrop item={shownItem} previewChannelId={hasPreview ? item.channelId : null} />
+      {isMediaItem(shownItem) && (
+        <HeroBackdrop item={shownItem} previewChannelId={hasPreview ? item.channelId : null} />
+      )}
       <View style={styles.summary}>
         <Summary item={shownItem} />
       </View>

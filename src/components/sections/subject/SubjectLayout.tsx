@@ -4,9 +4,10 @@ import { View } from 'react-native'
 import { Gradient } from '@/components/primitives/Gradient'
 import { useMotion } from '@/hooks/useMotion'
 import { createStyles } from '@/tokens/styles'
-import { backdropBlurRadius, fill, layout, motion, spacing } from '@/tokens/theme'
+import { fill, layout, motion, spacing } from '@/tokens/theme'
 
 const HEADER_HEIGHT = 216
+const BLUR_RADIUS = 24
 
 /** Lets the last row under the header scroll to the top. */
 export const ROWS_END_PADDING = 114
@@ -30,7 +31,7 @@ export function SubjectLayout({ backdropUrl, isBackdropBlurred = false, header, 
           <Image
             source={backdropUrl}
             cachePolicy="memory"
-            blurRadius={isBackdropBlurred ? backdropBlurRadius : 0}
+            blurRadius={isBackdropBlurred ? BLUR_RADIUS : 0}
             transition={transitionMs}
             style={styles.image}
           />
