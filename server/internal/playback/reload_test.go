@@ -68,10 +68,12 @@ func TestEndedStreamListsNoUnfinishedSegment(t *testing.T) {
 	assert.Contains(t, actual, firstSegment+"#EXT-X-ENDLIST\n")
 }
 
-func TestStreamWithVariableSegmentDurationsListsNoPrefetchSegment(t *testing.T) {
+func TestStreamWithVariableSegmentDurationsGetsTheNormalPlaylist(t *testing.T) {
 	t.Parallel()
+	body := "#EXTINF:1.1,live\nshort.ts\n" + firstSegment + prefetchLines
+	expected := reloadPlaylist(t, "", body)
 
-	actual := reloadPlaylist(t, "?lowLatency=true", "#EXTINF:1.1,live\nshort.ts\n"+firstSegment+prefetchLines)
+	actual := reloadPlaylist(t, "?lowLatency=true", body)
 
-	assert.Equal(t, 2, strings.Count(actual, "#EXTINF"))
+	assert.Equal(t, expected, actual)
 }

@@ -54,9 +54,13 @@ func (r *rewriter) rewritePlaylist(playlist twitch.MediaPlaylist) []byte {
 	segments, startOffset := r.pinSegments(playlist), normalStartOffset
 	// An ad has no prefetch segments, and the smaller offset would skip the start of a pre-roll.
 	if r.lowLatency && !playlist.IsInAdBreak() && !playlist.HasEnded() {
-		prefetchSegments := r.mergePrefetchSegments(playlist)
+		if duration, isReliable := estimatePrefetchDuration(playlist); isReliable {
+			r.recordPrefetchSegments(playlist, duration)
+			startOffset = lowLatencyStartOffset
+		}
+		prefetchSegments := r.listPrefetchSegments(playlist.MediaSequence + len(segments))
 		segments = append(segments, prefetchSegments...)
-		startOffset = lowLatencyStartOffset + lo.SumBy(prefetchSegments, getDuration)
+		startOffset += lo.SumBy(prefetchSegments, getDuration)
 	}
 	for _, segment := range segments {
 		r.targetDuration = max(r.targetDuration, segment.Duration.Round(time.Second))
@@ -79,16 +83,17 @@ func (r *rewriter) pinSegments(playlist twitch.MediaPlaylist) []twitch.Segment {
 	})
 }
 
-// mergePrefetchSegments returns the incomplete segments of this playlist and of the earlier ones.
-func (r *rewriter) mergePrefetchSegments(playlist twitch.MediaPlaylist) []twitch.Segment {
-	firstSequence := playlist.MediaSequence + len(playlist.Segments)
-	if duration, isReliable := estimatePrefetchDuration(playlist); isReliable {
-		for index, segment := range playlist.PrefetchSegments {
-			if !lo.HasKey(r.prefetchBySequence, firstSequence+index) {
-				r.prefetchBySequence[firstSequence+index] = cloneSegment(segment).WithDuration(duration)
-			}
+func (r *rewriter) recordPrefetchSegments(playlist twitch.MediaPlaylist, duration time.Duration) {
+	for index, segment := range playlist.PrefetchSegments {
+		sequence := playlist.MediaSequence + len(playlist.Segments) + index
+		if !lo.HasKey(r.prefetchBySequence, sequence) {
+			r.prefetchBySequence[sequence] = cloneSegment(segment).WithDuration(duration)
 		}
 	}
+}
+
+// listPrefetchSegments includes the segments that only an earlier playlist had.
+func (r *rewriter) listPrefetchSegments(firstSequence int) []twitch.Segment {
 	var segments []twitch.Segment
 	for sequence := firstSequence; lo.HasKey(r.prefetchBySequence, sequence); sequence++ {
 		segments = append(segments, r.prefetchBySequence[sequence])
