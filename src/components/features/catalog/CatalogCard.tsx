@@ -6,9 +6,8 @@ import { Focusable } from '@/components/primitives/Focusable'
 import { Text } from '@/components/primitives/Text'
 import type { CatalogItem } from '@/lib/catalogItem'
 import type { FocusPriority } from '@/lib/FocusTracker'
-import { useServices } from '@/services/services'
 import { createStyles, useScale } from '@/tokens/styles'
-import { layout, spacing } from '@/tokens/theme'
+import { spacing } from '@/tokens/theme'
 import { CardArt } from './CardArt'
 import { CardFocusReporter } from './CardFocusReporter'
 import { CARD_TEXT_GAP, getCardSize } from './cardSizes'
@@ -24,7 +23,7 @@ type Props = {
   index: number
   width?: number
   focusPriority?: FocusPriority
-  onFocus: (item: CatalogItem, index: number) => void
+  onFocus: (item: CatalogItem) => void
   onPress: (item: CatalogItem) => void
   onLongPress?: (item: CatalogItem) => void
 }
@@ -39,7 +38,6 @@ export const CatalogCard = memo(function CatalogCard({
   onLongPress,
 }: Props) {
   useTranslation()
-  const { ScrollSnapItem } = useServices().remote
   const styles = useStyles()
   const scale = useScale()
   const size = getCardSize(item.kind, width)
@@ -47,41 +45,38 @@ export const CatalogCard = memo(function CatalogCard({
   const { title, details } = getCardText(item, omitsChannel)
   const align = item.kind === 'channel' ? 'center' : 'left'
   return (
-    <ScrollSnapItem offset={layout.focusInset * scale} style={styles.cell}>
-      <Focusable
-        variant="bare"
-        label={getCardLabel(item)}
-        listIndex={index}
-        focusPriority={focusPriority}
-        onFocus={() => onFocus(item, index)}
-        onPress={() => onPress(item)}
-        onLongPress={onLongPress && (() => onLongPress(item))}
-        style={{ width: size.width * scale, height: size.height * scale }}
-      >
-        <CardFocusReporter item={item} />
-        <CardArt item={item} size={size} />
-        <View style={styles.footer}>
-          {!omitsChannel && (item.kind === 'live' || item.kind === 'vod') && (
-            <Avatar url={item.avatarUrl} size={28} />
-          )}
-          <View style={styles.text}>
-            <Text variant="bodyMedium" align={align} numberOfLines={1}>
-              {title}
+    <Focusable
+      variant="bare"
+      label={getCardLabel(item)}
+      listIndex={index}
+      focusPriority={focusPriority}
+      onFocus={() => onFocus(item)}
+      onPress={() => onPress(item)}
+      onLongPress={onLongPress && (() => onLongPress(item))}
+      style={{ width: size.width * scale, height: size.height * scale }}
+    >
+      <CardFocusReporter item={item} />
+      <CardArt item={item} size={size} />
+      <View style={styles.footer}>
+        {!omitsChannel && (item.kind === 'live' || item.kind === 'vod') && (
+          <Avatar url={item.avatarUrl} size={28} />
+        )}
+        <View style={styles.text}>
+          <Text variant="bodyMedium" align={align} numberOfLines={1}>
+            {title}
+          </Text>
+          {details !== '' && (
+            <Text variant="caption" tone="muted" align={align} numberOfLines={1}>
+              {details}
             </Text>
-            {details !== '' && (
-              <Text variant="caption" tone="muted" align={align} numberOfLines={1}>
-                {details}
-              </Text>
-            )}
-          </View>
+          )}
         </View>
-      </Focusable>
-    </ScrollSnapItem>
+      </View>
+    </Focusable>
   )
 })
 
 const useStyles = createStyles({
-  cell: { marginRight: CARD_GAP, marginBottom: CARD_GAP },
   footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: CARD_TEXT_GAP },
   text: { flex: 1 },
 })

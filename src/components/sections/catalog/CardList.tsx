@@ -1,22 +1,18 @@
-import { useCallback, useState, type ReactNode } from 'react'
-import { FlatList, type ListRenderItem } from 'react-native'
+import { useCallback, useRef, useState, type ReactNode } from 'react'
 import { getCardSize } from '@/components/features/catalog/cardSizes'
 import { CARD_GAP, CatalogCard } from '@/components/features/catalog/CatalogCard'
-import { FocusGroup } from '@/components/primitives/FocusGroup'
-import { LIST_PROPS } from '@/components/primitives/listProps'
+import { WindowedList, type WindowedListHandle } from '@/components/primitives/WindowedList'
 import { usePagedItems } from '@/hooks/usePagedItems'
 import { useStableOrder } from '@/hooks/useStableOrder'
 import { getItemKey, type CatalogItem, type PagedList } from '@/lib/catalogItem'
 import type { FocusPriority } from '@/lib/FocusTracker'
 import { openItem } from '@/navigation/actions'
-import { createStyles, useScale } from '@/tokens/styles'
-import { layout } from '@/tokens/theme'
 import { CardMenu } from './CardMenu'
 
 /** How many cards of a row, or lines of a grid, fit on the screen. */
 const VISIBLE_LINE_COUNTS = { row: 7, grid: 3 }
-/** `onEndReached` comes about four cards before the end, which is too late for a held arrow. */
-const LOOKAHEAD_CARD_COUNT = 20
+/** The next page must arrive before a held arrow passes this many cards. */
+const LOOKAHEAD_CARD_COUNT = 12
 
 /** The callbacks must keep their identity between renders, or every card renders again. */
 export type CardListProps = {
@@ -53,32 +49,31 @@ export function CardList({
   onItemPress = openItem,
   onItemLongPress,
 }: Props) {
-  const styles = useStyles()
-  const scale = useScale()
   const [menuItem, setMenuItem] = useState<CatalogItem | null>(null)
-  const isRow = columnCount === undefined
+  const listRef = useRef<WindowedListHandle>(null)
   const cardsPerLine = columnCount ?? 1
-  const visibleLineCount = VISIBLE_LINE_COUNTS[isRow ? 'row' : 'grid']
+  const visibleLineCount = VISIBLE_LINE_COUNTS[columnCount === undefined ? 'row' : 'grid']
 
   const { items, isEmpty, loadUpTo } = usePagedItems(list, cardsPerLine, excludedKeys)
   const cardSize = getCardSize(items[0]?.kind ?? 'live', cardWidth)
-  const lineLength = ((isRow ? cardSize.width : cardSize.height) + CARD_GAP) * scale
-  const { listRef, orderedItems, indexShift, mount, recordFocus } = useStableOrder(items, {
+  const { orderedItems, focusedIndex, indexShift, recordFocus } = useStableOrder(items, {
     visibleCount: visibleLineCount * cardsPerLine,
-    getScrollOffset: (index) => Math.floor(index / cardsPerLine) * lineLength,
+    scrollToIndex: (index) => listRef.current?.scrollToIndex(index),
   })
-  const initialLineIndex = Math.floor(mount.index / cardsPerLine)
 
+  const loadAhead = useCallback(
+    (itemCount: number) => loadUpTo(itemCount + LOOKAHEAD_CARD_COUNT),
+    [loadUpTo],
+  )
   const handleFocus = useCallback(
-    (item: CatalogItem, index: number) => {
+    (item: CatalogItem) => {
       recordFocus(item)
-      if (index > 0) loadUpTo(index + LOOKAHEAD_CARD_COUNT)
       onItemFocus?.(item)
     },
-    [recordFocus, loadUpTo, onItemFocus],
+    [recordFocus, onItemFocus],
   )
-  const renderCard = useCallback<ListRenderItem<CatalogItem>>(
-    ({ item, index }) => (
+  const renderCard = useCallback(
+    (item: CatalogItem, index: number) => (
       <CatalogCard
         item={item}
         index={index + indexShift}
@@ -95,30 +90,17 @@ export function CardList({
   const cards = (
     <>
       {header}
-      <FocusGroup trap={['right']} style={!isRow && styles.grid}>
-        <FlatList
-          key={mount.key}
-          {...LIST_PROPS[isRow ? 'horizontal' : 'vertical']}
-          ref={listRef}
-          data={orderedItems}
-          renderItem={renderCard}
-          keyExtractor={getItemKey}
-          numColumns={columnCount}
-          getItemLayout={(_items, index) => ({
-            index,
-            length: lineLength,
-            offset: index * lineLength,
-          })}
-          // The first lines are mounted anyway, and so short a list may be unable to scroll.
-          initialScrollIndex={initialLineIndex < visibleLineCount ? undefined : initialLineIndex}
-          initialNumToRender={visibleLineCount}
-          windowSize={3}
-          // FlatList reports its end again only after it has grown by a line.
-          onEndReached={() => loadUpTo(items.length + cardsPerLine)}
-          onEndReachedThreshold={2}
-          contentContainerStyle={styles.content}
-        />
-      </FocusGroup>
+      <WindowedList
+        ref={listRef}
+        items={orderedItems}
+        getKey={getItemKey}
+        renderItem={renderCard}
+        columnCount={columnCount}
+        cellSize={{ width: cardSize.width + CARD_GAP, height: cardSize.height + CARD_GAP }}
+        windowRadius={visibleLineCount}
+        focusedIndex={focusedIndex}
+        onItemsNeeded={loadAhead}
+      />
     </>
   )
   return (
@@ -128,12 +110,3 @@ export function CardList({
     </>
   )
 }
-
-const useStyles = createStyles({
-  grid: { flex: 1 },
-  content: {
-    paddingTop: layout.focusInset,
-    paddingLeft: layout.focusInset,
-    paddingRight: CARD_GAP,
-  },
-})

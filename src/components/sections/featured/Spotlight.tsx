@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react'
+import { useCallback, useRef, useState } from 'react'
 import { FlatList, View } from 'react-native'
 import { CardFocusContext } from '@/components/features/catalog/CardFocusReporter'
 import { MediaSummary } from '@/components/features/catalog/MediaSummary'
@@ -28,9 +28,13 @@ export function Spotlight({ streams }: Props) {
   const scale = useScale()
   const [selection, setSelection] = useState({ key: '', hasFocus: false })
   const [menuItem, setMenuItem] = useState<LiveItem | null>(null)
-  const { listRef, orderedItems, indexShift, recordFocus } = useStableOrder(streams, {
+  const listRef = useRef<FlatList<LiveItem>>(null)
+  const { orderedItems, indexShift, recordFocus } = useStableOrder(streams, {
     visibleCount: streams.length,
-    getScrollOffset: (index) => Math.max(0, index - CENTER_INDEX) * THUMBNAIL_STRIDE * scale,
+    scrollToIndex(index) {
+      const offset = Math.max(0, index - CENTER_INDEX) * THUMBNAIL_STRIDE * scale
+      listRef.current?.scrollToOffset({ offset, animated: false })
+    },
   })
 
   const trackFocus = useCallback(
