@@ -95,7 +95,7 @@ export function listCardTitles(prefix: string): string[] {
 /** Sends the events of a list of `contentLength` that is laid out and scrolled to `offset`. */
 export async function scrollList(card: Element, offset: number, contentLength: number) {
   let list = card
-  while (list.parent && !list.props.onContentSizeChange) list = list.parent
+  while (list.parent && !list.props.onScroll) list = list.parent
   const nativeEvent = {
     layout: { x: 0, y: 0, ...VIEWPORT },
     layoutMeasurement: VIEWPORT,
@@ -104,10 +104,10 @@ export async function scrollList(card: Element, offset: number, contentLength: n
   }
   await runAction(() => {
     list.props.onLayout({ nativeEvent })
-    list.props.onContentSizeChange(contentLength, contentLength)
+    list.props.onContentSizeChange?.(contentLength, contentLength)
     fireEvent.scroll(list, { nativeEvent, timeStamp: Date.now() })
   })
-  // FlatList mounts the cards around the viewport in batches.
+  // RowList mounts the rows around the viewport in batches.
   await advanceTime(LIST_SETTLE_MS)
   await advanceTime(LIST_SETTLE_MS)
 }

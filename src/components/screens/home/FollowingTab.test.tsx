@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
-import { FlatList } from 'react-native'
 import type { Video } from '@/api/schema.gen'
+import { WindowedList } from '@/components/primitives/WindowedList'
 import { REFRESH_INTERVAL_MS } from '@/hooks/useScreenQuery'
 import { createFollowsPage, createSignedInServices } from '@/testing/accounts'
 import { createNumbers, getCard, hideChannel } from '@/testing/catalog'
@@ -59,8 +59,8 @@ describe('rows', () => {
 
     await openTab()
 
-    const liveRow = screen.UNSAFE_getAllByType(FlatList).find(({ props }) => props.horizontal)
-    expect(liveRow?.props.data).toHaveLength(230)
+    const [liveRow] = screen.UNSAFE_getAllByType(WindowedList)
+    expect(liveRow?.props.items).toHaveLength(230)
   })
 
   it('shows a focused game in the header', async () => {
@@ -179,8 +179,8 @@ describe('videos', () => {
 
     await openTab()
 
-    const rows = screen.UNSAFE_getAllByType(FlatList).filter(({ props }) => props.horizontal)
-    expect(rows[1]?.props.data).toMatchObject([{ id: 'video-1' }])
+    const rows = screen.UNSAFE_getAllByType(WindowedList)
+    expect(rows[1]?.props.items).toMatchObject([{ id: 'video-1' }])
   })
 
   it('loads on Retry after an error', async () => {

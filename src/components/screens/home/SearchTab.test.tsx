@@ -1,11 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native'
-import { FlatList } from 'react-native'
 import { Focusable } from '@/components/primitives/Focusable'
 import { REFRESH_INTERVAL_MS } from '@/hooks/useScreenQuery'
 import { openHomeTab } from '@/navigation/actions'
 import { loadProfile } from '@/stores/profileStore'
 import { addRecentSearch } from '@/stores/recentSearchStore'
-import { hideChannel } from '@/testing/catalog'
+import { hideChannel, scrollList } from '@/testing/catalog'
 import { focusTab, getButton, pressButton } from '@/testing/controls'
 import { createChannel, createGame, createPage, createStream } from '@/testing/fixtures'
 import { pressKeyboardKeys, typeText } from '@/testing/keyboard'
@@ -123,7 +122,7 @@ describe.each([
     await searchFor('ne')
     await focusTab(tab)
 
-    await runAction(() => fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached'))
+    await scrollList(screen.getByText(`${title}7`), 0, 0)
 
     expect(screen.getByText(`${title}8`)).toBeOnTheScreen()
     expect(services.api.getRequests(route)).toMatchObject([

@@ -25,13 +25,13 @@ beforeEach(async () => {
 const scrollToIndex = (index: number) =>
   scrollList(getCard('Stream 1'), index * CARD_STRIDE, CARD_COUNT * CARD_STRIDE)
 
-it('renders two cards again for an arrow key', async () => {
+it('renders two cards again for an arrow key, and mounts one', async () => {
   const earlierProps = new Set(listCards('Stream').map((card) => card.props))
 
   await moveFocusTo(getCard('Stream 2'))
 
   const renderedCards = listCards('Stream').filter((card) => !earlierProps.has(card.props))
-  expect(renderedCards.map(getCardTitle)).toEqual(['Stream 1', 'Stream 2'])
+  expect(renderedCards.map(getCardTitle)).toEqual(['Stream 1', 'Stream 2', 'Stream 8'])
 })
 
 it('sends no request while focus is moving', async () => {
@@ -63,4 +63,18 @@ it('mounts no more cards at the 900th of 1,000 than at the 100th', async () => {
   expect(actual).toContain('Stream 901')
   expect(actual.length).toBeLessThanOrEqual(earlyCount)
   expect(earlyCount).toBeLessThanOrEqual(21)
+})
+
+it('mounts the next cards as focus moves, before any scroll event', async () => {
+  for (const number of createNumbers(30)) await moveFocusTo(getCard(`Stream ${number}`))
+
+  expect(listCardTitles('Stream')).toEqual(
+    createNumbers(13, 24).map((number) => `Stream ${number}`),
+  )
+})
+
+it('keeps the focused card mounted when a touch scrolls far from it', async () => {
+  await scrollToIndex(100)
+
+  expect(getFocusedLabel()).toMatch(/^Stream 1 /)
 })

@@ -7,12 +7,11 @@ import { useStableOrder } from '@/hooks/useStableOrder'
 import { getItemKey, type CatalogItem, type PagedList } from '@/lib/catalogItem'
 import type { FocusPriority } from '@/lib/FocusTracker'
 import { openItem } from '@/navigation/actions'
+import { layout } from '@/tokens/theme'
 import { CardMenu } from './CardMenu'
 
-/** How many cards of a row, or lines of a grid, fit on the screen. */
-const VISIBLE_LINE_COUNTS = { row: 7, grid: 3 }
 /** The next page must arrive before a held arrow passes this many cards. */
-const LOOKAHEAD_CARD_COUNT = 12
+const LOOKAHEAD_CARD_COUNT = 24
 
 /** The callbacks must keep their identity between renders, or every card renders again. */
 export type CardListProps = {
@@ -52,18 +51,25 @@ export function CardList({
   const [menuItem, setMenuItem] = useState<CatalogItem | null>(null)
   const listRef = useRef<WindowedListHandle>(null)
   const cardsPerLine = columnCount ?? 1
-  const visibleLineCount = VISIBLE_LINE_COUNTS[columnCount === undefined ? 'row' : 'grid']
 
   const { items, isEmpty, loadUpTo } = usePagedItems(list, cardsPerLine, excludedKeys)
   const cardSize = getCardSize(items[0]?.kind ?? 'live', cardWidth)
+  const cellSize = { width: cardSize.width + CARD_GAP, height: cardSize.height + CARD_GAP }
+  // A scrolling row shows a part of a card at each end.
+  const visibleLineCount =
+    columnCount === undefined
+      ? Math.ceil(layout.frameWidth / cellSize.width) + 1
+      : Math.ceil(layout.frameHeight / cellSize.height)
   const { orderedItems, focusedIndex, indexShift, recordFocus } = useStableOrder(items, {
     visibleCount: visibleLineCount * cardsPerLine,
     scrollToIndex: (index) => listRef.current?.scrollToIndex(index),
   })
 
+  // A list that is still at its start costs no request beyond those that fill the screen.
+  const lookaheadCount = focusedIndex > 0 ? LOOKAHEAD_CARD_COUNT : 0
   const loadAhead = useCallback(
-    (itemCount: number) => loadUpTo(itemCount + LOOKAHEAD_CARD_COUNT),
-    [loadUpTo],
+    (itemCount: number) => loadUpTo(itemCount + lookaheadCount),
+    [loadUpTo, lookaheadCount],
   )
   const handleFocus = useCallback(
     (item: CatalogItem) => {
@@ -96,7 +102,7 @@ export function CardList({
         getKey={getItemKey}
         renderItem={renderCard}
         columnCount={columnCount}
-        cellSize={{ width: cardSize.width + CARD_GAP, height: cardSize.height + CARD_GAP }}
+        cellSize={cellSize}
         windowRadius={visibleLineCount}
         focusedIndex={focusedIndex}
         onItemsNeeded={loadAhead}
