@@ -103,3 +103,13 @@ it('moves and resizes the small stream', async () => {
 
   expect(getVideoAreas()[1]).toHaveStyle({ left: 40, top: 378, width: 240 })
 })
+
+it('moves itself opposite the small stream while chat is hidden', async () => {
+  await renderPlayer()
+  await pressControl('Mode')
+  await chooseOption('Picture-in-picture')
+
+  await stepOption('Corner', 'left')
+
+  expect(screen.getByLabelText('Mode')).toHaveStyle({ right: 0 })
+})
