@@ -18,32 +18,31 @@ type StableOrder<Item> = {
 
 /**
  * Applies a change of `items` without moving anything under the focus: the cards up to the last
- * focused one, and the `visibleCount` after it, keep their order.
+ * focused one, and the `visibleCount` after it, keep their order. `items` must keep its identity
+ * between renders.
  */
 export function useStableOrder<Item extends CatalogItem>(
   items: Item[],
   { visibleCount, scrollToIndex }: Options,
 ): StableOrder<Item> {
-  const [orderedItems, setOrderedItems] = useState(items)
+  const [order, setOrder] = useState({ sourceItems: items, orderedItems: items, indexShift: 0 })
   const [focusedItem, setFocusedItem] = useState<CatalogItem>()
-  const [indexShift, setIndexShift] = useState(0)
+  const { sourceItems, orderedItems, indexShift } = order
   const focusedIndex = focusedItem ? findItemIndex(orderedItems, focusedItem) : 0
 
-  const applyItems = useEffectEvent((newItems: Item[]) => {
-    if (!focusedItem) return setOrderedItems(newItems)
-
-    const newOrder = pinOrder(newItems, orderedItems.slice(0, focusedIndex + 1 + visibleCount))
-    const anchorItem = findNearestRemainingItem(orderedItems, focusedIndex, newOrder)
-    const newIndex = anchorItem ? findItemIndex(newOrder, anchorItem) : 0
+  if (items !== sourceItems) {
+    const pinnedCount = focusedItem ? focusedIndex + 1 + visibleCount : 0
+    const newOrder = pinOrder(items, orderedItems.slice(0, pinnedCount))
+    const anchorItem = focusedItem && findNearestRemainingItem(orderedItems, focusedIndex, newOrder)
+    const removedCount = focusedIndex - (anchorItem ? findItemIndex(newOrder, anchorItem) : 0)
     setFocusedItem(anchorItem)
-    setOrderedItems(newOrder)
-    // Cards before the focused one have left the list.
-    if (newIndex !== focusedIndex) {
-      setIndexShift(indexShift + focusedIndex - newIndex)
-      scrollToIndex(newIndex)
-    }
-  })
-  useLayoutEffect(() => applyItems(items), [items])
+    setOrder({ sourceItems: items, orderedItems: newOrder, indexShift: indexShift + removedCount })
+  }
+
+  const scrollToFocus = useEffectEvent(() => scrollToIndex(focusedIndex))
+  useLayoutEffect(() => {
+    if (indexShift !== 0) scrollToFocus()
+  }, [indexShift])
 
   return { orderedItems, focusedIndex, indexShift, recordFocus: setFocusedItem }
 }

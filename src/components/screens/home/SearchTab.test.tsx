@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { Focusable } from '@/components/primitives/Focusable'
 import { REFRESH_INTERVAL_MS } from '@/hooks/useScreenQuery'
 import { openHomeTab } from '@/navigation/actions'
