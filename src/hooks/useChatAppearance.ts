@@ -21,21 +21,23 @@ export type ChatAppearance = {
 // Text clips by default.
 function createLineStyles(fontSize: number, scale: number, hasShadow: boolean) {
   const em = fontSize * scale
+  // A wider blur spreads the shadow too thin to outline small text on bright video.
   const shadow = hasShadow
     ? {
         textShadowColor: colors.videoBackground,
-        textShadowOffset: { width: 0, height: scale },
-        textShadowRadius: 3 * scale,
+        textShadowOffset: { width: scale, height: scale },
+        textShadowRadius: scale,
       }
     : {}
   const font = { fontFamily: fonts.regular, textAlign: 'left', ...shadow } as const
+  const secondaryColor = textColors.dark[hasShadow ? 'primary' : 'muted']
   return StyleSheet.create({
     shadow,
     padding: { paddingHorizontal: LINE_PADDING_X * scale, paddingVertical: LINE_PADDING_Y * scale },
     text: { ...font, fontSize: em, color: textColors.dark.primary, overflow: 'visible' },
-    caption: { ...font, flex: 1, fontSize: 0.86 * em, color: textColors.dark.muted },
+    caption: { ...font, flex: 1, fontSize: 0.86 * em, color: secondaryColor },
     captionRow: { flexDirection: 'row', gap: 0.45 * em, paddingVertical: 0.2 * em },
-    timestamp: { fontSize: 0.86 * em, color: textColors.dark.muted },
+    timestamp: { fontSize: 0.86 * em, color: secondaryColor },
     badgeCell: { width: em, height: 0.87 * em },
     badge: { position: 'absolute', width: em, height: em, borderRadius: 0.15 * em },
     emoteCell: { height: 1.15 * em },
