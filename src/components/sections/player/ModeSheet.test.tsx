@@ -113,3 +113,12 @@ it('moves itself opposite the small stream while chat is hidden', async () => {
 
   expect(screen.getByLabelText('Mode')).toHaveStyle({ right: 0 })
 })
+
+it('moves itself opposite the first slot of the grid', async () => {
+  await renderPlayer()
+  await pressControl('Mode')
+
+  await chooseOption('Multistream')
+
+  expect(screen.getByLabelText('Mode')).toHaveStyle({ right: 0 })
+})

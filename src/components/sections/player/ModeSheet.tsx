@@ -14,6 +14,7 @@ import {
   PIP_CORNERS,
   PIP_SIZES_PCT,
   PLAYER_MODES,
+  type PlayerMode,
 } from '@/lib/settings'
 import type { Player } from '@/stores/playerStore'
 import { useSettings } from '@/stores/settingsStore'
@@ -25,7 +26,12 @@ export function ModeSheet({ player }: Props) {
   const { t } = useTranslation()
   const styles = useStyles()
   const smallSide = useSettings(({ pipCorner }) => (pipCorner.endsWith('Left') ? 'left' : 'right'))
-  const visibleSide = player.session.mode === 'pip' && !player.isChatVisible ? smallSide : undefined
+  // The grid fills from its top left slot.
+  const streamSides: Partial<Record<PlayerMode, 'left' | 'right'>> = {
+    pip: smallSide,
+    multi: 'left',
+  }
+  const visibleSide = player.isChatVisible ? undefined : streamSides[player.session.mode]
   return (
     <SheetOppositeChat
       visibleSide={visibleSide}
