@@ -13,15 +13,25 @@ type Toast = {
   isNotification?: boolean
 }
 
-type ToastState = { queue: Toast[]; isLowered: boolean }
+type ToastState = { queue: Toast[]; isLowered: boolean; isInset: boolean }
 
 /** The first toast of the queue is on screen. */
-export const useToastStore = create<ToastState>(() => ({ queue: [], isLowered: false }))
+export const useToastStore = create<ToastState>(() => ({
+  queue: [],
+  isLowered: false,
+  isInset: false,
+}))
 
 /** Moves toasts below a row of buttons in their corner, until the returned function is called. */
 export function lowerToasts(): () => void {
   useToastStore.setState({ isLowered: true })
   return () => useToastStore.setState({ isLowered: false })
+}
+
+/** Moves toasts to the left of one button in their corner, until the returned function is called. */
+export function insetToasts(): () => void {
+  useToastStore.setState({ isInset: true })
+  return () => useToastStore.setState({ isInset: false })
 }
 
 export function showToast(toast: Toast): void {

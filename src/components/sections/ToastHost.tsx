@@ -18,6 +18,7 @@ export function ToastHost() {
   const animation = useMotion(fadeIn)
   const toast = useToastStore((state) => state.queue[0])
   const isLowered = useToastStore((state) => state.isLowered)
+  const isInset = useToastStore((state) => state.isInset)
   useEffect(() => {
     if (!toast) return
     const timer = setTimeout(dismissToast, TOAST_DURATION_MS)
@@ -32,7 +33,7 @@ export function ToastHost() {
         accessible
         role="alert"
         aria-live="polite"
-        style={[styles.toast, isLowered && styles.lowered, animation]}
+        style={[styles.toast, isLowered && styles.lowered, isInset && styles.inset, animation]}
       >
         {toast.imageUrl ? (
           <Avatar url={toast.imageUrl} size={36} />
@@ -59,10 +60,10 @@ const useStyles = createStyles({
     position: 'absolute',
     top: layout.overscanY,
     right: layout.overscanX,
-    width: 330,
     pointerEvents: 'none',
   },
   toast: {
+    width: 330,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -73,5 +74,6 @@ const useStyles = createStyles({
     backgroundColor: colors.raised,
   },
   lowered: { marginTop: layout.buttonHeight + spacing.lg },
+  inset: { marginRight: 160 },
   text: { flex: 1 },
 })

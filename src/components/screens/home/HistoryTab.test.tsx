@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import type { HistoryEntry } from '@/lib/history'
 import { navigationRef, openHomeTab } from '@/navigation/actions'
+import { showToast } from '@/stores/toastStore'
 import { focusTab, getButton, pressButton, pressMenuItem } from '@/testing/controls'
 import {
   createClipItem,
@@ -326,5 +327,24 @@ describe('a live entry', () => {
     await advanceTime(500)
 
     expect(navigationRef.getCurrentRoute()?.name).toBe('Home')
+  })
+})
+
+describe('toasts', () => {
+  it('appear to the left of Delete all', async () => {
+    await openHistory(createVideoEntries(1))
+
+    await runAction(() => showToast({ title: 'Channel1 is live' }))
+
+    expect(screen.getByRole('alert')).toHaveStyle({ marginRight: 160 })
+  })
+
+  it('return to their corner while the Player covers History', async () => {
+    await openHistory(createVideoEntries(1))
+    await pressOk()
+
+    await runAction(() => showToast({ title: 'Channel1 is live' }))
+
+    expect(screen.getByRole('alert')).not.toHaveStyle({ marginRight: 160 })
   })
 })

@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { DeleteHistoryDialog } from '@/components/features/history/DeleteHistoryDialog'
@@ -7,9 +7,11 @@ import { StatusMessage } from '@/components/primitives/StatusMessage'
 import { TabBar } from '@/components/primitives/TabBar'
 import { HistoryList } from '@/components/sections/history/HistoryList'
 import { TabLayout } from '@/components/sections/home/TabLayout'
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible'
 import { HISTORY_KINDS, type HistoryEntry } from '@/lib/history'
 import { openHomeTab } from '@/navigation/actions'
 import { getLastWatchedKind, useHasHistory, useHistoryEntries } from '@/stores/historyStore'
+import { insetToasts } from '@/stores/toastStore'
 import { createStyles } from '@/tokens/styles'
 import { colors, layout, spacing } from '@/tokens/theme'
 
@@ -22,6 +24,8 @@ export function HistoryTab() {
   const [deletionTarget, setDeletionTarget] = useState<HistoryEntry | 'all' | null>(null)
   const entries = useHistoryEntries(kind)
   const hasHistory = useHasHistory()
+  const isDeleteAllVisible = useIsScreenVisible() && hasHistory
+  useEffect(() => (isDeleteAllVisible ? insetToasts() : undefined), [isDeleteAllVisible])
 
   return (
     <TabLayout title={t('common.menu.history')}>
