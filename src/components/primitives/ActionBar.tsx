@@ -10,15 +10,26 @@ type Props = {
   /** Applies to the first action. */
   focusPriority?: FocusPriority
   isCentered?: boolean
+  /** Omits the icons, which leaves their width to the labels. */
+  isCompact?: boolean
 }
 
-export function ActionBar({ actions, focusPriority = 'default', isCentered = false }: Props) {
+export function ActionBar({
+  actions,
+  focusPriority = 'default',
+  isCentered = false,
+  isCompact = false,
+}: Props) {
   const styles = useStyles()
   return (
     <FocusGroup style={[styles.bar, isCentered && styles.centered]}>
       {actions.map((action, index) => (
         <View key={action.label} style={styles.action}>
-          <Button {...action} focusPriority={index === 0 ? focusPriority : undefined} />
+          <Button
+            {...action}
+            icon={isCompact ? undefined : action.icon}
+            focusPriority={index === 0 ? focusPriority : undefined}
+          />
         </View>
       ))}
     </FocusGroup>

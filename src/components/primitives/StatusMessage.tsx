@@ -15,10 +15,18 @@ type Props = {
   body: string
   actions?: Action[]
   focusPriority?: FocusPriority
+  hasCompactActions?: boolean
 }
 
 /** The empty, error, offline or rate-limited state of a screen or region. */
-export function StatusMessage({ icon, title, body, actions, focusPriority }: Props) {
+export function StatusMessage({
+  icon,
+  title,
+  body,
+  actions,
+  focusPriority,
+  hasCompactActions,
+}: Props) {
   const styles = useStyles()
   return (
     <View style={styles.message} aria-live="polite">
@@ -31,7 +39,14 @@ export function StatusMessage({ icon, title, body, actions, focusPriority }: Pro
       <Text tone="muted" align="center" style={styles.body}>
         {body}
       </Text>
-      {actions && <ActionBar actions={actions} focusPriority={focusPriority} isCentered />}
+      {actions && (
+        <ActionBar
+          actions={actions}
+          focusPriority={focusPriority}
+          isCentered
+          isCompact={hasCompactActions}
+        />
+      )}
     </View>
   )
 }

@@ -9,12 +9,18 @@ import { StatusMessage } from '@/components/primitives/StatusMessage'
 import type { PlayerSectionProps } from './props'
 import { StreamEndMessage } from './StreamEndMessage'
 
+/** In a narrower slot, a row of four buttons fits only without their icons. */
+const MIN_WIDTH_WITH_ICONS = 620
+
+type Props = PlayerSectionProps & { width: number }
+
 /** Replaces the main video once it has ended or failed. */
-export function MainSlotMessage({ player, focused }: PlayerSectionProps) {
+export function MainSlotMessage({ player, focused, width }: Props) {
   const { t } = useTranslation()
   const { item, slotIndex, controller } = focused
   const failure = useStore(controller.store, (state) => state.failure)
   const isOnlyStream = player.playbacks.length === 1
+  const hasCompactActions = width < MIN_WIDTH_WITH_ICONS
 
   const pickerAction: Action = {
     label: t('player.otherStreams'),
@@ -36,6 +42,7 @@ export function MainSlotMessage({ player, focused }: PlayerSectionProps) {
         <StreamEndMessage
           stream={item}
           otherActions={isOnlyStream ? [pickerAction] : [pickerAction, closeAction]}
+          hasCompactActions={hasCompactActions}
           onStreamReturn={(stream) => {
             player.updateItem(stream)
             controller.retry()
@@ -51,6 +58,7 @@ export function MainSlotMessage({ player, focused }: PlayerSectionProps) {
       <StatusMessage
         {...getStopText(item, failure)}
         actions={[restartAction, pickerAction, closeAction]}
+        hasCompactActions={hasCompactActions}
       />
     )
   }

@@ -49,7 +49,7 @@ export function PlayerStage({ player, focused, layout }: Props) {
           )
         })}
       </View>
-      <SlotControls player={player} layout={layout} />
+      <SlotControls player={player} layout={layout} hasMessage={hasMessage} />
       {layout.chat && (
         <View testID="chat-area" style={[styles.chat, scaleRect(layout.chat, scale), chatColor]}>
           <ChatPanel

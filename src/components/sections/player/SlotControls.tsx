@@ -24,10 +24,10 @@ const DIM_TIMEOUT_MS = 3000
 /** A narrower slot has room for neither wide margins nor a sentence. */
 const MIN_REGULAR_WIDTH = 400
 
-type Props = { player: Player; layout: PlayerLayout }
+type Props = { player: Player; layout: PlayerLayout; hasMessage: boolean }
 
 /** Lies over the videos. Controls belong to positions, so focus stays when a stream changes. */
-export function SlotControls({ player, layout }: Props) {
+export function SlotControls({ player, layout, hasMessage }: Props) {
   const scale = useScale()
   const { isActive, recordActivity } = useRecentActivity(DIM_TIMEOUT_MS, true)
   useRemoteKeys(recordActivity)
@@ -36,15 +36,19 @@ export function SlotControls({ player, layout }: Props) {
   const rects = isSingleStreamMode(mode) ? [layout.clearArea] : layout.slots
   return rects.map((rect, slotIndex) => {
     const playback = findPlayback(player.playbacks, slotIndex)
+    const coversSmallSlot = hasMessage && mode === 'pip' && !isSmallSlot(mode, slotIndex)
     return (
-      <View key={slotIndex} style={[styles.slot, scaleRect(rect, scale)]}>
+      <View
+        key={slotIndex}
+        style={[styles.slot, coversSmallSlot && styles.raised, scaleRect(rect, scale)]}
+      >
         {isSmallSlot(mode, slotIndex) ? (
           <SmallSlot player={player} playback={playback} width={rect.width} isDimmed={!isActive} />
         ) : playback ? (
           <FilledSlot
             player={player}
             playback={playback}
-            isCompact={rect.width < MIN_REGULAR_WIDTH}
+            width={rect.width}
             isDimmed={!isActive}
             onFocus={recordActivity}
           />
@@ -59,17 +63,18 @@ export function SlotControls({ player, layout }: Props) {
 type FilledSlotProps = {
   player: Player
   playback: SlotPlayback
-  isCompact: boolean
+  width: number
   isDimmed: boolean
   onFocus: () => void
 }
 
-function FilledSlot({ player, playback, isCompact, isDimmed, onFocus }: FilledSlotProps) {
+function FilledSlot({ player, playback, width, isDimmed, onFocus }: FilledSlotProps) {
   const { t } = useTranslation()
   const { item, slotIndex, controller } = playback
   const { mode, focusedSlotIndex } = player.session
   const isAudible = slotIndex === focusedSlotIndex
   const isInGrid = mode === 'multi'
+  const isCompact = width < MIN_REGULAR_WIDTH
   const pipCorner = useSettings((settings) => settings.pipCorner)
   const labelSide = mode === 'pip' && pipCorner === 'bottomLeft' ? 'right' : 'left'
 
@@ -77,7 +82,7 @@ function FilledSlot({ player, playback, isCompact, isDimmed, onFocus }: FilledSl
     return isInGrid ? (
       <GridSlotMessage player={player} playback={playback} isCompact={isCompact} />
     ) : (
-      <MainSlotMessage key={getItemKey(item)} player={player} focused={playback} />
+      <MainSlotMessage key={getItemKey(item)} player={player} focused={playback} width={width} />
     )
   }
   return (
@@ -123,4 +128,7 @@ function EmptySlot({ onPress }: { onPress: () => void }) {
   )
 }
 
-const styles = StyleSheet.create({ slot: { position: 'absolute' } })
+const styles = StyleSheet.create({
+  slot: { position: 'absolute' },
+  raised: { zIndex: 1, pointerEvents: 'box-none' },
+})

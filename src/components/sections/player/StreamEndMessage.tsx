@@ -13,11 +13,18 @@ const WAIT_POLL_INTERVAL_MS = 20_000
 type Props = {
   stream: LiveItem
   otherActions: Action[]
+  hasCompactActions: boolean
   onStreamReturn: (stream: LiveItem) => void
   onOpenBroadcast: (video: VideoItem) => void
 }
 
-export function StreamEndMessage({ stream, otherActions, onStreamReturn, onOpenBroadcast }: Props) {
+export function StreamEndMessage({
+  stream,
+  otherActions,
+  hasCompactActions,
+  onStreamReturn,
+  onOpenBroadcast,
+}: Props) {
   const { t } = useTranslation()
   const [isWaiting, setIsWaiting] = useState(false)
   useStreamPolling(stream, {
@@ -42,13 +49,14 @@ export function StreamEndMessage({ stream, otherActions, onStreamReturn, onOpenB
   }
   actions.push(...otherActions)
 
-  if (!isWaiting) return <StatusMessage {...getStopText(stream, null)} actions={actions} />
+  const actionProps = { actions, hasCompactActions }
+  if (!isWaiting) return <StatusMessage {...getStopText(stream, null)} {...actionProps} />
   return (
     <StatusMessage
       icon="clock"
       title={t('player.waiting.title', { name: stream.displayName })}
       body={t('player.waiting.body')}
-      actions={actions}
+      {...actionProps}
     />
   )
 }
