@@ -4,7 +4,7 @@ import { FocusGroup } from '@/components/primitives/FocusGroup'
 import { StatusMessage } from '@/components/primitives/StatusMessage'
 import { useSettings } from '@/stores/settingsStore'
 import { createStyles } from '@/tokens/styles'
-import { layout, spacing } from '@/tokens/theme'
+import { layout } from '@/tokens/theme'
 
 type Props = { hasFollows: boolean }
 
@@ -26,8 +26,8 @@ export function NoLiveFollows({ hasFollows }: Props) {
 
 const useStyles = createStyles({
   region: {
-    height: 256,
+    // The height of the row of streams that replaces it, so that the rows below keep their offsets.
+    height: 210,
     paddingRight: layout.overscanX - layout.focusInset,
-    paddingBottom: spacing.xxxl,
   },
 })

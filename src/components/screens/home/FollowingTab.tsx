@@ -12,6 +12,9 @@ import { TabTitle } from '@/components/sections/home/TabTitle'
 import { useFollows, type Follows } from '@/hooks/useFollows'
 import { useVisibleItems } from '@/hooks/useVisibleItems'
 
+/** Lets the last row scroll to the top, where it stays in view when the hero shortens the list. */
+const END_PADDING_WITHOUT_HERO = 264
+
 export function FollowingTab() {
   const { t } = useTranslation()
   const query = useFollows()
@@ -24,7 +27,7 @@ export function FollowingTab() {
         initialItem={firstStream}
         fallbackHeader={<TabTitle title={t('common.menu.following')} />}
       >
-        <RowList>
+        <RowList endPadding={firstStream ? undefined : END_PADDING_WITHOUT_HERO}>
           {firstStream ? (
             <CardRow title={t('follows.rows.live')} list={streams} focusPriority="default" />
           ) : (
