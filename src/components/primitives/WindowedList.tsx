@@ -12,7 +12,7 @@ import { listWindowIndexes } from '@/lib/listWindow'
 import type { Direction } from '@/services/remote/types'
 import { useServices } from '@/services/services'
 import { useScale } from '@/tokens/styles'
-import { layout } from '@/tokens/theme'
+import { layout, spacing } from '@/tokens/theme'
 import { FocusGroup } from './FocusGroup'
 import { LIST_PROPS } from './listProps'
 
@@ -110,8 +110,9 @@ export function WindowedList<Item>({
 
   const lastIndex = items.length - 1
   const contentSize = {
-    width: isRow ? inset + getLeft(lastIndex) + cellWidth + inset : undefined,
-    height: inset + getTop(lastIndex) + cellHeight,
+    width: isRow ? inset + getLeft(lastIndex) + cellWidth + spacing.lg : undefined,
+    // The last line of a grid must end above the edge that a TV may crop.
+    height: inset + getTop(lastIndex) + cellHeight + (isRow ? 0 : inset),
   }
   return (
     <FocusGroup trap={trap} style={!isRow && { flex: 1 }}>
