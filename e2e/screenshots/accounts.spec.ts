@@ -110,6 +110,11 @@ test('Following', async ({ page, remote, platform }) => {
   await saveScreenshot(page, 'following-empty')
   await remote.moveDownTo(getButton(page, /^endgame_eli/))
   await saveScreenshot(page, 'following-empty-channels')
+  await platform.sendControl('POST', '/polls')
+  await platform.sendControl('PATCH', '/channels/1037', { isLive: true })
+  await platform.sendControl('POST', '/polls')
+  await expect(page.getByRole('heading', { name: 'endgame_eli' })).toBeVisible()
+  await saveScreenshot(page, 'following-first-stream')
 })
 
 test('followed games', async ({ page, remote, platform, request }) => {

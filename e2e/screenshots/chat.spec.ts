@@ -4,6 +4,7 @@ import { expect, getButton, launchApp, saveScreenshot, test } from '../support/f
 import { pressKeyboardKeys, typeText } from '../support/keyboard'
 import { openFirstStream, selectControl } from '../support/player'
 import { openSettingsSection } from '../support/settings'
+import { waitForPlayback } from '../support/video'
 
 /** Replaces the chat server. The returned function sends events to the app. */
 async function interceptChat(page: Page): Promise<(...events: object[]) => Promise<void>> {
@@ -48,6 +49,17 @@ test('narrowest panel over the video, with no background', async ({ page, remote
   await openFirstStream(page, remote)
   await expect(getChatLines(page).nth(8)).toBeVisible()
   await saveScreenshot(page, 'chat-over-video')
+})
+
+test('clip without chat', async ({ page, remote }) => {
+  await launchApp(page)
+  await remote.holdOk()
+  await remote.press('ok')
+  await remote.moveDownTo(getButton(page, /^Chat said go left/i))
+  await remote.press('ok')
+  await waitForPlayback(page)
+  await expect(page.getByText('This clip has no chat')).toBeVisible()
+  await saveScreenshot(page, 'chat-no-replay')
 })
 
 test('composer', async ({ page, remote, platform }) => {

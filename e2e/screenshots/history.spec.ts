@@ -1,4 +1,11 @@
-import { expect, getButton, launchApp, saveScreenshot, test } from '../support/fixtures'
+import {
+  expect,
+  getButton,
+  launchApp,
+  PHONE_VIEWPORT,
+  saveScreenshot,
+  test,
+} from '../support/fixtures'
 import { seedHistory } from '../support/history'
 import { expectVideoToAdvance } from '../support/video'
 
@@ -23,6 +30,35 @@ test('History', async ({ page, remote }) => {
   await saveScreenshot(page, 'history-live')
   await remote.press('right', 'right')
   await saveScreenshot(page, 'history-empty')
+})
+
+test('failed save', async ({ page, remote }) => {
+  await seedHistory(page, 'vod', CHANNEL_IDS)
+  await launchApp(page)
+  await remote.selectMenuItem('History')
+  await expect(getButton(page, /^The valley/)).toBeFocused()
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('storage quota exceeded', 'QuotaExceededError')
+    }
+  })
+  await remote.holdOk()
+  await expect(getButton(page, 'Cancel')).toBeFocused()
+  await remote.select(page.getByRole('dialog').getByRole('button', { name: /^Delete(?! all)/ }))
+  await expect(page.getByText('Your last change wasn’t saved')).toBeVisible()
+  await saveScreenshot(page, 'history-save-failed')
+})
+
+test.describe('phone', () => {
+  test.use({ viewport: PHONE_VIEWPORT })
+
+  test('History', async ({ page, remote }) => {
+    await seedHistory(page, 'vod', CHANNEL_IDS)
+    await launchApp(page)
+    await remote.selectMenuItem('History')
+    await expect(getButton(page, /^The valley/)).toBeFocused()
+    await saveScreenshot(page, 'history-phone')
+  })
 })
 
 test.describe('German', () => {

@@ -33,6 +33,15 @@ test('error', async ({ page }) => {
   await saveScreenshot(page, 'home-error')
 })
 
+test('crash', async ({ page }) => {
+  await page.route(`${API_URL}/live`, (route) =>
+    route.fulfill({ json: { items: [{ id: '1', title: {} }], nextCursor: null, gameRows: [] } }),
+  )
+  await page.goto(APP_URL)
+  await expect(page.getByText('Something went wrong')).toBeVisible()
+  await saveScreenshot(page, 'crash')
+})
+
 test('rate limited', async ({ page }) => {
   await page.route(`${API_URL}/live`, (route) => route.fulfill({ status: 429 }))
   await page.goto(APP_URL)

@@ -3,14 +3,20 @@ import { en } from '../../src/i18n/en'
 import { es } from '../../src/i18n/es'
 import { signIn } from '../support/accounts'
 import { getChatLines, setChatRate } from '../support/chat'
-import { expect, getButton, launchApp, saveScreenshot, test } from '../support/fixtures'
+import {
+  expect,
+  getButton,
+  launchApp,
+  PHONE_VIEWPORT,
+  saveScreenshot,
+  test,
+} from '../support/fixtures'
 import { typeText } from '../support/keyboard'
 import { expectVideosToAdvance, selectControl } from '../support/player'
 import { storeAppLanguage } from '../support/settings'
 import { setFrameDropRate, waitForPlayback } from '../support/video'
 
 const TV_VIEWPORT = { width: 960, height: 540 }
-const PHONE_VIEWPORT = { width: 844, height: 390 }
 
 /** The images in docs/images are the `en` variant's. */
 const VARIANTS = [

@@ -10,6 +10,7 @@ import { FakePlatform } from './FakePlatform'
 import { Remote } from './Remote'
 
 export const APP_URL = `${PREVIEW_URL}/?api=${API_URL}`
+export const PHONE_VIEWPORT = { width: 844, height: 390 }
 
 type Fixtures = {
   remote: Remote
