@@ -77,6 +77,7 @@ export const fonts = {
   regular: 'InterTight_400Regular',
   medium: 'InterTight_500Medium',
   mono: 'IBMPlexMono_500Medium',
+  system: 'System',
 }
 
 export const typography = {

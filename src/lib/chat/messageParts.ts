@@ -3,9 +3,11 @@ import type { EmoteImage, EmoteIndex } from './emotes'
 
 // React Native takes a text span of only this character for an inline view.
 const OBJECT_REPLACEMENT_CHARACTER = '\ufffc'
+// The app's font has its own monochrome glyphs for these emoji, which would hide the system's.
+const APP_FONT_EMOJI = /[‼⁉↔-↙↩↪⏏Ⓜ▪▶◀☀♥⚠❤⬆⬜]/
 
 export type MessagePart =
-  | { kind: 'text' | 'mention'; text: string }
+  | { kind: 'text' | 'mention' | 'emoji'; text: string }
   /** `layers` is one emote and the zero-width emotes over it. `text` holds their codes. */
   | { kind: 'emote'; text: string; layers: EmoteImage[] }
 
@@ -40,6 +42,7 @@ function appendWords(parts: MessagePart[], text: string, index: EmoteIndex): voi
     const lastPart = parts.at(-1)
     if (emote) appendEmote(parts, emote)
     else if (token.length > 1 && token.startsWith('@')) parts.push({ kind: 'mention', text: token })
+    else if (APP_FONT_EMOJI.test(token)) parts.push({ kind: 'emoji', text: token })
     else if (lastPart?.kind === 'text') lastPart.text += token
     else parts.push({ kind: 'text', text: token })
   }

@@ -19,14 +19,17 @@ export function MessageParts({ parts, appearance }: Props) {
         />
       )
     }
-    return part.kind === 'mention' ? (
-      <Text key={index} style={styles.mention}>
+    return part.kind === 'text' ? (
+      part.text
+    ) : (
+      <Text key={index} style={styles[part.kind]}>
         {part.text}
       </Text>
-    ) : (
-      part.text
     )
   })
 }
 
-const styles = StyleSheet.create({ mention: { fontFamily: fonts.medium } })
+const styles = StyleSheet.create({
+  mention: { fontFamily: fonts.medium },
+  emoji: { fontFamily: fonts.system },
+})

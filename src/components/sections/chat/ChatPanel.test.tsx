@@ -82,6 +82,12 @@ describe('messages', () => {
     expect(screen.getByText('text 1')).toHaveStyle({ color: '#99ffcc' })
   })
 
+  it.each(['⬜', '❤️‍🔥'])('shows %s whole in the system font', async (emoji) => {
+    await showMessages(await renderChat(), createMessage(1, { text: `nice ${emoji} run` }))
+
+    expect(screen.getByText(emoji)).toHaveStyle({ fontFamily: 'System' })
+  })
+
   it('highlights only a message that mentions the viewer', async () => {
     const services = await renderChat({ services: await createSignedInServices() })
 
