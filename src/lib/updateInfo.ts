@@ -5,7 +5,7 @@ export const updateInfoSchema = v.object({
   latestVersion: v.fallback(v.string(), ''),
   downloadUrl: v.fallback(v.string(), ''),
   releaseNotes: v.fallback(v.string(), ''),
-  /** When the server last answered, in milliseconds since the epoch. */
+  /** When the last check started, even if it failed, in milliseconds since the epoch. */
   checkedAt: v.fallback(v.nullable(v.number()), null),
   /** Whether the viewer has closed the pop-up for `latestVersion`. */
   dismissed: v.fallback(v.boolean(), false),

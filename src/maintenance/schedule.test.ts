@@ -89,6 +89,14 @@ describe('update check', () => {
     expect(getCheckCount()).toBe(1)
   })
 
+  it('is not repeated on the same day after a failure', async () => {
+    services.api.setError('GET /app/version', 500, 'internal')
+
+    await launchMaintenance(millisecondsInDay)
+
+    expect(getCheckCount()).toBe(1)
+  })
+
   it('runs again after the clock is set back by a year', async () => {
     await launchMaintenance()
 

@@ -35,7 +35,7 @@ export function startMaintenance(services: Services): () => void {
     clearTimeout(timer)
     timer = setTimeout(() => {
       scheduleRun(millisecondsInHour)
-      // A failed task stays due, so the next run repeats it. Settings reports a manual failure.
+      // A failed cleaning stays due, so the next run repeats it. Settings reports manual failures.
       void Promise.allSettled([cleanIfDue(), checkIfDue()])
     }, delayMs)
   }

@@ -6,10 +6,10 @@ export const useUpdateInfo = createPersistedStore('update', updateInfoSchema)
 
 /** Stores the server's latest release. It rejects with an `ApiError`. */
 export async function checkForUpdate(): Promise<void> {
+  useUpdateInfo.setState({ checkedAt: Date.now() })
   const release = await fetchAppVersion()
   useUpdateInfo.setState(({ latestVersion, dismissed }) => ({
     ...release,
-    checkedAt: Date.now(),
     dismissed: dismissed && release.latestVersion === latestVersion,
   }))
 }
