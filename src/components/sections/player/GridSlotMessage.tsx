@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useStore } from 'zustand'
@@ -5,10 +6,12 @@ import { SlotNotice } from '@/components/features/player/SlotNotice'
 import { getStopText } from '@/components/features/player/stopText'
 import { Button } from '@/components/primitives/Button'
 import { FocusGroup } from '@/components/primitives/FocusGroup'
+import { useStreamPolling } from '@/hooks/useStreamPolling'
 import type { SlotPlayback } from '@/playback/syncPlaybacks'
 import type { Player } from '@/stores/playerStore'
 import { createStyles } from '@/tokens/styles'
 import { fill, spacing } from '@/tokens/theme'
+import { WAIT_POLL_INTERVAL_MS } from './StreamEndMessage'
 
 type Props = { player: Player; playback: SlotPlayback; isCompact: boolean }
 
@@ -19,15 +22,25 @@ export function GridSlotMessage({ player, playback, isCompact }: Props) {
   const { item, slotIndex, controller } = playback
   const failure = useStore(controller.store, (state) => state.failure)
   const { title, body } = getStopText(item, failure)
+  const canWait = !failure && item.kind === 'live'
+  const [isWaiting, setIsWaiting] = useState(false)
+  const waitLabel = t(isWaiting ? 'player.waiting.stop' : 'player.waiting.start')
+  useStreamPolling(item, {
+    intervalMs: isWaiting ? WAIT_POLL_INTERVAL_MS : null,
+    onStream(stream) {
+      player.updateItem(stream)
+      controller.retry()
+    },
+  })
   return (
     // The group fills the slot, so that the arrows find it from every neighbour.
     <FocusGroup onFocus={() => player.focusSlot(slotIndex)} style={fill}>
       <SlotNotice title={title} {...(!isCompact && { label: item.displayName, body })}>
         <View style={[styles.actions, !isCompact && styles.spaced]}>
           <Button
-            label={t('common.retry')}
+            label={canWait ? waitLabel : t('common.retry')}
             focusPriority={slotIndex === player.session.focusedSlotIndex ? 'default' : undefined}
-            onPress={controller.retry}
+            onPress={canWait ? () => setIsWaiting(!isWaiting) : controller.retry}
           />
           <Button
             label={t('player.actions.replace')}

@@ -8,7 +8,7 @@ import { useScreenQuery } from '@/hooks/useScreenQuery'
 import { useStreamPolling } from '@/hooks/useStreamPolling'
 import type { LiveItem, VideoItem } from '@/lib/catalogItem'
 
-const WAIT_POLL_INTERVAL_MS = 20_000
+export const WAIT_POLL_INTERVAL_MS = 20_000
 
 type Props = {
   stream: LiveItem

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native'
 import { navigationRef } from '@/navigation/actions'
 import { createSignedInServices } from '@/testing/accounts'
 import { getButton, pressButton } from '@/testing/controls'
-import { createLivePage } from '@/testing/fixtures'
+import { createLivePage, createPage, createStream } from '@/testing/fixtures'
+import { setPlaybackReplies } from '@/testing/playbackReplies'
 import {
   createLiveItems,
   findNativePlayer,
@@ -214,6 +215,23 @@ describe('controls', () => {
     expect(navigationRef.getCurrentRoute()?.name).toBe('Home')
     expect(video.nativePlayers.map(({ isReleased }) => isReleased)).toEqual([true, true])
   })
+})
+
+it('plays an ended stream again when it returns during Wait', async () => {
+  const services = await renderGrid(1, 2)
+  services.api.setError('POST /playback', 409, 'channel_offline')
+  services.api.setReply('GET /channels/2/live', createPage([]))
+  await runAction(() => findNativePlayer(services, '2').playToEnd())
+  await advanceTime(1000)
+  await pressButton('Wait')
+  setPlaybackReplies(services.api)
+  services.api.setReply('GET /channels/2/live', createPage([createStream(2)]))
+
+  await advanceTime(20_000)
+  await advanceTime(0)
+
+  expect(listPlayingIds(services)).toEqual(['1', '2'])
+  expect(countLoads(services)).toEqual([1, 2])
 })
 
 describe('faults', () => {
