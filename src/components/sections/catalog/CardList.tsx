@@ -10,8 +10,8 @@ import { openItem } from '@/navigation/actions'
 import { layout } from '@/tokens/theme'
 import { CardMenu } from './CardMenu'
 
-/** The next page must arrive before a held arrow passes this many cards. */
-const LOOKAHEAD_CARD_COUNT = 24
+/** Pages must arrive before a held arrow does, so the further focus goes, the more cards load ahead. */
+const LOOKAHEAD = { cardsPerIndex: 4, maxCardCount: 72 }
 
 /** The callbacks must keep their identity between renders, or every card renders again. */
 export type CardListProps = {
@@ -65,8 +65,7 @@ export function CardList({
     scrollToIndex: (index) => listRef.current?.scrollToIndex(index),
   })
 
-  // A list that is still at its start costs no request beyond those that fill the screen.
-  const lookaheadCount = focusedIndex > 0 ? LOOKAHEAD_CARD_COUNT : 0
+  const lookaheadCount = Math.min(focusedIndex * LOOKAHEAD.cardsPerIndex, LOOKAHEAD.maxCardCount)
   const loadAhead = useCallback(
     (itemCount: number) => loadUpTo(itemCount + lookaheadCount),
     [loadUpTo, lookaheadCount],
