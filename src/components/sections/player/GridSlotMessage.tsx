@@ -1,4 +1,3 @@
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useStore } from 'zustand'
@@ -6,12 +5,11 @@ import { SlotNotice } from '@/components/features/player/SlotNotice'
 import { getStopText } from '@/components/features/player/stopText'
 import { Button } from '@/components/primitives/Button'
 import { FocusGroup } from '@/components/primitives/FocusGroup'
-import { useStreamPolling } from '@/hooks/useStreamPolling'
+import { useStreamWait } from '@/hooks/useStreamWait'
 import type { SlotPlayback } from '@/playback/syncPlaybacks'
 import type { Player } from '@/stores/playerStore'
 import { createStyles } from '@/tokens/styles'
 import { fill, spacing } from '@/tokens/theme'
-import { WAIT_POLL_INTERVAL_MS } from './StreamEndMessage'
 
 type Props = { player: Player; playback: SlotPlayback; isCompact: boolean }
 
@@ -23,14 +21,9 @@ export function GridSlotMessage({ player, playback, isCompact }: Props) {
   const failure = useStore(controller.store, (state) => state.failure)
   const { title, body } = getStopText(item, failure)
   const canWait = !failure && item.kind === 'live'
-  const [isWaiting, setIsWaiting] = useState(false)
-  const waitLabel = t(isWaiting ? 'player.waiting.stop' : 'player.waiting.start')
-  useStreamPolling(item, {
-    intervalMs: isWaiting ? WAIT_POLL_INTERVAL_MS : null,
-    onStream(stream) {
-      player.updateItem(stream)
-      controller.retry()
-    },
+  const { waitAction } = useStreamWait(item, (stream) => {
+    player.updateItem(stream)
+    controller.retry()
   })
   return (
     // The group fills the slot, so that the arrows find it from every neighbour.
@@ -38,9 +31,9 @@ export function GridSlotMessage({ player, playback, isCompact }: Props) {
       <SlotNotice title={title} {...(!isCompact && { label: item.displayName, body })}>
         <View style={[styles.actions, !isCompact && styles.spaced]}>
           <Button
-            label={canWait ? waitLabel : t('common.retry')}
+            label={canWait ? waitAction.label : t('common.retry')}
             focusPriority={slotIndex === player.session.focusedSlotIndex ? 'default' : undefined}
-            onPress={canWait ? () => setIsWaiting(!isWaiting) : controller.retry}
+            onPress={canWait ? waitAction.onPress : controller.retry}
           />
           <Button
             label={t('player.actions.replace')}

@@ -1,14 +1,11 @@
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { findPastBroadcast } from '@/api/broadcasts'
 import { getStopText } from '@/components/features/player/stopText'
 import type { Action } from '@/components/primitives/Button'
 import { StatusMessage } from '@/components/primitives/StatusMessage'
 import { useScreenQuery } from '@/hooks/useScreenQuery'
-import { useStreamPolling } from '@/hooks/useStreamPolling'
+import { useStreamWait } from '@/hooks/useStreamWait'
 import type { LiveItem, VideoItem } from '@/lib/catalogItem'
-
-export const WAIT_POLL_INTERVAL_MS = 20_000
 
 type Props = {
   stream: LiveItem
@@ -26,23 +23,13 @@ export function StreamEndMessage({
   onOpenBroadcast,
 }: Props) {
   const { t } = useTranslation()
-  const [isWaiting, setIsWaiting] = useState(false)
-  useStreamPolling(stream, {
-    intervalMs: isWaiting ? WAIT_POLL_INTERVAL_MS : null,
-    onStream: onStreamReturn,
-  })
+  const { isWaiting, waitAction } = useStreamWait(stream, onStreamReturn)
   const { data: broadcast } = useScreenQuery({
     queryKey: ['pastBroadcast', stream.id],
     queryFn: () => findPastBroadcast(stream),
   })
 
-  const actions: Action[] = [
-    {
-      label: t(isWaiting ? 'player.waiting.stop' : 'player.waiting.start'),
-      icon: isWaiting ? 'x' : 'clock',
-      onPress: () => setIsWaiting(!isWaiting),
-    },
-  ]
+  const actions = [waitAction]
   if (broadcast) {
     const label = t('player.ended.watchBroadcast')
     actions.push({ label, icon: 'film', onPress: () => onOpenBroadcast(broadcast) })
