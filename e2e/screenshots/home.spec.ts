@@ -5,6 +5,7 @@ test('Live tab and menu', async ({ page, remote }) => {
   await launchApp(page)
   await saveScreenshot(page, 'home-live')
   await remote.press('down', 'down', 'right')
+  await expect(page.getByRole('heading', { name: 'Time trials on the coast' })).toBeVisible()
   await saveScreenshot(page, 'home-live-scrolled')
   await remote.press('back')
   await saveScreenshot(page, 'home-menu')
