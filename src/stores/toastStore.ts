@@ -13,25 +13,22 @@ type Toast = {
   isNotification?: boolean
 }
 
-type ToastState = { queue: Toast[]; isLowered: boolean; isInset: boolean }
+/** Toasts use the top right corner, unless a screen has a row or a single button there. */
+type ToastPlacement = 'corner' | 'belowRow' | 'besideButton'
+
+type ToastState = { queue: Toast[]; placement: ToastPlacement }
 
 /** The first toast of the queue is on screen. */
-export const useToastStore = create<ToastState>(() => ({
-  queue: [],
-  isLowered: false,
-  isInset: false,
-}))
+export const useToastStore = create<ToastState>(() => ({ queue: [], placement: 'corner' }))
 
-/** Moves toasts below a row of buttons in their corner, until the returned function is called. */
-export function lowerToasts(): () => void {
-  useToastStore.setState({ isLowered: true })
-  return () => useToastStore.setState({ isLowered: false })
-}
-
-/** Moves toasts to the left of one button in their corner, until the returned function is called. */
-export function insetToasts(): () => void {
-  useToastStore.setState({ isInset: true })
-  return () => useToastStore.setState({ isInset: false })
+/** Applies `placement` until the returned function is called. */
+export function setToastPlacement(placement: ToastPlacement): () => void {
+  useToastStore.setState({ placement })
+  return () => {
+    // The next screen can set its placement before the previous screen unmounts.
+    const isCurrent = useToastStore.getState().placement === placement
+    if (isCurrent) useToastStore.setState({ placement: 'corner' })
+  }
 }
 
 export function showToast(toast: Toast): void {

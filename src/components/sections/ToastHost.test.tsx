@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native'
-import { showToast } from '@/stores/toastStore'
+import { setToastPlacement, showToast } from '@/stores/toastStore'
 import { advanceTime, getFocusedLabel, runAction } from '@/testing/remote'
 import { renderApp } from '@/testing/renderApp'
 
 async function showToasts(...titles: string[]) {
   await runAction(() => titles.forEach((title) => showToast({ title })))
 }
+
+beforeEach(() => void setToastPlacement('corner'))
 
 it('shows one toast at a time', async () => {
   await renderApp()
@@ -41,4 +43,25 @@ it('leaves focus where it is', async () => {
   await showToasts('First')
 
   expect(getFocusedLabel()).toBe(expected)
+})
+
+it('returns to the corner when its placement is reset', async () => {
+  const resetPlacement = setToastPlacement('belowRow')
+  await renderApp()
+  await showToasts('First')
+
+  await runAction(resetPlacement)
+
+  expect(screen.getByRole('alert')).not.toHaveStyle({ marginTop: 52 })
+})
+
+it('ignores the reset of a placement that has been replaced', async () => {
+  const resetPreviousPlacement = setToastPlacement('belowRow')
+  setToastPlacement('besideButton')
+  await renderApp()
+  await showToasts('First')
+
+  await runAction(resetPreviousPlacement)
+
+  expect(screen.getByRole('alert')).toHaveStyle({ marginRight: 160 })
 })

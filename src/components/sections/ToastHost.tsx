@@ -11,14 +11,15 @@ import { createStyles } from '@/tokens/styles'
 import { colors, fadeIn, layout, radius, spacing } from '@/tokens/theme'
 
 const TOAST_DURATION_MS = 5000
+/** Fits the longest translation of a screen's corner button, and a gap. */
+const CORNER_BUTTON_WIDTH = 160
 
 /** Shows the queued toasts one at a time. A toast never takes focus. */
 export function ToastHost() {
   const styles = useStyles()
   const animation = useMotion(fadeIn)
   const toast = useToastStore((state) => state.queue[0])
-  const isLowered = useToastStore((state) => state.isLowered)
-  const isInset = useToastStore((state) => state.isInset)
+  const placement = useToastStore((state) => state.placement)
   useEffect(() => {
     if (!toast) return
     const timer = setTimeout(dismissToast, TOAST_DURATION_MS)
@@ -27,13 +28,13 @@ export function ToastHost() {
 
   if (!toast) return null
   return (
-    <FocusTransparentView style={styles.corner}>
+    <FocusTransparentView style={styles.host}>
       <Animated.View
         key={toast.title}
         accessible
         role="alert"
         aria-live="polite"
-        style={[styles.toast, isLowered && styles.lowered, isInset && styles.inset, animation]}
+        style={[styles.toast, styles[placement], animation]}
       >
         {toast.imageUrl ? (
           <Avatar url={toast.imageUrl} size={36} />
@@ -56,7 +57,7 @@ export function ToastHost() {
 }
 
 const useStyles = createStyles({
-  corner: {
+  host: {
     position: 'absolute',
     top: layout.overscanY,
     right: layout.overscanX,
@@ -73,7 +74,8 @@ const useStyles = createStyles({
     borderColor: colors.outline,
     backgroundColor: colors.raised,
   },
-  lowered: { marginTop: layout.buttonHeight + spacing.lg },
-  inset: { marginRight: 160 },
+  corner: {},
+  belowRow: { marginTop: layout.buttonHeight + spacing.lg },
+  besideButton: { marginRight: CORNER_BUTTON_WIDTH },
   text: { flex: 1 },
 })

@@ -7,7 +7,7 @@ import { scaleRect, type Rect } from '@/lib/player/layout'
 import { isSingleStreamMode } from '@/lib/player/session'
 import type { PlayerMode } from '@/lib/settings'
 import { markModeHinted, usePlayerPreferences } from '@/stores/playerPreferencesStore'
-import { lowerToasts } from '@/stores/toastStore'
+import { setToastPlacement } from '@/stores/toastStore'
 import { createStyles, useScale } from '@/tokens/styles'
 import { colors, layout, radius, spacing } from '@/tokens/theme'
 
@@ -29,7 +29,10 @@ export function ModeHints({ mode, isSeekable, area }: Props) {
 
   // The seek indicator and the labels of several streams take the bottom edge.
   const isAtTop = isSeekable || !isSingleStreamMode(mode)
-  useEffect(() => (isAtTop && !isHinted ? lowerToasts() : undefined), [isAtTop, isHinted])
+  useEffect(
+    () => (isAtTop && !isHinted ? setToastPlacement('belowRow') : undefined),
+    [isAtTop, isHinted],
+  )
 
   function listHints(): KeyHint[] {
     const controls: KeyHint = { keys: 'ok', label: t('player.hints.controls') }

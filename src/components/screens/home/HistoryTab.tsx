@@ -11,7 +11,7 @@ import { useIsScreenVisible } from '@/hooks/useIsScreenVisible'
 import { HISTORY_KINDS, type HistoryEntry } from '@/lib/history'
 import { openHomeTab } from '@/navigation/actions'
 import { getLastWatchedKind, useHasHistory, useHistoryEntries } from '@/stores/historyStore'
-import { insetToasts } from '@/stores/toastStore'
+import { setToastPlacement } from '@/stores/toastStore'
 import { createStyles } from '@/tokens/styles'
 import { colors, layout, spacing } from '@/tokens/theme'
 
@@ -25,7 +25,10 @@ export function HistoryTab() {
   const entries = useHistoryEntries(kind)
   const hasHistory = useHasHistory()
   const isDeleteAllVisible = useIsScreenVisible() && hasHistory
-  useEffect(() => (isDeleteAllVisible ? insetToasts() : undefined), [isDeleteAllVisible])
+  useEffect(
+    () => (isDeleteAllVisible ? setToastPlacement('besideButton') : undefined),
+    [isDeleteAllVisible],
+  )
 
   return (
     <TabLayout title={t('common.menu.history')}>

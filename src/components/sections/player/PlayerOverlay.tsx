@@ -10,7 +10,7 @@ import { Layer } from '@/components/primitives/Layer'
 import { useIdleTimeout } from '@/hooks/useIdleTimeout'
 import { useMotion } from '@/hooks/useMotion'
 import { useLayerStore } from '@/stores/layerStore'
-import { lowerToasts } from '@/stores/toastStore'
+import { setToastPlacement } from '@/stores/toastStore'
 import { createStyles } from '@/tokens/styles'
 import { colors, fadeIn, fill, layout } from '@/tokens/theme'
 import { ControlBar } from './ControlBar'
@@ -39,7 +39,7 @@ function OverlayContent({ player, focused }: PlayerSectionProps) {
     isPaused || hasLayerAbove ? undefined : player.closeOverlay,
     HIDE_TIMEOUT_MS,
   )
-  useEffect(() => (hasLayerAbove ? undefined : lowerToasts()), [hasLayerAbove])
+  useEffect(() => (hasLayerAbove ? undefined : setToastPlacement('belowRow')), [hasLayerAbove])
 
   const timelineProps = {
     controller,
