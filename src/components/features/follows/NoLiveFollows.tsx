@@ -5,6 +5,7 @@ import { StatusMessage } from '@/components/primitives/StatusMessage'
 import { useSettings } from '@/stores/settingsStore'
 import { createStyles } from '@/tokens/styles'
 import { layout } from '@/tokens/theme'
+import { STREAM_ROW_HEIGHT } from './rowHeight'
 
 type Props = { hasFollows: boolean }
 
@@ -26,8 +27,8 @@ export function NoLiveFollows({ hasFollows }: Props) {
 
 const useStyles = createStyles({
   region: {
-    // The height of the row of streams that replaces it, so that the rows below keep their offsets.
-    height: 210,
+    // The rows below keep their offsets when a row of streams replaces this message.
+    height: STREAM_ROW_HEIGHT,
     paddingRight: layout.overscanX - layout.focusInset,
   },
 })

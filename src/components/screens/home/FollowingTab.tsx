@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { NoLiveFollows } from '@/components/features/follows/NoLiveFollows'
+import { STREAM_ROW_HEIGHT } from '@/components/features/follows/rowHeight'
 import { QueryBoundary } from '@/components/features/status/QueryBoundary'
 import { CardRow } from '@/components/sections/catalog/CardRow'
 import { PartRow } from '@/components/sections/catalog/PartRow'
@@ -8,12 +9,13 @@ import { FollowedVideoRow } from '@/components/sections/follows/FollowedVideoRow
 import { HeroLayout } from '@/components/sections/home/HeroLayout'
 import { HeroSkeleton } from '@/components/sections/home/HeroSkeleton'
 import { TabLabel } from '@/components/sections/home/TabLabel'
-import { TabTitle } from '@/components/sections/home/TabTitle'
+import { TAB_TITLE_HEIGHT, TabTitle } from '@/components/sections/home/TabTitle'
 import { useFollows, type Follows } from '@/hooks/useFollows'
 import { useVisibleItems } from '@/hooks/useVisibleItems'
+import { layout } from '@/tokens/theme'
 
 /** Lets the last row scroll to the top, where it stays in view when the hero shortens the list. */
-const END_PADDING_WITHOUT_HERO = 264
+const END_PADDING_WITHOUT_HERO = layout.frameHeight - TAB_TITLE_HEIGHT - STREAM_ROW_HEIGHT
 
 export function FollowingTab() {
   const { t } = useTranslation()

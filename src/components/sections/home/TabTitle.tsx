@@ -2,6 +2,8 @@ import { Text } from '@/components/primitives/Text'
 import { createStyles } from '@/tokens/styles'
 import { layout } from '@/tokens/theme'
 
+export const TAB_TITLE_HEIGHT = layout.contentTop - layout.focusInset
+
 type Props = { title: string }
 
 /** A Home tab's title. It ends `layout.focusInset` above the tab's content. */
@@ -16,7 +18,7 @@ export function TabTitle({ title }: Props) {
 
 const useStyles = createStyles({
   title: {
-    height: layout.contentTop - layout.focusInset,
+    height: TAB_TITLE_HEIGHT,
     paddingTop: 25,
     paddingLeft: layout.focusInset,
   },
