@@ -119,7 +119,7 @@ test.describe('German', () => {
       { type: 'joined', channelId: '1001', messages: [] },
       { type: 'roomState', state },
     )
-    await expect(page.getByText('Noch keine Nachrichten')).toBeVisible()
+    await expect(page.getByText('Der Chat ist verbunden')).toBeVisible()
     await saveScreenshot(page, 'chat-empty-de')
 
     await sendEvents({ type: 'clear' }, { type: 'connection', isConnected: false })

@@ -29,7 +29,7 @@ test('arrows and OK open a stream with its chat, and Back returns to the card', 
   await remote.press('right', 'ok')
 
   await waitForPlayback(page)
-  await expect(chat).not.toContainText(/Loading chat|No messages yet/)
+  await expect(chat).not.toContainText(/Loading chat|Chat is connected/)
   await expect(chat).not.toHaveText((await chat.textContent()) ?? '')
   await remote.press('back')
   await expect(getButton(page, /^Night league finals/)).toBeFocused()

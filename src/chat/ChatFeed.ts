@@ -13,8 +13,6 @@ type ChatFeedState = {
   roomState: ChatRoomState | null
   /** Whether a moderator has cleared the room since it was joined. */
   wasCleared: boolean
-  /** Whether the join brought messages, which may all still be waiting for the video. */
-  hasRecentMessages: boolean
 }
 
 /** Collects messages outside React, and publishes those that the video has reached to `store`. */
@@ -27,7 +25,6 @@ export abstract class ChatFeed {
     status: 'connecting',
     roomState: null,
     wasCleared: false,
-    hasRecentMessages: false,
   }))
 
   /** Starts receiving, and returns the function that stops it. A feed can be started again. */

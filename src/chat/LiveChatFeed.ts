@@ -86,7 +86,6 @@ export class LiveChatFeed extends ChatFeed {
       const ageMs = newestTimeMs - getSentTimeMs(message)
       this.log.enqueueMessage(message, performance.now() - ageMs)
     }
-    this.store.setState({ hasRecentMessages: messages.length > 0 })
     this.publishBatch()
   }
 

@@ -3,11 +3,13 @@ import type { Messages } from '../en'
 export const chat: Messages['chat'] = {
   live: {
     title: 'Chat',
+    emptyTitle: 'Der Chat ist verbunden',
     emptyBody: 'Neue Nachrichten erscheinen hier passend zum Video.',
     closed: 'Der Chat dieses Kanals ist geschlossen',
   },
   replay: {
     title: 'Chat-Aufzeichnung',
+    emptyTitle: 'Noch keine Nachrichten',
     emptyBody: 'Nachrichten erscheinen, sobald das Video sie erreicht.',
     closed: 'Der Chat dieses Videos ist nicht mehr verfügbar',
   },
@@ -17,7 +19,6 @@ export const chat: Messages['chat'] = {
     body: 'Die Übertragung dazu ist nicht mehr verfügbar.',
   },
   loading: 'Chat wird geladen',
-  empty: 'Noch keine Nachrichten',
   reconnecting: 'Verbindung wird wiederhergestellt',
   cleared: 'Die Moderation hat den Chat geleert',
   deleted: 'Nachricht gelöscht',

@@ -1,11 +1,13 @@
 export const chat = {
   live: {
     title: 'Chat',
-    emptyBody: 'Messages appear in step with the video.',
+    emptyTitle: 'Chat is connected',
+    emptyBody: 'New messages appear here, in step with the video.',
     closed: 'This channel’s chat is closed',
   },
   replay: {
     title: 'Chat replay',
+    emptyTitle: 'No messages yet',
     emptyBody: 'Messages appear here as the video reaches them.',
     closed: 'This video’s chat is no longer available',
   },
@@ -15,7 +17,6 @@ export const chat = {
     body: 'The broadcast it came from is no longer available.',
   },
   loading: 'Loading chat',
-  empty: 'No messages yet',
   reconnecting: 'Reconnecting',
   cleared: 'A moderator cleared the chat',
   deleted: 'Message deleted',

@@ -3,11 +3,13 @@ import type { Messages } from '../en'
 export const chat: Messages['chat'] = {
   live: {
     title: 'Chat',
+    emptyTitle: 'El chat está conectado',
     emptyBody: 'Los mensajes nuevos aparecen aquí al ritmo del vídeo.',
     closed: 'El chat de este canal está cerrado',
   },
   replay: {
     title: 'Chat grabado',
+    emptyTitle: 'Aún no hay mensajes',
     emptyBody: 'Los mensajes aparecen cuando el vídeo llega a ellos.',
     closed: 'El chat de este vídeo ya no está disponible',
   },
@@ -17,7 +19,6 @@ export const chat: Messages['chat'] = {
     body: 'La emisión de la que salió ya no está disponible.',
   },
   loading: 'Cargando el chat',
-  empty: 'Aún no hay mensajes',
   reconnecting: 'Reconectando',
   cleared: 'Un moderador ha vaciado el chat',
   deleted: 'Mensaje eliminado',

@@ -26,21 +26,19 @@ export function ChatFeedView({ item, ...listProps }: Props) {
   const status = useStore(feed.store, (state) => state.status)
   const roomState = useStore(feed.store, (state) => state.roomState)
   const isEmpty = useStore(feed.store, (state) => state.entries.length === 0 && !state.wasCleared)
-  const hasRecentMessages = useStore(feed.store, (state) => state.hasRecentMessages)
   // A panel that opens for reading has no messages yet, and a paused feed would add none.
   useEffect(() => feed.setPaused(isReading && !isEmpty), [feed, isReading, isEmpty])
 
-  const isLoading = status === 'connecting' || (status === 'connected' && hasRecentMessages)
   const kind = item.kind === 'live' ? 'live' : 'replay'
   return (
     <>
       <ChatHeader title={t(`chat.${isReading ? 'reading' : kind}.title`)} roomState={roomState} />
       <ChatMessageList {...listProps} emotes={emotes}>
-        {isEmpty && isLoading && <ChatSkeleton />}
-        {isEmpty && !isLoading && status === 'connected' && (
+        {isEmpty && status === 'connecting' && <ChatSkeleton />}
+        {isEmpty && status === 'connected' && (
           <ChatPlaceholder
             icon="message-square"
-            title={t('chat.empty')}
+            title={t(`chat.${kind}.emptyTitle`)}
             body={t(`chat.${kind}.emptyBody`)}
           />
         )}

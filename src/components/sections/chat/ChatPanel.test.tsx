@@ -145,16 +145,24 @@ describe('states', () => {
     expect(screen.getByRole('progressbar', { name: 'Loading chat' })).toBeOnTheScreen()
   })
 
-  it('shows a skeleton while the recent messages wait for the video', async () => {
-    const event: ChatServerEvent = { type: 'joined', channelId: '1', messages: createMessages(2) }
+  it('says that chat is connected while the recent messages wait for the video', async () => {
+    await emitChatEvents(await renderChat(), { ...JOINED, messages: createMessages(2) })
 
-    await emitChatEvents(await renderChat(), event)
+    expect(screen.getByText('Chat is connected')).toBeOnTheScreen()
+    expect(screen.queryByRole('progressbar', { name: 'Loading chat' })).not.toBeOnTheScreen()
+    expect(readChatLines()).toEqual([])
+  })
 
-    expect(screen.getByRole('progressbar', { name: 'Loading chat' })).toBeOnTheScreen()
+  it('removes "Chat is connected" when the video reaches the first message', async () => {
+    await emitChatEvents(await renderChat(), { ...JOINED, messages: createMessages(1) })
+
+    await advanceTime(CHAT_DELAY_MS)
+
+    expect(screen.queryByText('Chat is connected')).not.toBeOnTheScreen()
   })
 
   it.each<[string, ChatServerEvent]>([
-    ['No messages yet', JOINED],
+    ['Chat is connected', JOINED],
     ['Followers only · Slow mode', { type: 'roomState', state }],
     ['Reconnecting', { type: 'connection', isConnected: false }],
     ['This channel’s chat is closed', { type: 'joinRefused', channelId: '1', code: 'suspended' }],
