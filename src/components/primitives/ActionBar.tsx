@@ -10,7 +10,6 @@ type Props = {
   /** Applies to the first action. */
   focusPriority?: FocusPriority
   isCentered?: boolean
-  /** Omits the icons, which leaves their width to the labels. */
   isCompact?: boolean
 }
 
@@ -22,12 +21,12 @@ export function ActionBar({
 }: Props) {
   const styles = useStyles()
   return (
-    <FocusGroup style={[styles.bar, isCentered && styles.centered]}>
+    <FocusGroup style={[styles.bar, isCentered && styles.centered, isCompact && styles.compact]}>
       {actions.map((action, index) => (
         <View key={action.label} style={styles.action}>
           <Button
             {...action}
-            icon={isCompact ? undefined : action.icon}
+            isCompact={isCompact}
             focusPriority={index === 0 ? focusPriority : undefined}
           />
         </View>
@@ -45,5 +44,6 @@ const useStyles = createStyles({
     // In the Player, Up and Down open layers, so a second line would be unreachable.
     flexWrap: 'nowrap',
   },
+  compact: { gap: spacing.xs },
   action: { flexShrink: 1 },
 })

@@ -7,13 +7,29 @@ import { Text } from './Text'
 
 export type Action = { label: string; icon?: IconName | ReactElement; onPress: () => void }
 
-type Props = Action & FocusProps & { variant?: 'outline' | 'ghost' }
+type Props = Action &
+  FocusProps & {
+    variant?: 'outline' | 'ghost'
+    /** Omits the icon and narrows the padding, which leaves their width to the label. */
+    isCompact?: boolean
+  }
 
-export function Button({ label, icon, variant = 'outline', ...focusableProps }: Props) {
+export function Button({
+  label,
+  icon,
+  variant = 'outline',
+  isCompact = false,
+  ...focusableProps
+}: Props) {
   const styles = useStyles()
   return (
-    <Focusable {...focusableProps} label={label} variant={variant} style={styles.button}>
-      {typeof icon === 'string' ? <Icon name={icon} /> : icon}
+    <Focusable
+      {...focusableProps}
+      label={label}
+      variant={variant}
+      style={[styles.button, isCompact && styles.compact]}
+    >
+      {!isCompact && (typeof icon === 'string' ? <Icon name={icon} /> : icon)}
       <Text variant="bodyMedium" numberOfLines={1} style={styles.label}>
         {label}
       </Text>
@@ -30,5 +46,6 @@ const useStyles = createStyles({
     gap: spacing.sm,
     paddingHorizontal: 14,
   },
+  compact: { paddingHorizontal: spacing.sm },
   label: { flexShrink: 1, maxWidth: 220 },
 })

@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 import Animated from 'react-native-reanimated'
 import { useMotion } from '@/hooks/useMotion'
-import { colors, fadeIn, fill } from '@/tokens/theme'
+import { createStyles } from '@/tokens/styles'
+import { colors, fadeIn, fill, layout } from '@/tokens/theme'
 
 type Props = { isOpaque?: boolean; children: ReactNode }
 
 /** Darkens what is behind it and centres `children`. A tap outside them passes through. */
 export function Scrim({ isOpaque = false, children }: Props) {
+  const styles = useStyles()
   return (
     <View style={styles.container}>
       <Animated.View style={[styles.background, isOpaque && styles.opaque, useMotion(fadeIn)]} />
@@ -16,8 +18,14 @@ export function Scrim({ isOpaque = false, children }: Props) {
   )
 }
 
-const styles = StyleSheet.create({
-  container: { ...fill, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
+const useStyles = createStyles({
+  container: {
+    ...fill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: layout.overscanX,
+    pointerEvents: 'box-none',
+  },
   background: { ...fill, backgroundColor: colors.scrim, pointerEvents: 'none' },
   opaque: { backgroundColor: colors.canvas },
 })
