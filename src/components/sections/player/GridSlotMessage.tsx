@@ -3,8 +3,9 @@ import { View } from 'react-native'
 import { useStore } from 'zustand'
 import { SlotNotice } from '@/components/features/player/SlotNotice'
 import { getStopText } from '@/components/features/player/stopText'
-import { Button } from '@/components/primitives/Button'
+import { Button, type Action } from '@/components/primitives/Button'
 import { FocusGroup } from '@/components/primitives/FocusGroup'
+import { useBroadcastAction } from '@/hooks/useBroadcastAction'
 import { useStreamWait } from '@/hooks/useStreamWait'
 import type { SlotPlayback } from '@/playback/syncPlaybacks'
 import type { Player } from '@/stores/playerStore'
@@ -25,21 +26,37 @@ export function GridSlotMessage({ player, playback, isCompact }: Props) {
     player.updateItem(stream)
     controller.retry()
   })
+  const broadcastAction = useBroadcastAction(player, playback)
+
+  const moreAction: Action = {
+    label: t('player.controls.more'),
+    // A tap opens the sheet before its focus event can arrive.
+    onPress: () => {
+      player.focusSlot(slotIndex)
+      player.openPanel('more')
+    },
+  }
+  const slotActions: Action[] = [
+    ...(broadcastAction ? [broadcastAction] : []),
+    { label: t('player.actions.replace'), onPress: () => player.openPicker(slotIndex) },
+    { label: t('player.actions.remove'), onPress: () => player.removeSlot(slotIndex) },
+  ]
+  // A compact slot fits two buttons, and the More sheet holds `slotActions` too.
+  const otherActions = isCompact ? [moreAction] : slotActions
   return (
     // The group fills the slot, so that the arrows find it from every neighbour.
     <FocusGroup onFocus={() => player.focusSlot(slotIndex)} style={fill}>
-      <SlotNotice title={title} {...(!isCompact && { label: item.displayName, body })}>
+      <SlotNotice label={item.displayName} title={title} body={isCompact ? undefined : body}>
         <View style={[styles.actions, !isCompact && styles.spaced]}>
           <Button
             label={canWait ? waitAction.label : t('common.retry')}
+            isCompact
             focusPriority={slotIndex === player.session.focusedSlotIndex ? 'default' : undefined}
             onPress={canWait ? waitAction.onPress : controller.retry}
           />
-          <Button
-            label={t('player.actions.replace')}
-            onPress={() => player.openPicker(slotIndex)}
-          />
-          <Button label={t('player.actions.remove')} onPress={() => player.removeSlot(slotIndex)} />
+          {otherActions.map((action) => (
+            <Button key={action.label} {...action} isCompact />
+          ))}
         </View>
       </SlotNotice>
     </FocusGroup>
@@ -48,5 +65,5 @@ export function GridSlotMessage({ player, playback, isCompact }: Props) {
 
 const useStyles = createStyles({
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.xs },
-  spaced: { gap: spacing.sm, marginTop: spacing.sm },
+  spaced: { marginTop: spacing.sm },
 })

@@ -6,11 +6,12 @@ import { RateLimitMessage } from '@/components/features/status/RateLimitMessage'
 import type { Action } from '@/components/primitives/Button'
 import { Scrim } from '@/components/primitives/Scrim'
 import { StatusMessage } from '@/components/primitives/StatusMessage'
+import { useBroadcastAction } from '@/hooks/useBroadcastAction'
 import type { PlayerSectionProps } from './props'
 import { StreamEndMessage } from './StreamEndMessage'
 
-/** In a narrower slot, a row of four buttons fits only without their icons. */
-const MIN_WIDTH_WITH_ICONS = 620
+/** In a narrower slot, a row of four buttons fits between the overscan margins only if compact. */
+const MIN_WIDTH_WITH_ICONS = 640
 
 type Props = PlayerSectionProps & { width: number }
 
@@ -19,11 +20,12 @@ export function MainSlotMessage({ player, focused, width }: Props) {
   const { t } = useTranslation()
   const { item, slotIndex, controller } = focused
   const failure = useStore(controller.store, (state) => state.failure)
+  const broadcastAction = useBroadcastAction(player, focused)
   const isOnlyStream = player.playbacks.length === 1
   const hasCompactActions = width < MIN_WIDTH_WITH_ICONS
 
   const pickerAction: Action = {
-    label: t('player.otherStreams'),
+    label: t(isOnlyStream ? 'player.otherStreams' : 'player.actions.replace'),
     icon: 'plus-square',
     onPress: () => player.openPicker(slotIndex),
   }
@@ -38,16 +40,16 @@ export function MainSlotMessage({ player, focused, width }: Props) {
   function renderMessage() {
     if (failure?.cause === 'rateLimited') return <RateLimitMessage retryAt={failure.retryAt} />
     if (!failure && item.kind === 'live') {
+      const otherActions = [broadcastAction, pickerAction, isOnlyStream ? null : closeAction]
       return (
         <StreamEndMessage
           stream={item}
-          otherActions={isOnlyStream ? [pickerAction] : [pickerAction, closeAction]}
+          otherActions={otherActions.filter((action) => action !== null)}
           hasCompactActions={hasCompactActions}
           onStreamReturn={(stream) => {
             player.updateItem(stream)
             controller.retry()
           }}
-          onOpenBroadcast={(video) => player.openItem(video, slotIndex)}
         />
       )
     }

@@ -4,6 +4,7 @@ import { OptionRow } from '@/components/primitives/OptionRow'
 import { Sheet } from '@/components/primitives/Sheet'
 import { StepperRow } from '@/components/primitives/StepperRow'
 import { Text } from '@/components/primitives/Text'
+import { useBroadcastAction } from '@/hooks/useBroadcastAction'
 import { formatTimeOfDay } from '@/i18n/format'
 import { isSingleStreamMode, SMALL_SLOT_INDEX } from '@/lib/player/session'
 import { isFinished } from '@/playback/status'
@@ -95,10 +96,13 @@ function SmallStreamActions({ player, playback }: { player: Player; playback: Sl
   )
 }
 
-function GridActions({ player, focused: { slotIndex } }: PlayerSectionProps) {
+function GridActions({ player, focused }: PlayerSectionProps) {
   const { t } = useTranslation()
+  const { slotIndex } = focused
+  const broadcastAction = useBroadcastAction(player, focused)
   return (
     <>
+      {broadcastAction && <OptionRow {...broadcastAction} />}
       <OptionRow
         icon="plus-square"
         label={t('player.actions.replace')}

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native'
 import { navigationRef } from '@/navigation/actions'
 import { createSignedInServices } from '@/testing/accounts'
 import { getButton, pressButton } from '@/testing/controls'
-import { createLivePage, createPage, createStream } from '@/testing/fixtures'
+import { createLivePage, createPage, createStream, createVideo } from '@/testing/fixtures'
 import { setPlaybackReplies } from '@/testing/playbackReplies'
 import {
   createLiveItems,
@@ -217,21 +217,57 @@ describe('controls', () => {
   })
 })
 
-it('plays an ended stream again when it returns during Wait', async () => {
-  const services = await renderGrid(1, 2)
-  services.api.setError('POST /playback', 409, 'channel_offline')
-  services.api.setReply('GET /channels/2/live', createPage([]))
-  await runAction(() => findNativePlayer(services, '2').playToEnd())
-  await advanceTime(1000)
-  await pressButton('Wait')
-  setPlaybackReplies(services.api)
-  services.api.setReply('GET /channels/2/live', createPage([createStream(2)]))
+describe('an ended stream', () => {
+  async function renderGridWithEndedStream(videos = [createVideo(2)]): Promise<TestServices> {
+    const services = await renderGrid(1, 2)
+    services.api.setError('POST /playback', 409, 'channel_offline')
+    services.api.setReply('GET /channels/2/live', createPage([]))
+    services.api.setReply('GET /channels/2/videos', createPage(videos))
+    await runAction(() => findNativePlayer(services, '2').playToEnd())
+    await advanceTime(1000)
+    await advanceTime(0)
+    setPlaybackReplies(services.api)
+    return services
+  }
 
-  await advanceTime(20_000)
-  await advanceTime(0)
+  it('plays again when it returns during Wait', async () => {
+    const services = await renderGridWithEndedStream()
+    await pressButton('Wait')
+    services.api.setReply('GET /channels/2/live', createPage([createStream(2)]))
 
-  expect(listPlayingIds(services)).toEqual(['1', '2'])
-  expect(countLoads(services)).toEqual([1, 2])
+    await advanceTime(20_000)
+    await advanceTime(0)
+
+    expect(listPlayingIds(services)).toEqual(['1', '2'])
+    expect(countLoads(services)).toEqual([1, 2])
+  })
+
+  it('plays its broadcast in the same slot', async () => {
+    const services = await renderGridWithEndedStream()
+
+    await pressButton('Watch the broadcast')
+
+    expect(listPlayingIds(services)).toEqual(['1', 'video-2'])
+    expect(screen.queryByText('The stream has ended')).not.toBeOnTheScreen()
+  })
+
+  it('offers no broadcast when the channel keeps none', async () => {
+    await renderGridWithEndedStream([])
+
+    expect(screen.queryByRole('button', { name: 'Watch the broadcast' })).not.toBeOnTheScreen()
+  })
+
+  it('offers its broadcast under More in a slot that chat has narrowed', async () => {
+    const services = await renderGridWithEndedStream()
+    await pressOk()
+    await pressButton('Chat: Off')
+    await pressBack()
+
+    await pressButton('More')
+    await pressButton('Watch the broadcast')
+
+    expect(listPlayingIds(services)).toEqual(['1', 'video-2'])
+  })
 })
 
 describe('faults', () => {
