@@ -14,27 +14,32 @@ type Props = { hints: KeyHint[] }
 
 /** A line that names remote keys and what they do. */
 export function KeyHints({ hints }: Props) {
-  const { t } = useTranslation()
   const styles = useStyles()
-  const surface = use(SurfaceContext)
   return (
     <View style={styles.line}>
       {hints.map(({ keys, label }) => (
         <View key={label} style={styles.hint}>
-          <View style={[styles.key, styles[surface]]}>
-            {typeof keys === 'string' ? (
-              <Text variant="figure">{t(`common.keys.${keys}`)}</Text>
-            ) : (
-              keys.map((direction) => (
-                <Icon key={direction} name={`chevron-${direction}`} size={13} />
-              ))
-            )}
-          </View>
+          <KeyCap keys={keys} />
           <Text variant="caption" tone="muted">
             {label}
           </Text>
         </View>
       ))}
+    </View>
+  )
+}
+
+export function KeyCap({ keys }: Pick<KeyHint, 'keys'>) {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const surface = use(SurfaceContext)
+  return (
+    <View style={[styles.key, styles[surface]]}>
+      {typeof keys === 'string' ? (
+        <Text variant="figure">{t(`common.keys.${keys}`)}</Text>
+      ) : (
+        keys.map((direction) => <Icon key={direction} name={`chevron-${direction}`} size={13} />)
+      )}
     </View>
   )
 }

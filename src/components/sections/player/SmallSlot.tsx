@@ -5,7 +5,9 @@ import { SlotFrame } from '@/components/features/player/SlotFrame'
 import { SlotLabel } from '@/components/features/player/SlotLabel'
 import { SlotNotice } from '@/components/features/player/SlotNotice'
 import { getStopText } from '@/components/features/player/stopText'
-import { KeyHints } from '@/components/primitives/KeyHints'
+import { Icon, type IconName } from '@/components/primitives/Icon'
+import { KeyCap, KeyHints, type KeyHint } from '@/components/primitives/KeyHints'
+import { Text } from '@/components/primitives/Text'
 import { TouchTarget } from '@/components/primitives/TouchTarget'
 import { SMALL_SLOT_INDEX } from '@/lib/player/session'
 import { isFinished } from '@/playback/status'
@@ -14,7 +16,7 @@ import type { Player } from '@/stores/playerStore'
 import { createStyles } from '@/tokens/styles'
 import { colors, fill } from '@/tokens/theme'
 
-/** A narrower slot shows a message as an icon alone. */
+/** A narrower slot shows a message as an icon and a key. */
 const MIN_TEXT_WIDTH = 180
 
 type Props = {
@@ -34,13 +36,12 @@ export function SmallSlot({ player, playback, width, isDimmed }: Props) {
         <SmallStream player={player} playback={playback} width={width} isDimmed={isDimmed} />
       ) : (
         <TouchTarget testID="small-slot" onPress={() => player.openPicker()} style={fill}>
-          {width < MIN_TEXT_WIDTH ? (
-            <SlotNotice icon="plus" />
-          ) : (
-            <SlotNotice icon="plus" title={t('player.emptySlot.title')}>
-              <KeyHints hints={[{ keys: ['up'], label: t('player.otherStreams') }]} />
-            </SlotNotice>
-          )}
+          <SmallNotice
+            icon="plus"
+            title={t('player.emptySlot.title')}
+            hint={{ keys: ['up'], label: t('player.otherStreams') }}
+            width={width}
+          />
         </TouchTarget>
       )}
       <View style={styles.outline} />
@@ -55,13 +56,12 @@ function SmallStream({ player, playback, width, isDimmed }: Props & { playback: 
     const { icon, title } = getStopText(playback.item, failure)
     return (
       <TouchTarget testID="small-slot" onPress={() => player.openPanel('more')} style={fill}>
-        {width < MIN_TEXT_WIDTH ? (
-          <SlotNotice icon={icon} />
-        ) : (
-          <SlotNotice title={title}>
-            <KeyHints hints={[{ keys: 'holdOk', label: t('player.controls.more') }]} />
-          </SlotNotice>
-        )}
+        <SmallNotice
+          icon={icon}
+          title={title}
+          hint={{ keys: 'holdOk', label: t('player.controls.more') }}
+          width={width}
+        />
       </TouchTarget>
     )
   }
@@ -75,6 +75,28 @@ function SmallStream({ player, playback, width, isDimmed }: Props & { playback: 
         <SlotLabel playback={playback} isHighlighted={false} />
       </SlotFrame>
     </TouchTarget>
+  )
+}
+
+type SmallNoticeProps = { icon: IconName; title: string; hint: KeyHint; width: number }
+
+function SmallNotice({ icon, title, hint, width }: SmallNoticeProps) {
+  if (width < MIN_TEXT_WIDTH) {
+    return (
+      <SlotNotice>
+        <Icon name={icon} />
+        <KeyCap keys={hint.keys} />
+      </SlotNotice>
+    )
+  }
+  return (
+    <SlotNotice>
+      <Icon name={icon} />
+      <Text variant="bodyMedium" align="center" numberOfLines={2}>
+        {title}
+      </Text>
+      <KeyHints hints={[hint]} />
+    </SlotNotice>
   )
 }
 

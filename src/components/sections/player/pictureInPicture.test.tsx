@@ -16,6 +16,7 @@ import {
   holdOk,
   pressBack,
   pressKey,
+  pressOk,
   runAction,
 } from '@/testing/remote'
 import type { TestServices } from '@/testing/testServices'
@@ -132,13 +133,39 @@ it('fills an empty small slot from the picker', async () => {
   expect(listPlayingIds(services)).toEqual(['1', '2'])
 })
 
-it('retries a small stream that has failed', async () => {
-  const services = await renderPictureInPicture()
-  await runAction(() => findNativePlayer(services, '2').failWith('Decoder init failed'))
+describe('a failed small stream', () => {
+  async function renderFailedSmallStream(): Promise<TestServices> {
+    const services = await renderPictureInPicture()
+    await runAction(() => findNativePlayer(services, '2').failWith('Decoder init failed'))
+    return services
+  }
 
-  await pressInMoreSheet('Retry small stream')
+  it('names the key that opens its actions', async () => {
+    await renderFailedSmallStream()
 
-  expect(listPlayingIds(services)).toEqual(['1', '2'])
+    expect(screen.getByTestId('small-slot')).toHaveTextContent(/Hold OK/)
+  })
+
+  it('still names that key in a slot that chat has narrowed', async () => {
+    await renderFailedSmallStream()
+
+    await pressControl('Chat: Off')
+    await pressBack()
+
+    expect(screen.getByTestId('small-slot')).toHaveTextContent(/Hold OK/)
+  })
+
+  it.each([
+    ['Hold OK', () => holdOk()],
+    ['the overlay’s More', () => pressControl('More')],
+  ])('retries with OK after %s', async (_name, openMoreSheet) => {
+    const services = await renderFailedSmallStream()
+    await openMoreSheet()
+
+    await pressOk()
+
+    expect(listPlayingIds(services)).toEqual(['1', '2'])
+  })
 })
 
 it('enlarges the small stream when a failed main one is removed', async () => {
@@ -149,4 +176,15 @@ it('enlarges the small stream when a failed main one is removed', async () => {
 
   expect(listAudibleIds(services)).toEqual(['2'])
   expect(getFocusedLabel()).toBe('Video: Channel2')
+})
+
+it('makes the buttons of a failed main stream compact beside the widest chat', async () => {
+  const services = await renderPlayer(createLiveItems(1), { settings: { chatWidthPct: 50 } })
+  await addSmallStream()
+  await pressControl('Chat: Off')
+  await pressBack()
+
+  await runAction(() => findNativePlayer(services, '1').failWith('Decoder init failed'))
+
+  expect(screen.getByRole('button', { name: 'Replace' })).toHaveStyle({ paddingHorizontal: 8 })
 })
