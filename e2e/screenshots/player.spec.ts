@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test'
 import { signIn } from '../support/accounts'
 import { API_URL } from '../support/environment'
 import { expect, getButton, launchApp, saveScreenshot, test } from '../support/fixtures'
@@ -8,13 +9,22 @@ import {
   expireSleepTimer,
   openFirstStream,
   openPastBroadcast,
+  openTopFour,
   readReadout,
   selectControl,
 } from '../support/player'
+import type { Remote } from '../support/Remote'
 import { deferRequest } from '../support/requests'
 import { expectVideoToAdvance, setFrameDropRate, waitForPlayback } from '../support/video'
 
 const REGION_REFUSAL = { status: 403, json: { code: 'region_blocked', message: '' } }
+
+/** From the Mode sheet, turns chat on at 50 % and closes the controls. */
+async function showWidestChat(page: Page, remote: Remote, widthLabel: string): Promise<void> {
+  await remote.select(page.getByRole('switch'))
+  await remote.moveTo(page.getByRole('slider', { name: widthLabel }))
+  await remote.press('right', 'right', 'right', 'right', 'back', 'back')
+}
 
 test('stream, overlay and sheets', async ({ page, remote, platform }) => {
   await launchApp(page)
@@ -113,6 +123,23 @@ test('ended', async ({ page, remote, platform }) => {
   await saveScreenshot(page, 'player-waiting')
 })
 
+test('ended in multistream', async ({ page, remote, platform }) => {
+  await openFirstStream(page, remote)
+  await openTopFour(page, remote)
+  await platform.sendControl('PATCH', '/channels/1001', { isLive: false })
+  await expect(getButton(page, 'Watch the broadcast')).toBeVisible({ timeout: 60_000 })
+  await remote.select(getButton(page, 'Wait'))
+  await saveScreenshot(page, 'player-multistream-ended')
+  await remote.press('down')
+  await selectControl(page, remote, 'Mode')
+  await showWidestChat(page, remote, 'Width')
+  await remote.press('up')
+  await saveScreenshot(page, 'player-multistream-ended-narrow')
+  await remote.select(getButton(page, 'More'))
+  await expect(getButton(page, 'Watch the broadcast')).toBeFocused()
+  await saveScreenshot(page, 'player-multistream-ended-more')
+})
+
 test('loading and rate limited', async ({ page, remote }) => {
   const answerRequest = await deferRequest(page, '/playback')
   await launchApp(page)
@@ -174,11 +201,26 @@ test.describe('German', () => {
     await remote.holdOk()
     await expectVideosToAdvance(page, 2)
     await selectControl(page, remote, 'Modus')
-    await remote.select(page.getByRole('switch'))
-    await remote.moveTo(page.getByRole('slider', { name: 'Breite' }))
-    await remote.press('right', 'right', 'right', 'right', 'back', 'back')
+    await showWidestChat(page, remote, 'Breite')
     await platform.sendControl('PATCH', '/channels/1001', { isLive: false })
     await expect(getButton(page, 'Video ansehen')).toBeVisible({ timeout: 60_000 })
     await saveScreenshot(page, 'player-ended-narrow-de')
+  })
+
+  test('failed small stream', async ({ page, remote }) => {
+    await openFirstStream(page, remote)
+    await page.route(`${API_URL}/playback`, (route) => route.fulfill(REGION_REFUSAL))
+    await remote.press('up')
+    await remote.moveTo(getButton(page, /^Night league finals/))
+    await remote.holdOk()
+    await expect(page.getByTestId('small-slot')).toContainText('OK halten')
+    await saveScreenshot(page, 'player-pip-failed-de')
+    await selectControl(page, remote, 'Modus')
+    await showWidestChat(page, remote, 'Breite')
+    await saveScreenshot(page, 'player-pip-failed-narrow-de')
+    await selectControl(page, remote, 'Mehr')
+    await expect(getButton(page, 'Kleinen Stream neu laden')).toBeFocused()
+    await remote.moveTo(getButton(page, 'Kleinen Stream schließen'))
+    await saveScreenshot(page, 'player-pip-failed-more-de')
   })
 })
