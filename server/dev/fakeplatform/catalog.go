@@ -60,11 +60,12 @@ func loadCatalog(epoch time.Time) *catalog {
 	c.channelsByLogin = map[string]*channel{}
 	c.videosByID = map[string]*video{}
 	c.clipsByID = map[string]*clip{}
-	for _, account := range c.Accounts {
-		c.indexChannel(account)
-	}
 	for _, ch := range c.Channels {
 		c.initializeBroadcaster(ch)
+	}
+	for _, account := range c.Accounts {
+		c.indexChannel(account)
+		account.follows = c.createFollows(findAll(c.channelsByLogin, account.InitialFollows))
 	}
 	sortByViewers(c.Channels)
 	return c
@@ -84,6 +85,13 @@ func (c *catalog) initializeBroadcaster(ch *channel) {
 	if ch.Uptime > 0 {
 		c.startBroadcast(ch, "4"+ch.ID+"00", c.epoch.Add(-ch.Uptime))
 	}
+}
+
+// createFollows returns a follow of each channel, newest first and all older than the epoch.
+func (c *catalog) createFollows(channels []*channel) []follow {
+	return lo.Map(channels, func(ch *channel, index int) follow {
+		return follow{channel: ch, followedAt: c.epoch.Add(-time.Duration(1+index) * 7 * time.Hour)}
+	})
 }
 
 func (c *catalog) findChannel(channelID string) (*channel, error) {

@@ -37,8 +37,7 @@ func TestFixturesMatchTheDataFile(t *testing.T) {
 func TestLoginsFollowTheirDocumentedLiveChannels(t *testing.T) {
 	c := loadCatalog(time.Now())
 	for login, expected := range map[string]int{CouchPilot: 5, SecondScreen: 3, LateNightLurk: 0} {
-		followed := findAll(c.channelsByLogin, c.channelsByLogin[login].Follows)
-		assert.Equal(t, expected, lo.CountBy(followed, (*channel).isLive), login)
+		assert.Len(t, c.channelsByLogin[login].listLiveFollows(), expected, login)
 	}
 }
 

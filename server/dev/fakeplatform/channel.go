@@ -33,11 +33,11 @@ type channel struct {
 	HasNoRecordings bool          `yaml:"hasNoRecordings"`
 	// Renditions limits the live video renditions. Empty means all.
 	Renditions []string `yaml:"renditions"`
-	// Follows holds logins, newest first.
-	Follows []string `yaml:"follows"`
+	// InitialFollows holds the logins that follows starts with.
+	InitialFollows []string `yaml:"follows"`
 
-	// followTimes holds the time of each follow that a control added, by login.
-	followTimes map[string]time.Time
+	// follows is sorted newest first.
+	follows []follow
 	// broadcast is nil while the channel is offline.
 	broadcast  *broadcast
 	hasPreRoll bool
@@ -46,6 +46,11 @@ type channel struct {
 	// sevenTVEmotes replaces the default 7TV set when it is not nil.
 	sevenTVEmotes []emote
 	lastSent      sentMessage
+}
+
+type follow struct {
+	channel    *channel
+	followedAt time.Time
 }
 
 type broadcast struct {
@@ -126,6 +131,14 @@ func (p *Platform) UpdateChannel(channelID string, patch ChannelPatch) error {
 }
 
 func (ch *channel) isLive() bool { return ch.broadcast != nil }
+
+func (ch *channel) isFollowing(other *channel) bool {
+	return slices.ContainsFunc(ch.follows, func(f follow) bool { return f.channel == other })
+}
+
+func (ch *channel) listLiveFollows() []*channel {
+	return lo.FilterMap(ch.follows, func(f follow, _ int) (*channel, bool) { return f.channel, f.channel.isLive() })
+}
 
 // isPartner reports whether the channel has its own emotes and badges.
 func (ch *channel) isPartner() bool { return ch.FollowerCount >= minPartnerFollowerCount }

@@ -38,7 +38,7 @@ func (p *Platform) GenerateFollows(login string, count, liveCount int) ([]string
 		return nil, err
 	}
 	channels := p.catalog.generateChannels(count, liveCount)
-	user.Follows = lo.Map(channels, func(ch *channel, _ int) string { return ch.Login })
+	user.follows = p.catalog.createFollows(channels)
 	return getChannelIDs(channels), nil
 }
 
@@ -54,10 +54,9 @@ func (p *Platform) SetFollow(login, channelID string, isFollowing bool) error {
 	if err != nil {
 		return err
 	}
-	user.Follows = lo.Without(user.Follows, ch.Login)
+	user.follows = lo.Reject(user.follows, func(f follow, _ int) bool { return f.channel == ch })
 	if isFollowing {
-		user.Follows = slices.Insert(user.Follows, 0, ch.Login)
-		user.followTimes = lo.Assign(user.followTimes, map[string]time.Time{ch.Login: time.Now()})
+		user.follows = slices.Insert(user.follows, 0, follow{channel: ch, followedAt: time.Now()})
 	}
 	return nil
 }
@@ -69,7 +68,7 @@ func (p *Platform) CreateAccounts(count int) []Account {
 	template := p.catalog.channelsByLogin[CouchPilot]
 	return lo.Times(count, func(int) Account {
 		id := p.catalog.getNextID()
-		user := &channel{ID: id, Name: "viewer_" + id, Art: template.Art, Follows: template.Follows}
+		user := &channel{ID: id, Name: "viewer_" + id, Art: template.Art, follows: template.follows}
 		p.catalog.indexChannel(user)
 		issued := p.issueUserToken(id, []string{followsScope, chatScope})
 		return Account{

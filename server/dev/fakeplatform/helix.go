@@ -45,7 +45,7 @@ func (p *Platform) registerHelixRoutes(routes gin.IRoutes) {
 		"/streams":            p.listStreams,
 		"/streams/followed":   requireScope(followsScope, requireOwnUserID(p.listFollowedStreams)),
 		"/channels":           requireParameter("broadcaster_id", p.listChannels),
-		"/channels/followed":  requireScope(followsScope, requireOwnUserID(p.listFollowedChannels)),
+		"/channels/followed":  requireScope(followsScope, requireOwnUserID(listFollowedChannels)),
 		"/users":              p.listUsers,
 		"/games":              p.listGames,
 		"/games/top":          p.listTopGames,

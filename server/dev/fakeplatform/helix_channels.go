@@ -4,7 +4,6 @@ import (
 	"net/http"
 	"slices"
 	"strings"
-	"time"
 
 	"github.com/gin-gonic/gin"
 	"github.com/samber/lo"
@@ -28,8 +27,7 @@ func (p *Platform) listStreams(request helixRequest) reply {
 }
 
 func (p *Platform) listFollowedStreams(request helixRequest) reply {
-	followed := findAll(p.catalog.channelsByLogin, request.user.Follows)
-	channels := lo.Filter(followed, func(ch *channel, _ int) bool { return ch.isLive() })
+	channels := request.user.listLiveFollows()
 	sortByViewers(channels)
 	return pagedList[*channel]{items: channels, format: p.formatStream, pageSize: maxPageSize}.getPage(request)
 }
@@ -54,21 +52,21 @@ func (p *Platform) formatStream(ch *channel) gin.H {
 	}
 }
 
-func (p *Platform) listFollowedChannels(request helixRequest) reply {
-	user := request.user
-	channels := lo.Filter(findAll(p.catalog.channelsByLogin, user.Follows), func(ch *channel, _ int) bool {
-		return request.matchesFilter("broadcaster_id", ch.ID)
-	})
-	formatFollow := func(ch *channel) gin.H {
-		initialAge := time.Duration(1+slices.Index(user.Follows, ch.Login)) * 7 * time.Hour
-		return gin.H{
-			"broadcaster_id":    ch.ID,
-			"broadcaster_login": ch.Login,
-			"broadcaster_name":  ch.Name,
-			"followed_at":       formatTime(lo.ValueOr(user.followTimes, ch.Login, p.startedAt.Add(-initialAge))),
-		}
+func listFollowedChannels(request helixRequest) reply {
+	follows := request.user.follows
+	if channelID := request.Query("broadcaster_id"); channelID != "" {
+		follows = lo.Filter(follows, func(f follow, _ int) bool { return f.channel.ID == channelID })
 	}
-	return pagedList[*channel]{items: channels, format: formatFollow, hasTotal: true}.getPage(request)
+	return pagedList[follow]{items: follows, format: formatFollow, hasTotal: true}.getPage(request)
+}
+
+func formatFollow(f follow) gin.H {
+	return gin.H{
+		"broadcaster_id":    f.channel.ID,
+		"broadcaster_login": f.channel.Login,
+		"broadcaster_name":  f.channel.Name,
+		"followed_at":       formatTime(f.followedAt),
+	}
 }
 
 func (p *Platform) listChannels(request helixRequest) reply {

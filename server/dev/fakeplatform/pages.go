@@ -4,7 +4,6 @@ import (
 	"embed"
 	"html/template"
 	"net/http"
-	"slices"
 
 	"github.com/gin-gonic/gin"
 	"github.com/samber/lo"
@@ -65,9 +64,9 @@ func (p *Platform) buildCatalogView() gin.H {
 func (p *Platform) buildChannelView(ch *channel, _ int) channelView {
 	return channelView{
 		ID: ch.ID, Login: ch.Login, Name: ch.Name, AvatarURL: p.getAvatarURL(ch),
-		Title: ch.Title, GameID: ch.GameID, IsLive: ch.isLive(), FollowCount: len(ch.Follows),
+		Title: ch.Title, GameID: ch.GameID, IsLive: ch.isLive(), FollowCount: len(ch.follows),
 		Followers: lo.FilterMap(p.catalog.Accounts, func(account *channel, _ int) (string, bool) {
-			return account.Login, slices.Contains(account.Follows, ch.Login)
+			return account.Login, account.isFollowing(ch)
 		}),
 	}
 }
