@@ -117,7 +117,7 @@ func (p *Platform) Endpoints() config.Endpoints {
 }
 
 // LoadServerConfig returns the configuration of a server that uses this platform. variables override
-// the development credentials and secrets.
+// the development defaults.
 func (p *Platform) LoadServerConfig(variables map[string]string) (config.Config, error) {
 	cfg, err := config.Load(lo.Assign(map[string]string{
 		"JWT_SECRET":           "development-only-jwt-signing-secret",
@@ -125,6 +125,8 @@ func (p *Platform) LoadServerConfig(variables map[string]string) (config.Config,
 		"TWITCH_CLIENT_ID":     Credentials.ClientID,
 		"TWITCH_CLIENT_SECRET": Credentials.ClientSecret,
 		"TWITCH_GQL_CLIENT_ID": Credentials.GQLClientID,
+		// This platform's bucket never empties, and browser tests run uncached from one address.
+		"HELIX_REQUESTS_PER_MINUTE": "10000000",
 	}, variables))
 	cfg.Endpoints = p.Endpoints()
 	return cfg, err

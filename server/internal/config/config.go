@@ -20,14 +20,17 @@ var versionPattern = regexp.MustCompile(`^\d+\.\d+\.\d+(-[\w.-]+)?$`)
 
 // Config holds every setting. docs/deploying.md describes the variables.
 type Config struct {
-	HTTPAddr           string        `env:"HTTP_ADDR"           envDefault:":8080"`
-	RequestsPerSecond  int           `env:"REQUESTS_PER_SECOND" envDefault:"50"`
-	CatalogCacheTTL    time.Duration `env:"CATALOG_CACHE_TTL"   envDefault:"30s"`
+	HTTPAddr           string        `env:"HTTP_ADDR"         envDefault:":8080"`
+	CatalogCacheTTL    time.Duration `env:"CATALOG_CACHE_TTL" envDefault:"30s"`
 	PublicURL          string        `env:"PUBLIC_URL,notEmpty"`
 	DatabaseURL        string        `env:"DATABASE_URL,notEmpty"`
 	JWTSecret          string        `env:"JWT_SECRET,notEmpty"`
 	TokenEncryptionKey string        `env:"TOKEN_ENCRYPTION_KEY,notEmpty"`
 	TrustedProxies     []string      `env:"TRUSTED_PROXIES"`
+
+	// Both rate limits apply to each client address.
+	RequestsPerSecond      int `env:"REQUESTS_PER_SECOND"       envDefault:"50"`
+	HelixRequestsPerMinute int `env:"HELIX_REQUESTS_PER_MINUTE" envDefault:"240"`
 
 	Twitch  Twitch  `envPrefix:"TWITCH_"`
 	Release Release `envPrefix:"APP_"`
@@ -102,6 +105,7 @@ func Load(variables map[string]string) (Config, error) {
 		validateSecret("JWT_SECRET", cfg.JWTSecret),
 		validateSecret("TOKEN_ENCRYPTION_KEY", cfg.TokenEncryptionKey),
 		validatePositive("REQUESTS_PER_SECOND", cfg.RequestsPerSecond),
+		validatePositive("HELIX_REQUESTS_PER_MINUTE", cfg.HelixRequestsPerMinute),
 		validatePositive("CATALOG_CACHE_TTL", cfg.CatalogCacheTTL),
 		validateProxies(cfg.TrustedProxies),
 		validateVersion(cfg.Release.LatestVersion),

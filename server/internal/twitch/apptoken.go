@@ -30,6 +30,20 @@ type rateLimit struct {
 	err     error
 }
 
+type appRequestHookKey struct{}
+
+// WithAppRequestHook returns a context in which each Helix request with the app token first calls hook.
+// Calls can be concurrent.
+func WithAppRequestHook(ctx context.Context, hook func()) context.Context {
+	return context.WithValue(ctx, appRequestHookKey{}, hook)
+}
+
+func callAppRequestHook(ctx context.Context) {
+	if hook, found := ctx.Value(appRequestHookKey{}).(func()); found {
+		hook()
+	}
+}
+
 func newAppTokenSource(credentials config.Twitch, endpoints config.Endpoints, httpClient *http.Client) *appTokenSource {
 	return &appTokenSource{
 		httpClient: httpClient,

@@ -86,6 +86,9 @@ func sendHelix[T any](ctx context.Context, c *Client, request helixRequest, toke
 	if request.body != nil {
 		httpRequest.Header.Set("Content-Type", "application/json")
 	}
+	if request.tokens == c.appTokens {
+		callAppRequestHook(ctx)
+	}
 	return upstream.FetchJSON[helixPage[T]](c.httpClient, httpRequest)
 }
 
