@@ -3,7 +3,6 @@ package httpapi
 import (
 	"fmt"
 	"net"
-	"regexp"
 	"strings"
 	"sync"
 	"time"
@@ -14,20 +13,13 @@ import (
 	"tallylight/server/internal/apierror"
 	"tallylight/server/internal/cache"
 	"tallylight/server/internal/socket"
-	"tallylight/server/internal/twitch"
 )
 
 const (
 	// burstSeconds is how many seconds' worth of requests one client may send at once.
 	burstSeconds      = 4
 	maxTrackedClients = 100_000
-	// helixLimiterTTL is long enough for a bucket to refill from a negative token count.
-	helixLimiterTTL = 10 * time.Minute
 )
-
-// helixRoutePattern matches the routes that can call Helix with the app token, except those of a
-// playback that has already started.
-var helixRoutePattern = regexp.MustCompile(`^/(live|featured|games|channels|search|follows|emotes|playback$)`)
 
 // ipv6NetworkMask covers one household, whose devices can use any address within it.
 var ipv6NetworkMask = net.CIDRMask(64, 128)
@@ -55,29 +47,6 @@ func limitRequestRate(requestsPerSecond int) gin.HandlerFunc {
 		if !limiters.GetOrCreate(getClientKey(c), newLimiter).Allow() {
 			writeError(c, apierror.NewRateLimited(time.Now().Add(time.Second)))
 		}
-	}
-}
-
-// limitHelixRate keeps one client from exhausting the app token's rate limit, which all viewers share.
-// Each Helix request that a client causes takes a token from its bucket, so a cached reply takes none.
-// A load that has started is never refused, since other clients may be waiting for it: the token count
-// goes negative instead, which delays the client's next request.
-func limitHelixRate(requestsPerMinute int) gin.HandlerFunc {
-	limiters := cache.NewMap[*rate.Limiter](maxTrackedClients, helixLimiterTTL)
-	refillInterval := time.Minute / time.Duration(requestsPerMinute)
-	newLimiter := func() *rate.Limiter { return rate.NewLimiter(rate.Every(refillInterval), requestsPerMinute) }
-	return func(c *gin.Context) {
-		if !helixRoutePattern.MatchString(c.FullPath()) {
-			return
-		}
-		limiter := limiters.GetOrCreate(getClientKey(c), newLimiter)
-		if missingTokens := 1 - limiter.Tokens(); missingTokens > 0 {
-			err := apierror.NewRateLimited(time.Now().Add(time.Duration(missingTokens * float64(refillInterval))))
-			err.Message = fmt.Sprintf("the client address has used its %d Helix requests a minute", requestsPerMinute)
-			writeError(c, err)
-			return
-		}
-		c.Request = c.Request.WithContext(twitch.WithAppRequestHook(c.Request.Context(), func() { limiter.Reserve() }))
 	}
 }
 

@@ -6,6 +6,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/samber/lo/parallel"
 	"github.com/stretchr/testify/assert"
 
 	"tallylight/server/api"
@@ -38,6 +39,19 @@ func TestDistinctSearchesStopAtTheHelixLimit(t *testing.T) {
 	}
 
 	assert.Equal(t, 2, server.Fake.CountRequests("/helix"))
+}
+
+func TestConcurrentRequestsStopAtTheHelixLimit(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t, allowHelixRequests(1))
+	// The delay lets every request arrive before the first one has taken a token.
+	server.Fake.AddOverride(fakeplatform.Override{PathPrefix: "/oauth2/token", DelayMs: 200})
+
+	parallel.Times(10, func(index int) testserver.Response {
+		return server.Get(t, fmt.Sprint("/search/games?q=game", index))
+	})
+
+	assert.Equal(t, 1, server.Fake.CountRequests("/helix"))
 }
 
 func TestHelixLimitCoversEachRouteThatUsesTheAppToken(t *testing.T) {

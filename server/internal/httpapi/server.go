@@ -54,8 +54,8 @@ func NewRouter(server *Server) (http.Handler, error) {
 	if len(server.Config.AllowedOrigins) > 0 {
 		router.Use(allowOrigins(server.Config.AllowedOrigins))
 	}
-	router.Use(limitRequestRate(server.Config.RequestsPerSecond), limitHelixRate(server.Config.HelixRequestsPerMinute))
-	router.Use(limitRequest, requireBearerToken(server.Auth))
+	router.Use(limitRequestRate(server.Config.RequestsPerSecond), limitRequest, requireBearerToken(server.Auth))
+	router.Use(limitHelixRate(server.Config.HelixRequestsPerMinute))
 	router.NoRoute(func(c *gin.Context) {
 		writeError(c, apierror.New(api.ErrorCodeNotFound, "no route matches the method and path"))
 	})
