@@ -226,18 +226,33 @@ func TestRevokedAccountExpiresAndOthersStillWork(t *testing.T) {
 	other.Get(t, "/follows").RequireStatus(t, http.StatusOK)
 }
 
-func TestAddingAnExpiredAccountAgainKeepsItsFollowsButNotItsOldSessions(t *testing.T) {
+func expireSignIn(t *testing.T, server *testserver.Server, session testserver.Session) {
+	t.Helper()
+	require.NoError(t, server.Fake.RevokeTokens(session.User.Login))
+	session.Get(t, sessionPath).RequireStatus(t, http.StatusUnauthorized)
+}
+
+func TestAddingAnExpiredAccountAgainKeepsItsFollows(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	expired := server.SignIn(t, fakeplatform.CouchPilot)
 	expired.Put(t, "/follows/games/"+fakeplatform.TopGameID, nil)
-	require.NoError(t, server.Fake.RevokeTokens(fakeplatform.CouchPilot))
-	expired.Get(t, sessionPath).RequireStatus(t, http.StatusUnauthorized)
+	expireSignIn(t, server, expired)
 
 	session := server.SignIn(t, fakeplatform.CouchPilot)
 
 	actual := testserver.Decode[api.FollowIds](t, session.Get(t, "/follows/ids"))
 	assert.Equal(t, []string{fakeplatform.TopGameID}, actual.GameIds)
+}
+
+func TestAddingAnExpiredAccountAgainRestoresNoOldSession(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	expired := server.SignIn(t, fakeplatform.CouchPilot)
+	expireSignIn(t, server, expired)
+
+	server.SignIn(t, fakeplatform.CouchPilot)
+
 	refreshSession(t, expired).RequireError(t, http.StatusUnauthorized, api.ErrorCodeSignInExpired)
 }
 

@@ -163,11 +163,17 @@ func TestReplayReportsAnIntegrityChallengeAsAFailure(t *testing.T) {
 	server.Get(t, archiveChatPath+"?from=0").RequireError(t, http.StatusBadGateway, api.ErrorCodeUpstreamUnavailable)
 }
 
-func TestReplayRejectsInvalidRequests(t *testing.T) {
+func TestReplayOfAnUnknownVideoIsNotFound(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 
 	server.Get(t, "/chat/999?from=0").RequireError(t, http.StatusNotFound, api.ErrorCodeNotFound)
+}
+
+func TestReplayRejectsAnInvalidOffset(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+
 	for _, query := range []string{"", "?from=-1", "?from=1.5", "?from=3000000000"} {
 		server.Get(t, archiveChatPath+query).RequireError(t, http.StatusBadRequest, api.ErrorCodeInvalidRequest)
 	}

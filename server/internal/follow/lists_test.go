@@ -43,17 +43,25 @@ func listChannelIDsFrom(t *testing.T, session testserver.Session, cursor *string
 	return lo.Map(channels, func(channel api.Channel, _ int) string { return channel.ID })
 }
 
-func TestOverviewListsStreamsByViewersAndLiveChannelsFirst(t *testing.T) {
+func TestOverviewListsCompleteStreamsByViewers(t *testing.T) {
 	t.Parallel()
 	session := testserver.Start(t).SignIn(t, fakeplatform.CouchPilot)
 
-	actual := getOverview(t, session)
+	actual := getOverview(t, session).Items
 
-	require.Len(t, actual.Items, 5)
-	assert.NotEmpty(t, actual.Items[0].AvatarURL)
-	assert.IsNonIncreasing(t, lo.Map(actual.Items, func(stream api.Stream, _ int) int { return stream.ViewerCount }))
-	expected := []bool{true, true, true, true, true, false, false}
-	assert.Equal(t, expected, lo.Map(actual.Channels.Items, func(item api.Channel, _ int) bool { return item.IsLive }))
+	require.Len(t, actual, 5)
+	assert.NotEmpty(t, actual[0].AvatarURL)
+	assert.IsNonIncreasing(t, lo.Map(actual, func(stream api.Stream, _ int) int { return stream.ViewerCount }))
+}
+
+func TestOverviewListsLiveChannelsFirst(t *testing.T) {
+	t.Parallel()
+	session := testserver.Start(t).SignIn(t, fakeplatform.CouchPilot)
+
+	channels := getOverview(t, session).Channels.Items
+
+	actual := lo.Map(channels, func(channel api.Channel, _ int) bool { return channel.IsLive })
+	assert.Equal(t, []bool{true, true, true, true, true, false, false}, actual)
 }
 
 func TestAccountWithoutFollowsGetsEmptyLists(t *testing.T) {
@@ -159,7 +167,7 @@ func TestRateLimitedOverviewCarriesTwitchsResetTime(t *testing.T) {
 	assert.Equal(t, expected, actual.ResetAt.Unix())
 }
 
-func TestVideosAreListedNewestFirstFor30ChannelsAPage(t *testing.T) {
+func TestVideoPageCovers30Channels(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	channelIDs := generateFollows(t, server, 35, 0)
@@ -172,7 +180,16 @@ func TestVideosAreListedNewestFirstFor30ChannelsAPage(t *testing.T) {
 	assert.ElementsMatch(t, channelIDs[:30], lo.UniqMap(first.Items, getChannelID))
 	assert.ElementsMatch(t, channelIDs[30:], lo.UniqMap(second.Items, getChannelID))
 	assert.Nil(t, second.NextCursor)
-	assert.True(t, slices.IsSortedFunc(first.Items, func(a, b api.Video) int { return b.CreatedAt.Compare(a.CreatedAt) }))
+}
+
+func TestVideosAreListedNewestFirst(t *testing.T) {
+	t.Parallel()
+	session := testserver.Start(t).SignIn(t, fakeplatform.CouchPilot)
+
+	actual := testserver.Decode[api.VideoPage](t, session.Get(t, "/follows/videos")).Items
+
+	require.NotEmpty(t, actual)
+	assert.True(t, slices.IsSortedFunc(actual, func(a, b api.Video) int { return b.CreatedAt.Compare(a.CreatedAt) }))
 }
 
 func TestVideosAreLoadedOnceAndOnlyForTheRequestedPage(t *testing.T) {

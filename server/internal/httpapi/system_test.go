@@ -21,14 +21,22 @@ func TestAppVersionDescribesTheConfiguredRelease(t *testing.T) {
 	assert.Equal(t, expected, testserver.Decode[api.AppVersion](t, server.Get(t, versionPath)))
 }
 
-func TestHealthFailsWithoutDetailDuringADatabaseOutageAndRecovers(t *testing.T) {
+func TestHealthFailsWithoutDetailDuringADatabaseOutage(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
+	server.DisconnectDatabase(t)
 
-	restoreDatabase := server.DisconnectDatabase(t)
 	actual := server.Get(t, "/healthz").RequireError(t, http.StatusInternalServerError, api.ErrorCodeInternal)
-	restoreDatabase()
 
 	assert.Equal(t, "internal server error", actual.Message)
+}
+
+func TestHealthRecoversAfterADatabaseOutage(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	restoreDatabase := server.DisconnectDatabase(t)
+
+	restoreDatabase()
+
 	server.Get(t, "/healthz").RequireStatus(t, http.StatusNoContent)
 }

@@ -302,22 +302,29 @@ func TestPollOccupiesNoDatabaseConnectionWhileItWaitsForTwitch(t *testing.T) {
 	assert.ErrorIs(t, poll.Wait(), context.Canceled)
 }
 
-func TestOldNotificationsAndOfflineSnapshotsAreDeleted(t *testing.T) {
+func TestCleaningDeletesOnlyOldNotifications(t *testing.T) {
 	t.Parallel()
 	server, session := startWithBaseline(t)
-	database := server.OpenDatabase(t)
 	updateAndPoll(t, server, offlineID, goLive)
-	updateAndPoll(t, server, liveID, goOffline)
-	server.ExecuteSQL(t, `
-		UPDATE notifications SET created_at = now() - interval '49 hours';
-		UPDATE follow_snapshots SET checked_at = now() - interval '49 hours' WHERE channel_id <> '`+offlineID+`'`)
+	server.ExecuteSQL(t, `UPDATE notifications SET created_at = now() - interval '49 hours'`)
 	updateAndPoll(t, server, offlineID, changeTitle)
+	poller := notification.Poller{Store: postgres.NewPollStore(server.OpenDatabase(t))}
 
-	poller := notification.Poller{Store: postgres.NewPollStore(database)}
 	require.NoError(t, poller.DeleteExpiredRows(t.Context()))
 
 	assert.Equal(t, []string{"title " + offlineID}, listMissed(t, session))
-	snapshots, err := poller.Store.ListSnapshots(t.Context(), session.User.ID)
+}
+
+func TestCleaningDeletesOnlyTheOldSnapshotsOfEndedStreams(t *testing.T) {
+	t.Parallel()
+	server, session := startWithBaseline(t)
+	updateAndPoll(t, server, liveID, goOffline)
+	server.ExecuteSQL(t, `UPDATE follow_snapshots SET checked_at = now() - interval '49 hours'`)
+	poller := notification.Poller{Store: postgres.NewPollStore(server.OpenDatabase(t))}
+
+	require.NoError(t, poller.DeleteExpiredRows(t.Context()))
+
+	actual, err := poller.Store.ListSnapshots(t.Context(), session.User.ID)
 	require.NoError(t, err)
-	assert.Len(t, snapshots, 5)
+	assert.Len(t, actual, 4)
 }

@@ -96,12 +96,23 @@ func TestEmptyPageDoesNotEndAList(t *testing.T) {
 	queueBodies(fake, topGamesPath,
 		`{"data":[],"pagination":{"cursor":"a"}}`,
 		`{"data":null,"pagination":{"cursor":"b"}}`,
-		`{"data":[{"id":"1"},{"id":"1"}],"pagination":{"cursor":"c"}}`)
+		`{"data":[{"id":"1"}],"pagination":{"cursor":"c"}}`)
 
 	actual, err := client.ListTopGames(t.Context(), firstPage)
 
 	require.NoError(t, err)
 	assert.Equal(t, twitch.Page[api.Game]{Items: []api.Game{{ID: "1"}}, NextCursor: new("c")}, actual)
+}
+
+func TestRepeatedGameIsListedOnce(t *testing.T) {
+	t.Parallel()
+	client, fake := startClient(t)
+	queueBodies(fake, topGamesPath, `{"data":[{"id":"1"},{"id":"1"}],"pagination":{}}`)
+
+	actual, err := client.ListTopGames(t.Context(), firstPage)
+
+	require.NoError(t, err)
+	assert.Equal(t, []api.Game{{ID: "1"}}, actual.Items)
 }
 
 func TestRepeatedCursorEndsAList(t *testing.T) {

@@ -157,17 +157,28 @@ func TestPartsOneRoomAndKeepsTheOthers(t *testing.T) {
 	})
 }
 
-func TestKeepsWithinTheRoomAndJoinLimits(t *testing.T) {
+// joinRooms returns a network whose client has had the time to join roomCount rooms.
+func joinRooms(ctx context.Context, roomCount int) *pipeNetwork {
+	network := newPipeNetwork()
+	for index := range roomCount {
+		network.startListening(ctx, fmt.Sprint("room", index))
+	}
+	advanceClock(5 * time.Minute)
+	return network
+}
+
+func TestOpensAConnectionForEachHundredRooms(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
-		network := newPipeNetwork()
-		for index := range 201 {
-			network.startListening(t.Context(), fmt.Sprint("room", index))
-		}
+		actual := joinRooms(t.Context(), 201).listCommandTimes("dial")
 
-		advanceClock(5 * time.Minute)
+		assert.Len(t, actual, 3)
+	})
+}
 
-		assert.Len(t, network.listCommandTimes("dial"), 3)
-		joinTimes := network.listCommandTimes("JOIN")
+func TestJoinsAtMostTwentyRoomsInTenSeconds(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		joinTimes := joinRooms(t.Context(), 201).listCommandTimes("JOIN")
+
 		require.Len(t, joinTimes, 201)
 		for index, joinedAt := range joinTimes[20:] {
 			assert.Greater(t, joinedAt.Sub(joinTimes[index]), 10*time.Second)
