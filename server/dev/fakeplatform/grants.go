@@ -12,7 +12,6 @@ const (
 	followsScope = "user:read:follows"
 	chatScope    = "user:write:chat"
 	emailScope   = "user:read:email"
-	emotesScope  = "user:read:emotes"
 )
 
 // grants holds the OAuth state.

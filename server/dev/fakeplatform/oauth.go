@@ -16,7 +16,7 @@ const (
 	userCodeLength     = 8
 )
 
-var knownScopes = []string{followsScope, chatScope, emailScope, emotesScope}
+var knownScopes = []string{followsScope, chatScope, emailScope}
 
 func (p *Platform) registerOAuthRoutes(routes gin.IRoutes) {
 	routes.POST("/device", p.handleLocked(p.createDeviceCode))

@@ -79,18 +79,6 @@ func TestRefreshTokenIsSingleUse(t *testing.T) {
 	assert.Equal(t, "Invalid refresh token", second["message"])
 }
 
-func TestEarlyPollGetsSlowDown(t *testing.T) {
-	p := startPlatform(t)
-	p.SetDeviceCodeInterval(deviceCodeLifetime)
-	deviceCode := postOAuth(t, p, "/device", url.Values{})["device_code"].(string)
-	form := url.Values{"grant_type": {deviceGrantType}, "device_code": {deviceCode}}
-
-	first, second := postOAuth(t, p, "/token", form), postOAuth(t, p, "/token", form)
-
-	assert.Equal(t, "authorization_pending", first["message"])
-	assert.Equal(t, "slow_down", second["message"])
-}
-
 func TestOverrideEndsAfterItsCount(t *testing.T) {
 	p := startPlatform(t)
 	p.AddOverride(Override{PathPrefix: "/ffz", Status: http.StatusTooManyRequests, Count: 2})

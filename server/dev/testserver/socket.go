@@ -4,6 +4,7 @@ import (
 	"encoding/json"
 	"errors"
 	"net"
+	"net/http"
 	"reflect"
 	"strings"
 	"testing"
@@ -27,8 +28,14 @@ type Socket struct {
 // Dial opens the WebSocket at path until the test ends. It sends no token.
 func (c Client) Dial(tb testing.TB, path string) *Socket {
 	tb.Helper()
+	return c.DialWithHeader(tb, path, nil)
+}
+
+// DialWithHeader is Dial with header in the handshake.
+func (c Client) DialWithHeader(tb testing.TB, path string, header http.Header) *Socket {
+	tb.Helper()
 	socketURL := "ws" + strings.TrimPrefix(c.URL, "http") + path
-	conn, response, err := new(websocket.Dialer).DialContext(tb.Context(), socketURL, nil)
+	conn, response, err := new(websocket.Dialer).DialContext(tb.Context(), socketURL, header)
 	require.NoError(tb, err)
 	defer response.Body.Close()
 	tb.Cleanup(func() { conn.Close() })

@@ -3,6 +3,7 @@ package auth_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -42,11 +43,6 @@ func TestUnfinishedSignInReportsItsState(t *testing.T) {
 		code := createDeviceCode(t, server)
 		pollDeviceCode(t, server, code).RequireError(t, http.StatusBadRequest, api.ErrorCodeAuthorizationPending)
 	})
-	t.Run("polled too early", func(t *testing.T) {
-		code := createDeviceCode(t, server)
-		pollDeviceCode(t, server, code)
-		pollDeviceCode(t, server, code).RequireError(t, http.StatusBadRequest, api.ErrorCodeSlowDown)
-	})
 	t.Run("declined", func(t *testing.T) {
 		code := createDeviceCode(t, server)
 		require.NoError(t, server.Fake.DeclineCode(code.UserCode))
@@ -62,6 +58,16 @@ func TestUnfinishedSignInReportsItsState(t *testing.T) {
 		server.Fake.AddOverride(fakeplatform.Override{PathPrefix: tokenPath, Status: http.StatusBadGateway, Count: 1})
 		pollDeviceCode(t, server, code).RequireError(t, http.StatusBadGateway, api.ErrorCodeUpstreamUnavailable)
 	})
+}
+
+func TestEarlyPollGetsSlowDown(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	server.Fake.SetDeviceCodeInterval(time.Hour)
+	code := createDeviceCode(t, server)
+	pollDeviceCode(t, server, code)
+
+	pollDeviceCode(t, server, code).RequireError(t, http.StatusBadRequest, api.ErrorCodeSlowDown)
 }
 
 func TestSignInSucceedsAfterPendingPoll(t *testing.T) {

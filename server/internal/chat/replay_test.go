@@ -95,7 +95,7 @@ func TestReplayKeepsUnderAHundredRequestsInTenSeconds(t *testing.T) {
 func TestReplayServesEachKindOfVideo(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
-	clips := testserver.Decode[api.ClipPage](t, server.Get(t, "/channels/"+channelID+"/clips?period=all")).Items
+	clips := testserver.Decode[api.ClipPage](t, server.Get(t, "/channels/"+channelID+"/clips")).Items
 	clip, _ := lo.Find(clips, func(clip api.Clip) bool { return clip.ID == fakeplatform.ClipID })
 	require.NotNil(t, clip.Source)
 

@@ -28,26 +28,32 @@ func getEmotes(tb testing.TB, server *testserver.Server) api.EmoteList {
 	return testserver.Decode[api.EmoteList](tb, server.Get(tb, emotesPath))
 }
 
+// listSetNames returns the source and scope of each run of emotes in list.
+func listSetNames(list api.EmoteList) []string {
+	names := lo.Map(list.Items, func(item api.Emote, _ int) string { return fmt.Sprint(item.Source, " ", item.Scope) })
+	return slices.Compact(names)
+}
+
 func TestListsEmotesInResolutionOrder(t *testing.T) {
 	t.Parallel()
 	list := getEmotes(t, testserver.Start(t))
 
-	actual := lo.Map(list.Items, func(item api.Emote, _ int) string { return fmt.Sprint(item.Source, " ", item.Scope) })
+	actual := listSetNames(list)
 
 	expected := []string{
 		"platform 1001", "platform global", "seventv 1001", "seventv global",
 		"ffz 1001", "ffz global", "bttv 1001", "bttv global",
 	}
-	assert.Equal(t, expected, slices.Compact(actual))
+	assert.Equal(t, expected, actual)
 }
 
 func TestListsTheGlobalScopeAlone(t *testing.T) {
 	t.Parallel()
 	list := testserver.Decode[api.EmoteList](t, testserver.Start(t).Get(t, "/emotes?channel=global"))
 
-	actual := lo.Map(list.Items, func(item api.Emote, _ int) string { return fmt.Sprint(item.Source, " ", item.Scope) })
+	actual := listSetNames(list)
 
-	assert.Equal(t, []string{"platform global", "seventv global", "ffz global", "bttv global"}, slices.Compact(actual))
+	assert.Equal(t, []string{"platform global", "seventv global", "ffz global", "bttv global"}, actual)
 }
 
 func TestEveryImageLoads(t *testing.T) {

@@ -94,7 +94,7 @@ func TestSummaryHasOneCurrentNotificationForEachChannel(t *testing.T) {
 	updateAndPoll(t, server, liveID, changeGame)
 	updateAndPoll(t, server, offlineID, changeTitle)
 
-	socket := server.WithToken(session.AccessToken).DialWithToken(t, "/notifications")
+	socket := session.DialWithToken(t, "/notifications")
 
 	actual := testserver.ReadEvent[api.NotificationSummaryEvent](t, socket, "summary").Notifications
 	require.Len(t, actual, 2)

@@ -6,7 +6,6 @@ import (
 	"strings"
 	"testing"
 
-	"github.com/gorilla/websocket"
 	"github.com/stretchr/testify/require"
 
 	"tallylight/server/api"
@@ -21,8 +20,9 @@ type tv struct {
 
 // phone is a browser that has loaded the page of a link.
 type phone struct {
-	socketURL string
-	cookie    string
+	client     testserver.Client
+	socketPath string
+	cookie     string
 }
 
 func connectTV(t *testing.T, server *testserver.Server, query string) tv {
@@ -38,17 +38,13 @@ func loadPage(t *testing.T, server *testserver.Server, link *url.URL) phone {
 	response := server.Get(t, link.RequestURI())
 	response.RequireStatus(t, http.StatusOK)
 	cookie, _, _ := strings.Cut(response.Header.Get("Set-Cookie"), ";")
-	return phone{socketURL: "ws" + strings.TrimPrefix(server.URL, "http") + link.Path + "/socket", cookie: cookie}
+	return phone{client: server.Client, socketPath: link.Path + "/socket", cookie: cookie}
 }
 
 // connect opens the page's socket and requires the type of its first event.
 func (p phone) connect(t *testing.T, expectedType string) *testserver.Socket {
 	t.Helper()
-	conn, response, err := new(websocket.Dialer).DialContext(t.Context(), p.socketURL, http.Header{"Cookie": {p.cookie}})
-	require.NoError(t, err)
-	defer response.Body.Close()
-	t.Cleanup(func() { conn.Close() })
-	phoneSocket := &testserver.Socket{Conn: conn}
+	phoneSocket := p.client.DialWithHeader(t, p.socketPath, http.Header{"Cookie": {p.cookie}})
 	require.Equal(t, expectedType, phoneSocket.ReadNext(t).Type)
 	return phoneSocket
 }
