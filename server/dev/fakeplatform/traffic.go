@@ -91,7 +91,7 @@ func (t *traffic) interceptRequest(c *gin.Context) {
 		return
 	}
 	c.Request.Body = io.NopCloser(bytes.NewReader(body))
-	override, found := t.takeOverride(c.Request.URL.Path, c.Request.URL.RawQuery+"\n"+string(body))
+	override, found := t.consumeOverride(c.Request.URL.Path, c.Request.URL.RawQuery+"\n"+string(body))
 	// A test that sees the count may clear the overrides, so the override is taken first.
 	t.countRequest(c.Request.URL.Path)
 	if found {
@@ -99,7 +99,7 @@ func (t *traffic) interceptRequest(c *gin.Context) {
 	}
 }
 
-func (t *traffic) takeOverride(path, content string) (Override, bool) {
+func (t *traffic) consumeOverride(path, content string) (Override, bool) {
 	t.mutex.Lock()
 	defer t.mutex.Unlock()
 	for index, override := range t.overrides {

@@ -56,10 +56,10 @@ func (s *Socket) Send(tb testing.TB, event any) {
 	require.NoError(tb, s.Conn.WriteMessage(websocket.TextMessage, encodeBody(tb, event)))
 }
 
-// ReadNext waits for the next event of any type.
-func (s *Socket) ReadNext(tb testing.TB) socket.Event {
+// ReadNextEvent waits for the next event of any type.
+func (s *Socket) ReadNextEvent(tb testing.TB) socket.Event {
 	tb.Helper()
-	event, err := s.readBefore(tb, time.Now().Add(waitTimeout))
+	event, err := s.readEventBefore(tb, time.Now().Add(waitTimeout))
 	require.NoError(tb, err, "wait for an event")
 	return event
 }
@@ -70,7 +70,7 @@ func ReadEvent[T any](tb testing.TB, s *Socket, eventType string) T {
 	tb.Helper()
 	deadline := time.Now().Add(waitTimeout)
 	for {
-		event, err := s.readBefore(tb, deadline)
+		event, err := s.readEventBefore(tb, deadline)
 		require.NoError(tb, err, "wait for an event of type %q", eventType)
 		if event.Type != eventType {
 			continue
@@ -88,13 +88,13 @@ func (s *Socket) RequireClosed(tb testing.TB) {
 	deadline := time.Now().Add(waitTimeout)
 	var err error
 	for err == nil {
-		_, err = s.readBefore(tb, deadline)
+		_, err = s.readEventBefore(tb, deadline)
 	}
 	netErr, isNetErr := errors.AsType[net.Error](err)
 	require.False(tb, isNetErr && netErr.Timeout(), "socket is still open after %s", waitTimeout)
 }
 
-func (s *Socket) readBefore(tb testing.TB, deadline time.Time) (socket.Event, error) {
+func (s *Socket) readEventBefore(tb testing.TB, deadline time.Time) (socket.Event, error) {
 	tb.Helper()
 	for len(s.unreadEvents) == 0 {
 		require.NoError(tb, s.Conn.SetReadDeadline(deadline))

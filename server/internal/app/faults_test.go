@@ -63,8 +63,8 @@ func runForEachFault(t *testing.T, test func(*testing.T, faultFixture)) {
 	}
 }
 
-// breakPaths applies the fault until repair is called, which requires that each path was requested.
-func (f faultFixture) breakPaths(t *testing.T, pathPrefixes ...string) (repair func()) {
+// injectFault applies the fault until clearFault is called, which requires that each path was requested.
+func (f faultFixture) injectFault(t *testing.T, pathPrefixes ...string) (clearFault func()) {
 	t.Helper()
 	f.server.Fake.ClearRequestCounts()
 	for _, pathPrefix := range pathPrefixes {
@@ -88,9 +88,9 @@ func (f faultFixture) requireFailureAndRecovery(t *testing.T, callsByPath map[st
 		return f.session.Do(t, f.session.NewRequest(t, method, item.target, item.body))
 	}
 
-	repair := f.breakPaths(t, lo.Keys(callsByPath)...)
+	clearFault := f.injectFault(t, lo.Keys(callsByPath)...)
 	failures := parallel.Map(calls, sendCall)
-	repair()
+	clearFault()
 
 	for index, item := range calls {
 		t.Run(item.target, func(t *testing.T) {
@@ -150,9 +150,9 @@ func TestOptionalPartsAreOmittedDuringAFaultAndReturn(t *testing.T) {
 			return testserver.Decode[api.ChannelDetail](t, replies[0]), testserver.Decode[api.EmoteList](t, replies[1])
 		}
 
-		repair := f.breakPaths(t, "/gql", "/helix/channels", "/helix/chat", "/bttv", "/ffz", "/7tv")
+		clearFault := f.injectFault(t, "/gql", "/helix/channels", "/helix/chat", "/bttv", "/ffz", "/7tv")
 		partialChannel, partialEmotes := loadChannel()
-		repair()
+		clearFault()
 		channel, emotes := loadChannel()
 
 		assert.Nil(t, partialChannel.FollowerCount)
@@ -165,7 +165,7 @@ func TestOptionalPartsAreOmittedDuringAFaultAndReturn(t *testing.T) {
 func TestChatSendIsRefusedAndNotRepeatedDuringAFault(t *testing.T) {
 	runForEachFault(t, func(t *testing.T, f faultFixture) {
 		socket := joinChat(t, f.session)
-		f.breakPaths(t, "/helix/chat/messages")
+		f.injectFault(t, "/helix/chat/messages")
 
 		socket.Send(t, api.ChatSendEvent{Type: "send", Nonce: "n1", Text: "good evening"})
 
@@ -178,16 +178,16 @@ func TestFaultDuringBackgroundJobsKeepsTheSignInAndTheNotification(t *testing.T)
 	runForEachFault(t, func(t *testing.T, f faultFixture) {
 		f.session.Put(t, "/notifications/registration", api.Registration{NotifyLive: true, PollMinutes: 2})
 		require.NoError(t, f.server.App.PollFollows(t.Context()))
-		goLive := fakeplatform.ChannelPatch{IsLive: new(true)}
-		require.NoError(t, f.server.Fake.UpdateChannel(fakeplatform.OfflineChannelID, goLive))
+		livePatch := fakeplatform.ChannelPatch{IsLive: new(true)}
+		require.NoError(t, f.server.Fake.UpdateChannel(fakeplatform.OfflineChannelID, livePatch))
 
-		repair := f.breakPaths(t, "/oauth2/validate", "/helix/streams/followed")
+		clearFault := f.injectFault(t, "/oauth2/validate", "/helix/streams/followed")
 		// A replica validates every token when it starts. The first one's scheduler must not claim the poll.
 		f.server.Stop()
 		replica := f.server.StartReplica(t)
 		require.Error(t, replica.App.PollFollows(t.Context()))
 		testserver.WaitUntil(t, func() bool { return f.server.Fake.CountRequests("/oauth2/validate") > 0 })
-		repair()
+		clearFault()
 		require.NoError(t, replica.App.PollFollows(t.Context()))
 
 		socket := replica.WithToken(f.session.AccessToken).DialWithToken(t, "/notifications")

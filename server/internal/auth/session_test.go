@@ -47,8 +47,8 @@ func listOperations(t *testing.T) (secured, public []operation) {
 	return secured, public
 }
 
-// signAgain returns the access token of session with changes to its claims and a new signature.
-func signAgain(
+// signModifiedToken returns the access token of session with changes to its claims and a new signature.
+func signModifiedToken(
 	t *testing.T, session testserver.Session, changes jwt.MapClaims, method jwt.SigningMethod, key any,
 ) string {
 	t.Helper()
@@ -88,7 +88,7 @@ func TestSecuredOperationsRefuseInvalidTokens(t *testing.T) {
 	removed.Delete(t, sessionPath).RequireStatus(t, http.StatusNoContent)
 	secret, hs256 := []byte(server.Config.JWTSecret), jwt.SigningMethodHS256
 	pastExpiry := jwt.MapClaims{"exp": time.Now().Add(-time.Minute).Unix()}
-	unsignedToken := signAgain(t, session, nil, jwt.SigningMethodNone, jwt.UnsafeAllowNoneSignatureType)
+	unsignedToken := signModifiedToken(t, session, nil, jwt.SigningMethodNone, jwt.UnsafeAllowNoneSignatureType)
 	secured, _ := listOperations(t)
 	require.NotEmpty(t, secured)
 
@@ -98,9 +98,9 @@ func TestSecuredOperationsRefuseInvalidTokens(t *testing.T) {
 	}{
 		"missing":         {"", api.ErrorCodeUnauthorized},
 		"refresh token":   {session.RefreshToken, api.ErrorCodeUnauthorized},
-		"forged":          {signAgain(t, session, nil, hs256, []byte("another secret")), api.ErrorCodeUnauthorized},
+		"forged":          {signModifiedToken(t, session, nil, hs256, []byte("another secret")), api.ErrorCodeUnauthorized},
 		"unsigned":        {unsignedToken, api.ErrorCodeUnauthorized},
-		"expired":         {signAgain(t, session, pastExpiry, hs256, secret), api.ErrorCodeUnauthorized},
+		"expired":         {signModifiedToken(t, session, pastExpiry, hs256, secret), api.ErrorCodeUnauthorized},
 		"removed session": {removed.AccessToken, api.ErrorCodeSignInExpired},
 	} {
 		for _, operation := range secured {
@@ -183,8 +183,8 @@ func TestDeleteAccountRemovesOnlyItsOwnRows(t *testing.T) {
 		session.Put(t, "/notifications/registration", api.Registration{NotifyLive: true, PollMinutes: 2})
 	}
 	require.NoError(t, server.App.PollFollows(t.Context()))
-	goLive := fakeplatform.ChannelPatch{IsLive: new(true)}
-	require.NoError(t, server.Fake.UpdateChannel(fakeplatform.OfflineChannelID, goLive))
+	livePatch := fakeplatform.ChannelPatch{IsLive: new(true)}
+	require.NoError(t, server.Fake.UpdateChannel(fakeplatform.OfflineChannelID, livePatch))
 	require.NoError(t, server.App.PollFollows(t.Context()))
 	expected := countRowsByTable(t, server, other.User.ID)
 	require.Contains(t, expected, "notifications")

@@ -84,7 +84,7 @@ func TestSignInSucceedsAfterPendingPoll(t *testing.T) {
 	assert.Equal(t, actual.User, testserver.Decode[api.User](t, server.WithToken(actual.AccessToken).Get(t, sessionPath)))
 }
 
-func TestApprovedSignInOutlastsOneFailedProfileRequest(t *testing.T) {
+func TestSignInRetriesAFailedProfileRequest(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	server.Fake.AddOverride(fakeplatform.Override{PathPrefix: "/helix/users", Status: http.StatusBadGateway, Count: 1})

@@ -138,7 +138,7 @@ func TestRefreshResumesOnceTheLockOfACrashedReplicaExpires(t *testing.T) {
 	requireRefreshable(t, server, session)
 }
 
-func TestRefreshOutlastsTheTimeoutOfOtherUpstreamCalls(t *testing.T) {
+func TestRefreshHasALongerTimeoutThanOtherUpstreamCalls(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	session := signInWithExpiredToken(t, server)

@@ -143,7 +143,7 @@ func TestServesAStaleValueUntilASlowLoadEnds(t *testing.T) {
 	})
 }
 
-func TestReportsAnOutageThatOutlastsTheStaleTTL(t *testing.T) {
+func TestReportsAnOutageLongerThanTheStaleTTL(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
 		s := newExpiredSource(t)
 		s.err = upstream.ErrUnavailable

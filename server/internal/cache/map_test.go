@@ -19,7 +19,7 @@ func TestFullMapEvictsTheLeastRecentlyUsedValue(t *testing.T) {
 	assert.ElementsMatch(t, []string{"a", "c"}, values.items.Keys())
 }
 
-func TestOnlyGetOrCreateExtendsTheTimeOfAValue(t *testing.T) {
+func TestOnlyGetOrCreateExtendsTheTTLOfAValue(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
 		values := NewMap[int](2, time.Minute)
 		values.Set("read", 1)

@@ -75,7 +75,7 @@ func TestNoEventOfARoomFollowsLeavingIt(t *testing.T) {
 
 	for _, viewer := range []*testserver.Socket{switching, leaving} {
 		viewer.Send(t, pingEvent)
-		assert.Equal(t, "pong", viewer.ReadNext(t).Type)
+		assert.Equal(t, "pong", viewer.ReadNextEvent(t).Type)
 	}
 }
 
@@ -103,7 +103,7 @@ func TestDisconnectsASlowReaderWithoutBlockingOthers(t *testing.T) {
 		lines := lo.Times(500, func(index int) string { return formatMessageLine(fmt.Sprint(batchIndex, "-", index), text) })
 		server.Fake.SendChatLines(channelLogin, lines...)
 		for range lines {
-			require.Equal(t, "message", viewer.ReadNext(t).Type)
+			require.Equal(t, "message", viewer.ReadNextEvent(t).Type)
 		}
 	}
 
@@ -141,7 +141,7 @@ func TestIgnoresAnEventOfAnUnknownType(t *testing.T) {
 	viewer.Send(t, `{"type":"typing"}`)
 	viewer.Send(t, pingEvent)
 
-	assert.Equal(t, "pong", viewer.ReadNext(t).Type)
+	assert.Equal(t, "pong", viewer.ReadNextEvent(t).Type)
 }
 
 func TestClosesTheSocketAfterAMalformedOrOversizedEvent(t *testing.T) {

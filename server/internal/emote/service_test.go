@@ -145,7 +145,7 @@ func TestAnotherReplicaReadsTheStoredSets(t *testing.T) {
 	assert.Equal(t, 1, server.Fake.CountRequests("/7tv/users"))
 }
 
-func ageSets(t *testing.T, server *testserver.Server, source, interval string) {
+func reduceSetTTL(t *testing.T, server *testserver.Server, source, interval string) {
 	t.Helper()
 	server.ExecuteSQL(t,
 		`UPDATE emote_sets SET expires_at = expires_at - $2::interval WHERE source = $1`, source, interval)
@@ -165,8 +165,8 @@ func TestFetchesASetAgainAfter24Hours(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	getEmotes(t, server)
-	ageSets(t, server, "ffz", "23 hours")
-	ageSets(t, server, "seventv", "24 hours")
+	reduceSetTTL(t, server, "ffz", "23 hours")
+	reduceSetTTL(t, server, "seventv", "24 hours")
 
 	getEmotes(t, server.StartReplica(t))
 
@@ -179,7 +179,7 @@ func TestCleaningDeletesOnlyExpiredSets(t *testing.T) {
 	server := testserver.Start(t)
 	pool := server.OpenDatabase(t)
 	getEmotes(t, server)
-	ageSets(t, server, "seventv", "24 hours")
+	reduceSetTTL(t, server, "seventv", "24 hours")
 
 	require.NoError(t, postgres.NewEmoteStore(pool).DeleteExpiredSets(t.Context()))
 

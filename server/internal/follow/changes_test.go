@@ -104,7 +104,7 @@ func TestUnfollowAppliesToATwitchFollowNewerThanTheCachedList(t *testing.T) {
 	assert.NotContains(t, listLiveChannelIDs(t, session), fakeplatform.LiveChannelID)
 }
 
-func TestUnfollowOutlastsAnIncompleteListFromTwitch(t *testing.T) {
+func TestUnfollowIsKeptWhenTheListFromTwitchIsIncomplete(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t, testserver.DisableCache)
 	session := server.SignIn(t, fakeplatform.CouchPilot)

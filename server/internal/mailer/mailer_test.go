@@ -73,7 +73,7 @@ func (s *smtpServer) serveConnection(conn *textproto.Conn) {
 	}
 }
 
-func (s *smtpServer) configure(cfg *config.Config) {
+func (s *smtpServer) applySettings(cfg *config.Config) {
 	cfg.SMTP = s.settings
 }
 
@@ -98,7 +98,7 @@ func sendAllNotices(t *testing.T, server *testserver.Server, settings config.SMT
 func queueNotice(t *testing.T, smtp *smtpServer) *testserver.Server {
 	t.Helper()
 	smtp.isRefusing.Store(true)
-	server := testserver.Start(t, smtp.configure)
+	server := testserver.Start(t, smtp.applySettings)
 	expireSignIn(t, server)
 	server.Stop()
 	smtp.isRefusing.Store(false)
@@ -108,7 +108,7 @@ func queueNotice(t *testing.T, smtp *smtpServer) *testserver.Server {
 func TestExpiredSignInSendsOneNotice(t *testing.T) {
 	t.Parallel()
 	smtp := startSMTPServer(t)
-	server := testserver.Start(t, smtp.configure)
+	server := testserver.Start(t, smtp.applySettings)
 
 	expireSignIn(t, server)
 	testserver.WaitUntil(t, func() bool { return len(smtp.messages) > 0 })

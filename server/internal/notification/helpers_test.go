@@ -27,10 +27,10 @@ const (
 var (
 	allKinds = api.Registration{NotifyLive: true, NotifyGame: true, NotifyTitle: true, PollMinutes: 2}
 
-	goLive      = fakeplatform.ChannelPatch{IsLive: new(true)}
-	goOffline   = fakeplatform.ChannelPatch{IsLive: new(false)}
-	changeGame  = fakeplatform.ChannelPatch{GameID: new(fakeplatform.EmptyGameID)}
-	changeTitle = fakeplatform.ChannelPatch{Title: new("Finals <b>tonight</b> 🎉")}
+	livePatch    = fakeplatform.ChannelPatch{IsLive: new(true)}
+	offlinePatch = fakeplatform.ChannelPatch{IsLive: new(false)}
+	gamePatch    = fakeplatform.ChannelPatch{GameID: new(fakeplatform.EmptyGameID)}
+	titlePatch   = fakeplatform.ChannelPatch{Title: new("Finals <b>tonight</b> 🎉")}
 )
 
 // startWithBaseline returns a device of CouchPilot that is registered for every kind, after one poll.
@@ -65,17 +65,17 @@ func connectDevice(t *testing.T, session testserver.Session) (*testserver.Socket
 	t.Helper()
 	socket := session.DialWithToken(t, "/notifications")
 	var summary api.NotificationSummaryEvent
-	event := socket.ReadNext(t)
+	event := socket.ReadNextEvent(t)
 	if event.Type == "summary" {
 		require.NoError(t, json.Unmarshal(event.JSON, &summary))
-		event = socket.ReadNext(t)
+		event = socket.ReadNextEvent(t)
 	}
 	require.JSONEq(t, `{"type":"ready"}`, string(event.JSON))
 	return socket, summary
 }
 
-// listMissed describes the summary that the device would get if it connected now.
-func listMissed(t *testing.T, session testserver.Session) []string {
+// listMissedNotifications describes the summary that the device would get if it connected now.
+func listMissedNotifications(t *testing.T, session testserver.Session) []string {
 	t.Helper()
 	_, summary := connectDevice(t, session)
 	return lo.Map(summary.Notifications, func(item api.Notification, _ int) string { return describeNotification(item) })
@@ -86,16 +86,16 @@ func readNotification(t *testing.T, socket *testserver.Socket) api.Notification 
 	return testserver.ReadEvent[api.NotificationEvent](t, socket, "notification").Notification
 }
 
-// listReceived describes every notification that was sent to socket. Delivery is in order, so a sentinel
+// listReceivedNotifications describes every notification that was sent to socket. Delivery is in order, so a sentinel
 // notification proves that no other is on its way.
-func listReceived(
+func listReceivedNotifications(
 	t *testing.T, server *testserver.Server, session testserver.Session, socket *testserver.Socket,
 ) []string {
 	t.Helper()
 	sentinelID := server.Fake.AddLiveChannels(1)[0]
-	require.NoError(t, server.Fake.UpdateChannel(sentinelID, goOffline))
+	require.NoError(t, server.Fake.UpdateChannel(sentinelID, offlinePatch))
 	require.NoError(t, server.Fake.SetFollow(session.User.Login, sentinelID, true))
-	updateAndPoll(t, server, sentinelID, goLive)
+	updateAndPoll(t, server, sentinelID, livePatch)
 	var received []string
 	for item := readNotification(t, socket); item.ChannelID != sentinelID; item = readNotification(t, socket) {
 		received = append(received, describeNotification(item))

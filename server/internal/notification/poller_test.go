@@ -24,7 +24,7 @@ func TestFirstPollOnlyRecordsABaseline(t *testing.T) {
 	t.Parallel()
 	_, session := startWithBaseline(t)
 
-	assert.Empty(t, listMissed(t, session))
+	assert.Empty(t, listMissedNotifications(t, session))
 }
 
 func TestEachChangeIsNotifiedOnce(t *testing.T) {
@@ -32,13 +32,13 @@ func TestEachChangeIsNotifiedOnce(t *testing.T) {
 	server, session := startWithBaseline(t)
 	socket, _ := connectDevice(t, session)
 
-	updateAndPoll(t, server, offlineID, goLive)
-	updateAndPoll(t, server, liveID, changeGame)
-	updateAndPoll(t, server, liveID, changeTitle)
-	updateAndPoll(t, server, liveID, goOffline)
+	updateAndPoll(t, server, offlineID, livePatch)
+	updateAndPoll(t, server, liveID, gamePatch)
+	updateAndPoll(t, server, liveID, titlePatch)
+	updateAndPoll(t, server, liveID, offlinePatch)
 
 	expected := []string{"live " + offlineID, "game " + liveID, "title " + liveID}
-	assert.Equal(t, expected, listReceived(t, server, session, socket))
+	assert.Equal(t, expected, listReceivedNotifications(t, server, session, socket))
 }
 
 func TestStreamMissingFromOnePollIsNotNotifiedAgain(t *testing.T) {
@@ -46,12 +46,12 @@ func TestStreamMissingFromOnePollIsNotNotifiedAgain(t *testing.T) {
 	server, session := startWithBaseline(t)
 	socket, _ := connectDevice(t, session)
 
-	updateAndPoll(t, server, offlineID, goLive)
+	updateAndPoll(t, server, offlineID, livePatch)
 	server.Fake.AddOverride(fakeplatform.Override{PathPrefix: followedStreamsPath, Body: `{"data":[]}`, Count: 1})
 	pollFollows(t, server)
 	pollFollows(t, server)
 
-	assert.Equal(t, []string{"live " + offlineID}, listReceived(t, server, session, socket))
+	assert.Equal(t, []string{"live " + offlineID}, listReceivedNotifications(t, server, session, socket))
 }
 
 func TestNewStreamBetweenTwoPollsIsNotifiedOnlyAsLive(t *testing.T) {
@@ -59,11 +59,11 @@ func TestNewStreamBetweenTwoPollsIsNotifiedOnlyAsLive(t *testing.T) {
 	server, session := startWithBaseline(t)
 	socket, _ := connectDevice(t, session)
 
-	require.NoError(t, server.Fake.UpdateChannel(liveID, goOffline))
-	require.NoError(t, server.Fake.UpdateChannel(liveID, changeTitle))
-	updateAndPoll(t, server, liveID, goLive)
+	require.NoError(t, server.Fake.UpdateChannel(liveID, offlinePatch))
+	require.NoError(t, server.Fake.UpdateChannel(liveID, titlePatch))
+	updateAndPoll(t, server, liveID, livePatch)
 
-	assert.Equal(t, []string{"live " + liveID}, listReceived(t, server, session, socket))
+	assert.Equal(t, []string{"live " + liveID}, listReceivedNotifications(t, server, session, socket))
 }
 
 func TestRemovedTitleAndGameAreNotNotified(t *testing.T) {
@@ -73,21 +73,21 @@ func TestRemovedTitleAndGameAreNotNotified(t *testing.T) {
 
 	updateAndPoll(t, server, liveID, fakeplatform.ChannelPatch{Title: new(" \x00"), GameID: new("")})
 
-	assert.Empty(t, listReceived(t, server, session, socket))
+	assert.Empty(t, listReceivedNotifications(t, server, session, socket))
 }
 
 func TestFailedPollChangesNothing(t *testing.T) {
 	t.Parallel()
 	server, session := startWithBaseline(t)
 	socket, _ := connectDevice(t, session)
-	require.NoError(t, server.Fake.UpdateChannel(offlineID, goLive))
+	require.NoError(t, server.Fake.UpdateChannel(offlineID, livePatch))
 
 	for _, path := range []string{followedStreamsPath, followedChannelsPath} {
 		server.Fake.AddOverride(fakeplatform.Override{PathPrefix: path, Status: http.StatusBadGateway, Count: 1})
 		require.Error(t, server.App.PollFollows(t.Context()))
 	}
 
-	assert.Equal(t, []string{"live " + offlineID}, listReceived(t, server, session, socket))
+	assert.Equal(t, []string{"live " + offlineID}, listReceivedNotifications(t, server, session, socket))
 }
 
 func TestExpiredAccountDoesNotStopThePoll(t *testing.T) {
@@ -96,9 +96,9 @@ func TestExpiredAccountDoesNotStopThePoll(t *testing.T) {
 	registerDevice(t, server, fakeplatform.LateNightLurk, allKinds)
 	require.NoError(t, server.Fake.RevokeTokens(fakeplatform.LateNightLurk))
 
-	updateAndPoll(t, server, offlineID, goLive)
+	updateAndPoll(t, server, offlineID, livePatch)
 
-	assert.Equal(t, []string{"live " + offlineID}, listMissed(t, session))
+	assert.Equal(t, []string{"live " + offlineID}, listMissedNotifications(t, session))
 }
 
 func TestNewFollowInTheAppStartsWithABaseline(t *testing.T) {
@@ -107,9 +107,9 @@ func TestNewFollowInTheAppStartsWithABaseline(t *testing.T) {
 
 	session.Put(t, "/follows/channels/"+unfollowedID, nil)
 	pollFollows(t, server)
-	updateAndPoll(t, server, unfollowedID, changeTitle)
+	updateAndPoll(t, server, unfollowedID, titlePatch)
 
-	assert.Equal(t, []string{"title " + unfollowedID}, listMissed(t, session))
+	assert.Equal(t, []string{"title " + unfollowedID}, listMissedNotifications(t, session))
 }
 
 func TestNewFollowOnTwitchStartsWithABaseline(t *testing.T) {
@@ -118,9 +118,9 @@ func TestNewFollowOnTwitchStartsWithABaseline(t *testing.T) {
 
 	require.NoError(t, server.Fake.SetFollow(fakeplatform.CouchPilot, unfollowedID, true))
 	pollFollows(t, server)
-	updateAndPoll(t, server, unfollowedID, changeTitle)
+	updateAndPoll(t, server, unfollowedID, titlePatch)
 
-	assert.Equal(t, []string{"title " + unfollowedID}, listMissed(t, session))
+	assert.Equal(t, []string{"title " + unfollowedID}, listMissedNotifications(t, session))
 }
 
 func TestFollowingAgainBetweenTwoPollsLosesNoChange(t *testing.T) {
@@ -133,9 +133,9 @@ func TestFollowingAgainBetweenTwoPollsLosesNoChange(t *testing.T) {
 	session.Delete(t, "/follows/channels/"+unfollowedID)
 	session.Put(t, "/follows/channels/"+unfollowedID, nil)
 	pollFollows(t, server)
-	updateAndPoll(t, server, unfollowedID, changeTitle)
+	updateAndPoll(t, server, unfollowedID, titlePatch)
 
-	assert.Equal(t, []string{"title " + unfollowedID}, listMissed(t, session))
+	assert.Equal(t, []string{"title " + unfollowedID}, listMissedNotifications(t, session))
 }
 
 func TestNULInAStreamsNamesDoesNotFailThePoll(t *testing.T) {
@@ -146,7 +146,7 @@ func TestNULInAStreamsNamesDoesNotFailThePoll(t *testing.T) {
 
 	pollFollows(t, server)
 
-	assert.Equal(t, []string{"live 7"}, listMissed(t, session))
+	assert.Equal(t, []string{"live 7"}, listMissedNotifications(t, session))
 }
 
 func TestOldFollowUnfollowedInTheAppIsNotNotified(t *testing.T) {
@@ -156,10 +156,10 @@ func TestOldFollowUnfollowedInTheAppIsNotNotified(t *testing.T) {
 	require.NoError(t, err)
 	session.Delete(t, "/follows/channels/"+channelIDs[149])
 
-	updateAndPoll(t, server, channelIDs[148], goLive)
-	updateAndPoll(t, server, channelIDs[149], goLive)
+	updateAndPoll(t, server, channelIDs[148], livePatch)
+	updateAndPoll(t, server, channelIDs[149], livePatch)
 
-	assert.Equal(t, []string{"live " + channelIDs[148]}, listMissed(t, session))
+	assert.Equal(t, []string{"live " + channelIDs[148]}, listMissedNotifications(t, session))
 }
 
 func TestPollWithoutChangesCostsOneRequestAnAccount(t *testing.T) {
@@ -190,12 +190,12 @@ func TestRegisteringAgainStartsWithABaseline(t *testing.T) {
 	t.Parallel()
 	server, session := startWithBaseline(t)
 	session.Delete(t, registrationPath)
-	require.NoError(t, server.Fake.UpdateChannel(offlineID, goLive))
+	require.NoError(t, server.Fake.UpdateChannel(offlineID, livePatch))
 
 	session.Put(t, registrationPath, allKinds)
 	pollFollows(t, server)
 
-	assert.Empty(t, listMissed(t, session))
+	assert.Empty(t, listMissedNotifications(t, session))
 }
 
 func TestSchedulerPollsAtTheSmallestIntervalOfTheDevices(t *testing.T) {
@@ -228,7 +228,7 @@ func TestTwoReplicasDeliverEachNotificationOnce(t *testing.T) {
 	server, session := startWithBaseline(t)
 	replica := server.StartReplica(t)
 	socket, _ := connectDevice(t, session)
-	require.NoError(t, server.Fake.UpdateChannel(offlineID, goLive))
+	require.NoError(t, server.Fake.UpdateChannel(offlineID, livePatch))
 	// The delay follows the read of the snapshots, so both replicas find the change.
 	server.Fake.AddOverride(fakeplatform.Override{PathPrefix: followedChannelsPath, DelayMs: 300, Count: 1})
 
@@ -238,13 +238,13 @@ func TestTwoReplicasDeliverEachNotificationOnce(t *testing.T) {
 	pollFollows(t, replica)
 	slowPoll.Wait()
 
-	assert.Equal(t, []string{"live " + offlineID}, listReceived(t, replica, session, socket))
+	assert.Equal(t, []string{"live " + offlineID}, listReceivedNotifications(t, replica, session, socket))
 }
 
-func TestReplicaStoppedDuringAPollLosesAndDoublesNothing(t *testing.T) {
+func TestNotificationIsDeliveredOnceAfterAReplicaStopsDuringAPoll(t *testing.T) {
 	t.Parallel()
 	stopped, session := startWithBaseline(t)
-	require.NoError(t, stopped.Fake.UpdateChannel(offlineID, goLive))
+	require.NoError(t, stopped.Fake.UpdateChannel(offlineID, livePatch))
 	stopped.Fake.AddOverride(fakeplatform.Override{PathPrefix: followedChannelsPath, DelayMs: 60_000, Count: 1})
 	stopped.ExecuteSQL(t, `UPDATE polls SET due_at = now()`)
 	testserver.WaitUntil(t, func() bool { return stopped.Fake.CountRequests(followedChannelsPath) == 1 })
@@ -255,13 +255,13 @@ func TestReplicaStoppedDuringAPollLosesAndDoublesNothing(t *testing.T) {
 	session.Client = server.WithToken(session.AccessToken)
 	socket, summary := connectDevice(t, session)
 	assert.Empty(t, summary.Notifications)
-	assert.Equal(t, []string{"live " + offlineID}, listReceived(t, server, session, socket))
+	assert.Equal(t, []string{"live " + offlineID}, listReceivedNotifications(t, server, session, socket))
 }
 
-func TestDatabaseOutageDuringAPollLosesAndDoublesNothing(t *testing.T) {
+func TestNotificationIsDeliveredOnceAfterADatabaseOutageDuringAPoll(t *testing.T) {
 	t.Parallel()
 	server, session := startWithBaseline(t)
-	require.NoError(t, server.Fake.UpdateChannel(offlineID, goLive))
+	require.NoError(t, server.Fake.UpdateChannel(offlineID, livePatch))
 	isPaused, resume := make(chan struct{}), make(chan struct{})
 	// The first replica's scheduler must not claim the poll.
 	server.Stop()
@@ -281,7 +281,7 @@ func TestDatabaseOutageDuringAPollLosesAndDoublesNothing(t *testing.T) {
 
 	socket, summary := connectDevice(t, session)
 	assert.Empty(t, summary.Notifications)
-	assert.Equal(t, []string{"live " + offlineID}, listReceived(t, server, session, socket))
+	assert.Equal(t, []string{"live " + offlineID}, listReceivedNotifications(t, server, session, socket))
 }
 
 func TestPollOccupiesNoDatabaseConnectionWhileItWaitsForTwitch(t *testing.T) {
@@ -305,20 +305,20 @@ func TestPollOccupiesNoDatabaseConnectionWhileItWaitsForTwitch(t *testing.T) {
 func TestCleaningDeletesOnlyOldNotifications(t *testing.T) {
 	t.Parallel()
 	server, session := startWithBaseline(t)
-	updateAndPoll(t, server, offlineID, goLive)
+	updateAndPoll(t, server, offlineID, livePatch)
 	server.ExecuteSQL(t, `UPDATE notifications SET created_at = now() - interval '49 hours'`)
-	updateAndPoll(t, server, offlineID, changeTitle)
+	updateAndPoll(t, server, offlineID, titlePatch)
 	poller := notification.Poller{Store: postgres.NewPollStore(server.OpenDatabase(t))}
 
 	require.NoError(t, poller.DeleteExpiredRows(t.Context()))
 
-	assert.Equal(t, []string{"title " + offlineID}, listMissed(t, session))
+	assert.Equal(t, []string{"title " + offlineID}, listMissedNotifications(t, session))
 }
 
 func TestCleaningDeletesOnlyTheOldSnapshotsOfEndedStreams(t *testing.T) {
 	t.Parallel()
 	server, session := startWithBaseline(t)
-	updateAndPoll(t, server, liveID, goOffline)
+	updateAndPoll(t, server, liveID, offlinePatch)
 	server.ExecuteSQL(t, `UPDATE follow_snapshots SET checked_at = now() - interval '49 hours'`)
 	poller := notification.Poller{Store: postgres.NewPollStore(server.OpenDatabase(t))}
 

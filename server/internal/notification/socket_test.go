@@ -25,10 +25,10 @@ func TestNotificationDescribesTheStream(t *testing.T) {
 	server, session := startWithBaseline(t)
 	socket, _ := connectDevice(t, session)
 
-	updateAndPoll(t, server, liveID, changeTitle)
+	updateAndPoll(t, server, liveID, titlePatch)
 
 	actual := readNotification(t, socket)
-	assert.Equal(t, *changeTitle.Title, actual.Title)
+	assert.Equal(t, *titlePatch.Title, actual.Title)
 	assert.Equal(t, fakeplatform.FollowedChannelLogin, actual.Login)
 	assert.NotContains(t, []string{actual.DisplayName, actual.AvatarURL, actual.GameName}, "")
 	assert.NotZero(t, actual.CreatedAt)
@@ -42,7 +42,7 @@ func TestSocketOpenedBeforeTheRegistrationReceivesNotifications(t *testing.T) {
 	session.Put(t, registrationPath, allKinds)
 	pollFollows(t, server)
 
-	updateAndPoll(t, server, offlineID, goLive)
+	updateAndPoll(t, server, offlineID, livePatch)
 
 	assert.Equal(t, offlineID, readNotification(t, socket).ChannelID)
 }
@@ -54,10 +54,10 @@ func TestEachDeviceReceivesOnlyItsOwnKinds(t *testing.T) {
 	liveOnlyDevice := registerDevice(t, server, fakeplatform.CouchPilot, liveOnly)
 	socket, _ := connectDevice(t, liveOnlyDevice)
 
-	updateAndPoll(t, server, liveID, changeGame)
+	updateAndPoll(t, server, liveID, gamePatch)
 
-	assert.Equal(t, []string{"game " + liveID}, listMissed(t, allKindsDevice))
-	assert.Empty(t, listReceived(t, server, liveOnlyDevice, socket))
+	assert.Equal(t, []string{"game " + liveID}, listMissedNotifications(t, allKindsDevice))
+	assert.Empty(t, listReceivedNotifications(t, server, liveOnlyDevice, socket))
 }
 
 func TestAccountReceivesNoNotificationOfAnother(t *testing.T) {
@@ -67,9 +67,9 @@ func TestAccountReceivesNoNotificationOfAnother(t *testing.T) {
 	pollFollows(t, server)
 	socket, _ := connectDevice(t, other)
 
-	updateAndPoll(t, server, offlineID, goLive)
+	updateAndPoll(t, server, offlineID, livePatch)
 
-	assert.Empty(t, listReceived(t, server, other, socket))
+	assert.Empty(t, listReceivedNotifications(t, server, other, socket))
 }
 
 func TestMuteAppliesToOneAccountUntilItIsRemoved(t *testing.T) {
@@ -79,20 +79,20 @@ func TestMuteAppliesToOneAccountUntilItIsRemoved(t *testing.T) {
 	pollFollows(t, server)
 
 	session.Put(t, mutePath, nil)
-	updateAndPoll(t, server, offlineID, goLive)
+	updateAndPoll(t, server, offlineID, livePatch)
 	session.Delete(t, mutePath)
-	updateAndPoll(t, server, offlineID, changeTitle)
+	updateAndPoll(t, server, offlineID, titlePatch)
 
-	assert.Equal(t, []string{"title " + offlineID}, listMissed(t, session))
-	assert.Equal(t, []string{"live " + offlineID}, listMissed(t, other))
+	assert.Equal(t, []string{"title " + offlineID}, listMissedNotifications(t, session))
+	assert.Equal(t, []string{"live " + offlineID}, listMissedNotifications(t, other))
 }
 
 func TestSummaryHasOneCurrentNotificationForEachChannel(t *testing.T) {
 	t.Parallel()
 	server, session := startWithBaseline(t)
-	updateAndPoll(t, server, offlineID, goLive)
-	updateAndPoll(t, server, liveID, changeGame)
-	updateAndPoll(t, server, offlineID, changeTitle)
+	updateAndPoll(t, server, offlineID, livePatch)
+	updateAndPoll(t, server, liveID, gamePatch)
+	updateAndPoll(t, server, offlineID, titlePatch)
 
 	socket := session.DialWithToken(t, "/notifications")
 
@@ -100,51 +100,51 @@ func TestSummaryHasOneCurrentNotificationForEachChannel(t *testing.T) {
 	require.Len(t, actual, 2)
 	assert.Equal(t, "game "+liveID, describeNotification(actual[0]))
 	assert.Equal(t, "live "+offlineID, describeNotification(actual[1]))
-	assert.Equal(t, *changeTitle.Title, actual[1].Title)
+	assert.Equal(t, *titlePatch.Title, actual[1].Title)
 }
 
 func TestSummaryOmitsAStreamThatHasEnded(t *testing.T) {
 	t.Parallel()
 	server, session := startWithBaseline(t)
 
-	updateAndPoll(t, server, offlineID, goLive)
-	updateAndPoll(t, server, offlineID, changeGame)
-	updateAndPoll(t, server, offlineID, goOffline)
+	updateAndPoll(t, server, offlineID, livePatch)
+	updateAndPoll(t, server, offlineID, gamePatch)
+	updateAndPoll(t, server, offlineID, offlinePatch)
 
-	assert.Empty(t, listMissed(t, session))
+	assert.Empty(t, listMissedNotifications(t, session))
 }
 
 func TestSummaryOmitsChannelsMutedOrUnfollowedSince(t *testing.T) {
 	t.Parallel()
 	server, session := startWithBaseline(t)
-	updateAndPoll(t, server, offlineID, goLive)
-	updateAndPoll(t, server, liveID, changeGame)
+	updateAndPoll(t, server, offlineID, livePatch)
+	updateAndPoll(t, server, liveID, gamePatch)
 
 	session.Put(t, mutePath, nil)
 	session.Delete(t, "/follows/channels/"+liveID)
 
-	assert.Empty(t, listMissed(t, session))
+	assert.Empty(t, listMissedNotifications(t, session))
 }
 
 func TestAcknowledgedSummaryIsRepeatedOnlyToOtherDevices(t *testing.T) {
 	t.Parallel()
 	server, session := startWithBaseline(t)
 	otherDevice := registerDevice(t, server, fakeplatform.CouchPilot, allKinds)
-	updateAndPoll(t, server, offlineID, goLive)
-	updateAndPoll(t, server, offlineID, changeTitle)
+	updateAndPoll(t, server, offlineID, livePatch)
+	updateAndPoll(t, server, offlineID, titlePatch)
 	socket, summary := connectDevice(t, session)
 
 	sendAck(t, socket, summary.ID)
 
-	assert.Empty(t, listMissed(t, session))
-	assert.Equal(t, []string{"live " + offlineID}, listMissed(t, otherDevice))
+	assert.Empty(t, listMissedNotifications(t, session))
+	assert.Equal(t, []string{"live " + offlineID}, listMissedNotifications(t, otherDevice))
 }
 
 func TestUnacknowledgedNotificationIsRepeatedAtTheNextLaunch(t *testing.T) {
 	t.Parallel()
 	server, session := startWithBaseline(t)
 	socket, _ := connectDevice(t, session)
-	updateAndPoll(t, server, offlineID, goLive)
+	updateAndPoll(t, server, offlineID, livePatch)
 	expected := []api.Notification{readNotification(t, socket)}
 
 	session.Put(t, registrationPath, allKinds)
@@ -156,24 +156,24 @@ func TestUnacknowledgedNotificationIsRepeatedAtTheNextLaunch(t *testing.T) {
 func TestNewDeviceGetsNoEarlierNotifications(t *testing.T) {
 	t.Parallel()
 	server, _ := startWithBaseline(t)
-	updateAndPoll(t, server, offlineID, goLive)
+	updateAndPoll(t, server, offlineID, livePatch)
 
 	newDevice := registerDevice(t, server, fakeplatform.CouchPilot, allKinds)
 
-	assert.Empty(t, listMissed(t, newDevice))
+	assert.Empty(t, listMissedNotifications(t, newDevice))
 }
 
 func TestCursorMovesNeitherBackNorIntoTheFuture(t *testing.T) {
 	t.Parallel()
 	server, session := startWithBaseline(t)
-	updateAndPoll(t, server, liveID, changeGame)
+	updateAndPoll(t, server, liveID, gamePatch)
 	socket, _ := connectDevice(t, session)
 
 	sendAck(t, socket, math.MaxInt64)
 	sendAck(t, socket, 0)
-	updateAndPoll(t, server, offlineID, goLive)
+	updateAndPoll(t, server, offlineID, livePatch)
 
-	assert.Equal(t, []string{"live " + offlineID}, listMissed(t, session))
+	assert.Equal(t, []string{"live " + offlineID}, listMissedNotifications(t, session))
 }
 
 func TestSocketCatchesUpAfterTheListenerReconnects(t *testing.T) {
@@ -189,7 +189,7 @@ func TestSocketCatchesUpAfterTheListenerReconnects(t *testing.T) {
 		return tag.RowsAffected() == 1
 	})
 
-	updateAndPoll(t, server, offlineID, goLive)
+	updateAndPoll(t, server, offlineID, livePatch)
 
 	assert.Equal(t, offlineID, readNotification(t, socket).ChannelID)
 }

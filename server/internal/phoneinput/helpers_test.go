@@ -41,18 +41,18 @@ func loadPage(t *testing.T, server *testserver.Server, link *url.URL) phone {
 	return phone{client: server.Client, socketPath: link.Path + "/socket", cookie: cookie}
 }
 
-// connect opens the page's socket and requires the type of its first event.
-func (p phone) connect(t *testing.T, expectedType string) *testserver.Socket {
+// openSocket opens the page's socket and requires the type of its first event.
+func (p phone) openSocket(t *testing.T, expectedType string) *testserver.Socket {
 	t.Helper()
 	phoneSocket := p.client.DialWithHeader(t, p.socketPath, http.Header{"Cookie": {p.cookie}})
-	require.Equal(t, expectedType, phoneSocket.ReadNext(t).Type)
+	require.Equal(t, expectedType, phoneSocket.ReadNextEvent(t).Type)
 	return phoneSocket
 }
 
 // pairPhone connects a new phone through server, and waits until the TV knows of it.
 func (tv tv) pairPhone(t *testing.T, server *testserver.Server) *testserver.Socket {
 	t.Helper()
-	phoneSocket := loadPage(t, server, tv.link).connect(t, "ready")
+	phoneSocket := loadPage(t, server, tv.link).openSocket(t, "ready")
 	testserver.ReadEvent[api.PhoneConnectedEvent](t, tv.Socket, "phoneConnected")
 	return phoneSocket
 }

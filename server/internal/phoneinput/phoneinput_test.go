@@ -113,7 +113,7 @@ func TestDisconnectsAPhoneThatSendsAnotherEvent(t *testing.T) {
 
 	phone.RequireClosed(t)
 	tv.Send(t, api.PingEvent{Type: "ping"})
-	assert.Equal(t, "pong", tv.ReadNext(t).Type)
+	assert.Equal(t, "pong", tv.ReadNextEvent(t).Type)
 }
 
 func TestRefusesASecondPhone(t *testing.T) {
@@ -122,7 +122,7 @@ func TestRefusesASecondPhone(t *testing.T) {
 	tv := connectTV(t, server, "field=chat")
 	tv.pairPhone(t, server)
 
-	secondPhone := loadPage(t, server.StartReplica(t), tv.link).connect(t, "alreadyClaimed")
+	secondPhone := loadPage(t, server.StartReplica(t), tv.link).openSocket(t, "alreadyClaimed")
 
 	secondPhone.RequireClosed(t)
 }
@@ -134,7 +134,7 @@ func TestLoadingThePageDoesNotClaimTheLink(t *testing.T) {
 
 	loadPage(t, server, tv.link)
 
-	loadPage(t, server, tv.link).connect(t, "ready")
+	loadPage(t, server, tv.link).openSocket(t, "ready")
 }
 
 func TestRejectsASocketWithoutTheCookie(t *testing.T) {
@@ -152,14 +152,14 @@ func TestTheFirstPhoneReconnectsThroughAnyReplica(t *testing.T) {
 	server := testserver.Start(t)
 	tv := connectTV(t, server, "field=chat")
 	firstPage := loadPage(t, server, tv.link)
-	require.NoError(t, firstPage.connect(t, "ready").Conn.Close())
+	require.NoError(t, firstPage.openSocket(t, "ready").Conn.Close())
 	reloadedPage := loadPage(t, server.StartReplica(t), tv.link)
 	reloadedPage.cookie = firstPage.cookie
 
-	reloadedPage.connect(t, "ready").Send(t, api.PhoneTextEvent{Type: "text", Text: "again"})
+	reloadedPage.openSocket(t, "ready").Send(t, api.PhoneTextEvent{Type: "text", Text: "again"})
 
-	assert.Equal(t, "phoneConnected", tv.ReadNext(t).Type)
-	assert.JSONEq(t, `{"type":"text","text":"again"}`, string(tv.ReadNext(t).JSON))
+	assert.Equal(t, "phoneConnected", tv.ReadNextEvent(t).Type)
+	assert.JSONEq(t, `{"type":"text","text":"again"}`, string(tv.ReadNextEvent(t).JSON))
 }
 
 func TestLinkEndsWithTheSocketOfItsTV(t *testing.T) {
@@ -167,12 +167,12 @@ func TestLinkEndsWithTheSocketOfItsTV(t *testing.T) {
 	server := testserver.Start(t)
 	tv := connectTV(t, server.StartReplica(t), "field=chat")
 	page := loadPage(t, server, tv.link)
-	phone := page.connect(t, "ready")
+	phone := page.openSocket(t, "ready")
 
 	require.NoError(t, tv.Conn.Close())
 
 	waitForStatus(t, phone, "ended")
-	page.connect(t, "ended").RequireClosed(t)
+	page.openSocket(t, "ended").RequireClosed(t)
 }
 
 func TestLinkEndsWhenItsReplicaShutsDown(t *testing.T) {
@@ -192,7 +192,7 @@ func TestLinkOfACrashedReplicaEndsWithItsLease(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	server.ExecuteSQL(t, `INSERT INTO phone_links (id, field, expires_at) VALUES ('ABC', 'chat', 'infinity')`)
-	phone := loadPage(t, server, &url.URL{Path: "/type/ABC"}).connect(t, "ready")
+	phone := loadPage(t, server, &url.URL{Path: "/type/ABC"}).openSocket(t, "ready")
 
 	server.ExecuteSQL(t, `UPDATE phone_links SET expires_at = now()`)
 

@@ -231,7 +231,7 @@ func TestLogOfAFailedUsherRequestHoldsNoSignature(t *testing.T) {
 	assert.NotContains(t, actual, "sig=")
 }
 
-func TestMediaPlaylistFailureIsReportedAndThenForgotten(t *testing.T) {
+func TestMediaPlaylistFailureIsNotCached(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	_, variantURLs := getPlaylist(t, server, server.CreatePlayback(t, testserver.StreamRequest).URL)

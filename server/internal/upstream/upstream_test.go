@@ -14,8 +14,8 @@ import (
 	"github.com/stretchr/testify/require"
 )
 
-// fetchFrom sends a request with a token in its URL to a server that runs handler.
-func fetchFrom(t *testing.T, handler http.HandlerFunc) (map[string]int, error) {
+// fetchFromHandler sends a request with a token in its URL to a server that runs handler.
+func fetchFromHandler(t *testing.T, handler http.HandlerFunc) (map[string]int, error) {
 	t.Helper()
 	server := httptest.NewServer(handler)
 	defer server.Close()
@@ -25,7 +25,7 @@ func fetchFrom(t *testing.T, handler http.HandlerFunc) (map[string]int, error) {
 }
 
 func TestFailureStatusKeepsItsCode(t *testing.T) {
-	_, err := fetchFrom(t, http.NotFound)
+	_, err := fetchFromHandler(t, http.NotFound)
 
 	require.ErrorIs(t, err, ErrUnavailable)
 	assert.True(t, HasStatus(err, http.StatusNotFound))
@@ -34,7 +34,7 @@ func TestFailureStatusKeepsItsCode(t *testing.T) {
 func TestReplyAtTheSizeLimitIsDecoded(t *testing.T) {
 	const body = `{"count":1}`
 
-	actual, err := fetchFrom(t, func(writer http.ResponseWriter, _ *http.Request) {
+	actual, err := fetchFromHandler(t, func(writer http.ResponseWriter, _ *http.Request) {
 		fmt.Fprint(writer, body+strings.Repeat(" ", maxReplyBytes-len(body)))
 	})
 
@@ -43,7 +43,7 @@ func TestReplyAtTheSizeLimitIsDecoded(t *testing.T) {
 }
 
 func TestEndlessReplyIsRefusedAtTheSizeLimit(t *testing.T) {
-	_, err := fetchFrom(t, func(writer http.ResponseWriter, _ *http.Request) {
+	_, err := fetchFromHandler(t, func(writer http.ResponseWriter, _ *http.Request) {
 		// The copy ends when the client disconnects.
 		_, _ = io.Copy(writer, rand.Reader)
 	})
@@ -53,7 +53,7 @@ func TestEndlessReplyIsRefusedAtTheSizeLimit(t *testing.T) {
 }
 
 func TestErrorOfABrokenConnectionOmitsTheURL(t *testing.T) {
-	_, err := fetchFrom(t, func(http.ResponseWriter, *http.Request) { panic(http.ErrAbortHandler) })
+	_, err := fetchFromHandler(t, func(http.ResponseWriter, *http.Request) { panic(http.ErrAbortHandler) })
 
 	require.ErrorIs(t, err, ErrUnavailable)
 	assert.NotContains(t, err.Error(), "hunter2")

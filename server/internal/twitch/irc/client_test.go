@@ -68,9 +68,9 @@ func TestReplacesAConnectionThatStopsAnswering(t *testing.T) {
 		network := newPipeNetwork()
 		events := network.startListening(t.Context(), "room")
 
-		network.isMute.Store(true)
+		network.isUnresponsive.Store(true)
 		advanceClock(pingInterval + replyTimeout)
-		network.isMute.Store(false)
+		network.isUnresponsive.Store(false)
 		advanceClock(time.Second)
 
 		assert.Equal(t, []string{"disconnected", "connected"}, events.listValues())

@@ -48,11 +48,11 @@ type receivedCommand struct {
 // pipeNetwork connects a Client to an in-memory IRC server, so that tests run on synctest's clock.
 // The server ignores a JOIN of #silent and refuses one of #suspended.
 type pipeNetwork struct {
-	client   *Client
-	peers    recorder[net.Conn]
-	commands recorder[receivedCommand]
-	isDown   atomic.Bool
-	isMute   atomic.Bool
+	client         *Client
+	peers          recorder[net.Conn]
+	commands       recorder[receivedCommand]
+	isDown         atomic.Bool
+	isUnresponsive atomic.Bool
 }
 
 func newPipeNetwork() *pipeNetwork {
@@ -76,7 +76,7 @@ func (n *pipeNetwork) servePeer(peer net.Conn) {
 	for scanner := bufio.NewScanner(peer); scanner.Scan(); {
 		name, argument, _ := strings.Cut(scanner.Text(), " ")
 		n.commands.addValue(receivedCommand{name: name, receivedAt: time.Now()})
-		if reply := buildReply(name, argument); reply != "" && !n.isMute.Load() {
+		if reply := buildReply(name, argument); reply != "" && !n.isUnresponsive.Load() {
 			if _, err := io.WriteString(peer, reply+"\r\n"); err != nil {
 				return
 			}
