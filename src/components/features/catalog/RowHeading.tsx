@@ -1,7 +1,11 @@
 import { View } from 'react-native'
 import { Text } from '@/components/primitives/Text'
 import { createStyles } from '@/tokens/styles'
-import { layout, spacing } from '@/tokens/theme'
+import { layout, spacing, typography } from '@/tokens/theme'
+
+const TOP_PADDING = spacing.xs
+
+export const ROW_HEADING_HEIGHT = TOP_PADDING + typography.heading.lineHeight
 
 type Props = { title: string; caption?: string }
 
@@ -26,7 +30,7 @@ const useStyles = createStyles({
     flexDirection: 'row',
     alignItems: 'baseline',
     gap: spacing.md,
-    paddingTop: spacing.xs,
+    paddingTop: TOP_PADDING,
     paddingLeft: layout.focusInset,
   },
 })

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next'
+import { STREAM_ROW_HEIGHT } from '@/components/features/catalog/rowHeight'
 import { createBrowseAction } from '@/components/features/status/commonActions'
 import { FocusGroup } from '@/components/primitives/FocusGroup'
 import { StatusMessage } from '@/components/primitives/StatusMessage'
 import { useSettings } from '@/stores/settingsStore'
 import { createStyles } from '@/tokens/styles'
 import { layout } from '@/tokens/theme'
-import { STREAM_ROW_HEIGHT } from './rowHeight'
 
 type Props = { hasFollows: boolean }
 

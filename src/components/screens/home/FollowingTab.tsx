@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
+import { STREAM_ROW_HEIGHT } from '@/components/features/catalog/rowHeight'
 import { NoLiveFollows } from '@/components/features/follows/NoLiveFollows'
-import { STREAM_ROW_HEIGHT } from '@/components/features/follows/rowHeight'
 import { QueryBoundary } from '@/components/features/status/QueryBoundary'
 import { CardRow } from '@/components/sections/catalog/CardRow'
 import { PartRow } from '@/components/sections/catalog/PartRow'
