@@ -1,9 +1,9 @@
 import { onlineManager } from '@tanstack/react-query'
 import { Image } from 'expo-image'
-import { useEffect, useState, type ReactNode } from 'react'
+import { useEffect, useState } from 'react'
 import { View } from 'react-native'
 import { createStyles, useScale } from '@/tokens/styles'
-import { colors, fill, radius } from '@/tokens/theme'
+import { colors, radius } from '@/tokens/theme'
 import { Icon, type IconName } from './Icon'
 import { SurfaceContext } from './surface'
 
@@ -16,8 +16,6 @@ type Props = {
   fallbackIcon?: IconName
   /** Keeps an image that changes under one URL, such as a live thumbnail, off the disk. */
   isVolatile?: boolean
-  /** Drawn over the image. */
-  children?: ReactNode
 }
 
 export function Artwork({
@@ -27,7 +25,6 @@ export function Artwork({
   shape = 'rectangle',
   fallbackIcon = 'image',
   isVolatile = false,
-  children,
 }: Props) {
   const styles = useStyles()
   const scale = useScale()
@@ -35,32 +32,29 @@ export function Artwork({
   useEffect(() => {
     if (failedUrl) return onlineManager.subscribe(() => setFailedUrl(''))
   }, [failedUrl])
-  return (
-    <View style={[styles.surface, styles[shape], { width: width * scale, height: height * scale }]}>
-      {url && url !== failedUrl ? (
-        <Image
-          source={url}
-          cachePolicy={isVolatile ? 'memory' : 'memory-disk'}
-          onError={() => setFailedUrl(url)}
-          style={fill}
-        />
-      ) : (
+
+  const style = [styles[shape], { width: width * scale, height: height * scale }]
+  if (!url || url === failedUrl) {
+    return (
+      <View style={[style, styles.fallback]}>
         <SurfaceContext value="dark">
           <Icon name={fallbackIcon} size={Math.min(28, height / 2)} tone="subtle" />
         </SurfaceContext>
-      )}
-      {children}
-    </View>
+      </View>
+    )
+  }
+  return (
+    <Image
+      source={url}
+      cachePolicy={isVolatile ? 'memory' : 'memory-disk'}
+      onError={() => setFailedUrl(url)}
+      style={style}
+    />
   )
 }
 
 const useStyles = createStyles({
-  surface: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    backgroundColor: colors.raised,
-  },
-  rectangle: { borderRadius: radius.sm },
+  rectangle: { borderRadius: radius.sm, backgroundColor: colors.raised },
   circle: { borderRadius: radius.full, backgroundColor: colors.panel },
+  fallback: { alignItems: 'center', justifyContent: 'center' },
 })

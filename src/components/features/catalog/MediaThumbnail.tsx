@@ -11,17 +11,21 @@ import { colors, radius } from '@/tokens/theme'
 
 type Props = { item: MediaItem; width: number; height: number }
 
-/** A stream's thumbnail with its viewer count, or a video's with its duration. */
+/**
+ * A stream's thumbnail with its viewer count, or a video's with its duration. They are positioned
+ * in the parent view, which must have the thumbnail's size.
+ */
 export function MediaThumbnail({ item, width, height }: Props) {
   const styles = useStyles()
   return (
-    <Artwork
-      url={item.thumbnailUrl}
-      width={width}
-      height={height}
-      fallbackIcon="video"
-      isVolatile={item.kind === 'live'}
-    >
+    <>
+      <Artwork
+        url={item.thumbnailUrl}
+        width={width}
+        height={height}
+        fallbackIcon="video"
+        isVolatile={item.kind === 'live'}
+      />
       {item.kind === 'live' ? (
         <View style={[styles.badge, styles.viewerCount]}>
           <AccentDot />
@@ -33,7 +37,7 @@ export function MediaThumbnail({ item, width, height }: Props) {
         </View>
       )}
       {item.kind !== 'live' && <WatchProgress item={item} />}
-    </Artwork>
+    </>
   )
 }
 

@@ -21,9 +21,10 @@ export function HistoryThumbnail({ item }: Props) {
     )
   }
   return (
-    <Artwork url={item.thumbnailUrl} {...SIZE} fallbackIcon="video">
+    <View>
+      <Artwork url={item.thumbnailUrl} {...SIZE} fallbackIcon="video" />
       <WatchProgress item={item} />
-    </Artwork>
+    </View>
   )
 }
 

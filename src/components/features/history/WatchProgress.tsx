@@ -3,6 +3,7 @@ import type { MediaItem } from '@/lib/catalogItem'
 import { findEntry, getWatchedFraction } from '@/lib/history'
 import { useHistory } from '@/stores/historyStore'
 import { createStyles } from '@/tokens/styles'
+import { radius } from '@/tokens/theme'
 
 type Props = { item: MediaItem }
 
@@ -16,4 +17,13 @@ export function WatchProgress({ item }: Props) {
   return fraction === undefined ? null : <ProgressBar fraction={fraction} style={styles.bar} />
 }
 
-const useStyles = createStyles({ bar: { position: 'absolute', left: 0, right: 0, bottom: 0 } })
+const useStyles = createStyles({
+  bar: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    borderBottomLeftRadius: radius.sm,
+    borderBottomRightRadius: radius.sm,
+  },
+})
