@@ -32,10 +32,10 @@ export function FocusRing({
 }: Props) {
   const styles = useStyles()
   const hasFocus = useHasFocus() || isShown
+  const transition = useMotion(TRANSITION)
+  // Reanimated copies each view that keeps a transition on every commit, so a blur removes it.
   return (
-    <Animated.View
-      style={[useMotion(TRANSITION), { transform: [{ scale: hasFocus ? focusedScale : 1 }] }]}
-    >
+    <Animated.View style={hasFocus && [transition, { transform: [{ scale: focusedScale }] }]}>
       {children}
       {hasFocus && <View testID="focus-ring" style={[styles.ring, styles[shape]]} />}
     </Animated.View>
