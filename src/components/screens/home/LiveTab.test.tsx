@@ -1,8 +1,16 @@
 import { screen } from '@testing-library/react-native'
+import { HeroHeader } from '@/components/sections/home/HeroHeader'
 import { REFRESH_INTERVAL_MS } from '@/hooks/useScreenQuery'
 import { getCard, listCardTitles } from '@/testing/catalog'
 import { createLivePage, createPage, createStream } from '@/testing/fixtures'
-import { advanceTime, getFocusedLabel, moveFocusTo, pressOk, runAction } from '@/testing/remote'
+import {
+  advanceTime,
+  getFocusedLabel,
+  moveFocusTo,
+  pressBack,
+  pressOk,
+  runAction,
+} from '@/testing/remote'
 import { renderApp } from '@/testing/renderApp'
 import { createTestServices, type TestServices } from '@/testing/testServices'
 
@@ -36,6 +44,26 @@ describe('content', () => {
     await advanceTime(100)
 
     expect(screen.getByRole('heading', { name: 'Stream 1' })).toBeOnTheScreen()
+  })
+
+  it('does not render the header again for a card that focus passes', async () => {
+    await renderApp(services)
+    await moveFocusTo(getCard('Stream 2'))
+    const expected = screen.UNSAFE_getByType(HeroHeader).props
+
+    await moveFocusTo(getCard('Stream 3'))
+
+    expect(screen.UNSAFE_getByType(HeroHeader).props).toBe(expected)
+  })
+
+  it('shows the last card in the header when focus leaves it at once for the menu', async () => {
+    await renderApp(services)
+    await moveFocusTo(getCard('Stream 2'))
+
+    await pressBack()
+    await advanceTime(150)
+
+    expect(screen.getByRole('heading', { name: 'Stream 2' })).toBeOnTheScreen()
   })
 
   it('shows a row for each game', async () => {

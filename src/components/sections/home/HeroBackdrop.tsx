@@ -1,5 +1,4 @@
 import { Image } from 'expo-image'
-import { memo } from 'react'
 import { View } from 'react-native'
 import { Gradient } from '@/components/primitives/Gradient'
 import { useMotion } from '@/hooks/useMotion'
@@ -8,37 +7,24 @@ import { createStyles } from '@/tokens/styles'
 import { fill, motion } from '@/tokens/theme'
 import { HeroPreview } from './HeroPreview'
 
-type Props = { item: MediaItem; previewChannelId: string | null }
+type Props = { item: MediaItem; canPreview: boolean }
 
-/** It renders on every arrow key, so the layers around the preview are memoized. */
-export function HeroBackdrop({ item, previewChannelId }: Props) {
+export function HeroBackdrop({ item, canPreview }: Props) {
   const styles = useStyles()
+  const transitionMs = useMotion(motion.layerMs)
+  const posterUrl = item.kind === 'live' ? item.posterUrl : item.thumbnailUrl
   return (
     <View style={styles.backdrop}>
-      <Poster url={item.kind === 'live' ? item.posterUrl : item.thumbnailUrl} />
-      {previewChannelId !== null && (
-        <HeroPreview key={previewChannelId} channelId={previewChannelId} />
+      <Image source={posterUrl} cachePolicy="memory" transition={transitionMs} style={fill} />
+      {canPreview && item.kind === 'live' && (
+        <HeroPreview key={item.channelId} channelId={item.channelId} />
       )}
-      <EdgeGradients />
-    </View>
-  )
-}
-
-const Poster = memo(function Poster({ url }: { url: string }) {
-  const transitionMs = useMotion(motion.layerMs)
-  return <Image source={url} cachePolicy="memory" transition={transitionMs} style={fill} />
-})
-
-const EdgeGradients = memo(function EdgeGradients() {
-  const styles = useStyles()
-  return (
-    <>
       <Gradient from="left" style={styles.left} />
       <Gradient from="top" style={styles.top} />
       <Gradient from="bottom" style={styles.bottom} />
-    </>
+    </View>
   )
-})
+}
 
 const useStyles = createStyles({
   backdrop: { position: 'absolute', top: 0, right: 0, width: 560, height: 315 },

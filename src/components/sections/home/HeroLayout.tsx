@@ -1,6 +1,7 @@
 import { useCallback, useState, type ReactNode } from 'react'
 import { CardFocusContext } from '@/components/features/catalog/CardFocusReporter'
 import { FocusTransparentView } from '@/components/primitives/FocusTransparentView'
+import { useDebouncedCardFocus } from '@/hooks/useDebouncedCardFocus'
 import type { CatalogItem, MediaItem } from '@/lib/catalogItem'
 import { createStyles } from '@/tokens/styles'
 import { colors } from '@/tokens/theme'
@@ -16,27 +17,25 @@ type Props = {
 /** Rows of cards under a header that follows the focus. */
 export function HeroLayout({ initialItem, fallbackHeader, children }: Props) {
   const styles = useStyles()
-  const [focusedItem, setFocusedItem] = useState<CatalogItem | undefined>(initialItem)
-  // A count, because the next card's focus can arrive before the previous card's blur.
-  const [liveFocusCount, setLiveFocusCount] = useState(0)
-  const trackCardFocus = useCallback((item: CatalogItem) => {
-    const increment = item.kind === 'live' ? 1 : 0
-    setFocusedItem(item)
-    setLiveFocusCount((count) => count + increment)
-    return () => setLiveFocusCount((count) => count - increment)
-  }, [])
+  const { item, hasFocus, trackFocus } = useDebouncedCardFocus(initialItem)
+  const [isInGameRow, setIsInGameRow] = useState(false)
+  const trackCardFocus = useCallback(
+    (focusedItem: CatalogItem) => {
+      setIsInGameRow(focusedItem.kind === 'game')
+      return trackFocus(focusedItem)
+    },
+    [trackFocus],
+  )
   return (
     <>
       {initialItem ? (
-        <HeroHeader item={focusedItem ?? initialItem} isLiveCardFocused={liveFocusCount > 0} />
+        <HeroHeader item={item ?? initialItem} isCardFocused={hasFocus} />
       ) : (
         fallbackHeader
       )}
       <CardFocusContext value={trackCardFocus}>{children}</CardFocusContext>
       {/* A row of games is tall enough to reach under the scrim. */}
-      {initialItem && focusedItem?.kind !== 'game' && (
-        <FocusTransparentView style={styles.nextRowScrim} />
-      )}
+      {initialItem && !isInGameRow && <FocusTransparentView style={styles.nextRowScrim} />}
     </>
   )
 }

@@ -18,6 +18,8 @@ import {
 import { renderApp } from '@/testing/renderApp'
 import { createTestServices, type TestServices } from '@/testing/testServices'
 
+const HEADER_DELAY_MS = 150
+
 const listOpenPlayers = () => services.video.nativePlayers.filter((player) => !player.isReleased)
 
 let services: TestServices
@@ -60,6 +62,7 @@ describe('starting', () => {
 
     for (const number of [2, 3, 2, 1, 2, 3, 2, 1]) {
       await moveFocusTo(getCard(`Stream ${number}`))
+      await advanceTime(HEADER_DELAY_MS)
       await advanceTime(900)
     }
 
@@ -70,6 +73,7 @@ describe('starting', () => {
     await renderPreview()
 
     await moveFocusTo(getCard('Stream 2'))
+    await advanceTime(HEADER_DELAY_MS)
     await waitForPreview()
 
     expect(listOpenPlayers().map(({ url }) => url)).toEqual([
