@@ -31,7 +31,7 @@ it('renders two cards again for an arrow key, and mounts one', async () => {
   await moveFocusTo(getCard('Stream 2'))
 
   const renderedCards = listCards('Stream').filter((card) => !earlierProps.has(card.props))
-  expect(renderedCards.map(getCardTitle)).toEqual(['Stream 1', 'Stream 2', 'Stream 8'])
+  expect(renderedCards.map(getCardTitle)).toEqual(['Stream 1', 'Stream 2', 'Stream 7'])
 })
 
 it('sends no request while focus is moving', async () => {
@@ -69,7 +69,7 @@ it('mounts the next cards as focus moves, before any scroll event', async () => 
   for (const number of createNumbers(30)) await moveFocusTo(getCard(`Stream ${number}`))
 
   expect(listCardTitles('Stream')).toEqual(
-    createNumbers(13, 24).map((number) => `Stream ${number}`),
+    createNumbers(11, 25).map((number) => `Stream ${number}`),
   )
 })
 

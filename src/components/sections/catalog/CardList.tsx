@@ -55,10 +55,9 @@ export function CardList({
   const { items, isEmpty, loadUpTo } = usePagedItems(list, cardsPerLine, excludedKeys)
   const cardSize = getCardSize(items[0]?.kind ?? 'live', cardWidth)
   const cellSize = { width: cardSize.width + CARD_GAP, height: cardSize.height + CARD_GAP }
-  // A scrolling row shows a part of a card at each end.
   const visibleLineCount =
     columnCount === undefined
-      ? Math.ceil(layout.frameWidth / cellSize.width) + 1
+      ? Math.ceil(layout.frameWidth / cellSize.width)
       : Math.ceil(layout.frameHeight / cellSize.height)
   const { orderedItems, focusedIndex, indexShift, recordFocus } = useStableOrder(items, {
     visibleCount: visibleLineCount * cardsPerLine,
