@@ -50,6 +50,14 @@ it.each([1, 3])('leaves no token of account %d after its removal', async (number
   expect([...storage.items.values()].join()).not.toContain(`refresh-${number}`)
 })
 
+it('reads a record again after one rejected read', async () => {
+  await storeAccounts(2)
+
+  jest.spyOn(storage, 'getItem').mockRejectedValueOnce(new Error('keystore operation failed'))
+
+  expect(await readAccountIds()).toEqual(['user-1', 'user-2'])
+})
+
 it('drops a damaged record alone', async () => {
   await storeAccounts(3)
 

@@ -22,7 +22,9 @@ function getRecordKey(index: number): string {
 async function readRecords(storage: KeyValueStorage): Promise<(string | null)[]> {
   const records: (string | null)[] = []
   while (records.at(-1) !== null || records.at(-2) !== null) {
-    records.push(await storage.getItem(getRecordKey(records.length)))
+    const key = getRecordKey(records.length)
+    // Android's keystore sometimes fails to read an intact record, so a read is tried twice.
+    records.push(await storage.getItem(key).catch(() => storage.getItem(key)))
   }
   return records.slice(0, -2)
 }
