@@ -125,4 +125,5 @@ export const fadeIn = {
   animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
   animationDuration: motion.layerMs,
   animationTimingFunction: 'ease-out',
+  animationFillMode: 'backwards',
 } as const

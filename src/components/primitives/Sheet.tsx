@@ -4,17 +4,13 @@ import { ScrollView, View } from 'react-native'
 import Animated from 'react-native-reanimated'
 import { useMotion } from '@/hooks/useMotion'
 import { createStyles } from '@/tokens/styles'
-import { colors, fill, layout, motion, spacing } from '@/tokens/theme'
+import { colors, fadeIn, fill, layout, spacing } from '@/tokens/theme'
 import { KeyHints, type KeyHint } from './KeyHints'
 import { Layer } from './Layer'
 import { Text } from './Text'
 
 function createSlideIn(translateX: number) {
-  return {
-    animationName: { from: { opacity: 0, transform: [{ translateX }] } },
-    animationDuration: motion.layerMs,
-    animationTimingFunction: 'ease-out' as const,
-  }
+  return { ...fadeIn, animationName: { from: { opacity: 0, transform: [{ translateX }] } } }
 }
 
 const SLIDE_IN = { left: createSlideIn(-48), right: createSlideIn(48) }
