@@ -1,7 +1,7 @@
 import { useCallback, useRef, useState } from 'react'
 import { getItemKey, type CatalogItem } from '@/lib/catalogItem'
 
-const DEBOUNCE_DELAY_MS = 150
+export const FOCUS_DEBOUNCE_MS = 150
 
 type CardFocus = { item: CatalogItem | undefined; hasFocus: boolean }
 
@@ -17,20 +17,16 @@ export function useDebouncedCardFocus(initialItem: CatalogItem | undefined): Deb
 
   const trackFocus = useCallback((item: CatalogItem) => {
     let hasFocus = true
-    // The returned card's own focus, blur and refresh are not delayed.
-    function updateCurrentCard() {
-      setCardFocus((current) =>
-        current.item && getItemKey(current.item) === getItemKey(item)
-          ? { item, hasFocus }
-          : current,
-      )
-    }
-    updateCurrentCard()
     clearTimeout(timerRef.current)
-    timerRef.current = setTimeout(() => setCardFocus({ item, hasFocus }), DEBOUNCE_DELAY_MS)
+    timerRef.current = setTimeout(() => setCardFocus({ item, hasFocus }), FOCUS_DEBOUNCE_MS)
+    // The current item, refreshed or in another row, applies at once, so that `hasFocus` has no gap.
+    setCardFocus((current) =>
+      current.item && getItemKey(current.item) === getItemKey(item) ? { item, hasFocus } : current,
+    )
     return () => {
       hasFocus = false
-      updateCurrentCard()
+      // The next card's focus event can arrive before this blur.
+      setCardFocus((current) => (current.item === item ? { item, hasFocus } : current))
     }
   }, [])
 

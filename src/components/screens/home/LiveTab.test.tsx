@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native'
 import { HeroHeader } from '@/components/sections/home/HeroHeader'
+import { FOCUS_DEBOUNCE_MS } from '@/hooks/useDebouncedCardFocus'
 import { REFRESH_INTERVAL_MS } from '@/hooks/useScreenQuery'
 import { getCard, listCardTitles } from '@/testing/catalog'
 import { createLivePage, createPage, createStream } from '@/testing/fixtures'
@@ -30,7 +31,7 @@ describe('content', () => {
     await renderApp(services)
 
     await moveFocusTo(getCard('Stream 2'))
-    await advanceTime(150)
+    await advanceTime(FOCUS_DEBOUNCE_MS)
 
     expect(screen.getByRole('heading', { name: 'Stream 2' })).toBeOnTheScreen()
   })
@@ -61,7 +62,7 @@ describe('content', () => {
     await moveFocusTo(getCard('Stream 2'))
 
     await pressBack()
-    await advanceTime(150)
+    await advanceTime(FOCUS_DEBOUNCE_MS)
 
     expect(screen.getByRole('heading', { name: 'Stream 2' })).toBeOnTheScreen()
   })

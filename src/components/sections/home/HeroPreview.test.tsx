@@ -1,11 +1,12 @@
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
+import { FOCUS_DEBOUNCE_MS } from '@/hooks/useDebouncedCardFocus'
 import { REFRESH_INTERVAL_MS } from '@/hooks/useScreenQuery'
 import type { ProfileSettings } from '@/lib/settings'
 import { openChannel, openHomeTab, openItem } from '@/navigation/actions'
 import { getHistoryEntries } from '@/stores/historyStore'
 import { updateSettings } from '@/stores/settingsStore'
 import { getCard } from '@/testing/catalog'
-import { createLivePage, createVideoItem } from '@/testing/fixtures'
+import { createLivePage, createPage, createStream, createVideoItem } from '@/testing/fixtures'
 import { createHistoryEntry, seedHistory } from '@/testing/history'
 import {
   advanceTime,
@@ -17,8 +18,6 @@ import {
 } from '@/testing/remote'
 import { renderApp } from '@/testing/renderApp'
 import { createTestServices, type TestServices } from '@/testing/testServices'
-
-const HEADER_DELAY_MS = 150
 
 const listOpenPlayers = () => services.video.nativePlayers.filter((player) => !player.isReleased)
 
@@ -62,7 +61,7 @@ describe('starting', () => {
 
     for (const number of [2, 3, 2, 1, 2, 3, 2, 1]) {
       await moveFocusTo(getCard(`Stream ${number}`))
-      await advanceTime(HEADER_DELAY_MS)
+      await advanceTime(FOCUS_DEBOUNCE_MS)
       await advanceTime(900)
     }
 
@@ -73,7 +72,7 @@ describe('starting', () => {
     await renderPreview()
 
     await moveFocusTo(getCard('Stream 2'))
-    await advanceTime(HEADER_DELAY_MS)
+    await advanceTime(FOCUS_DEBOUNCE_MS)
     await waitForPreview()
 
     expect(listOpenPlayers().map(({ url }) => url)).toEqual([
@@ -85,6 +84,18 @@ describe('starting', () => {
     await renderPreview({ showPreviews: false })
 
     expect(services.api.getRequests('POST /playback')).toEqual([])
+  })
+
+  it('keeps playing when the same stream in another row takes focus before the blur', async () => {
+    const streams = createPage([createStream(1, { title: 'Copy' })])
+    const gameRows = [{ gameId: '1', gameName: 'Game 1', streams }]
+    services.api.setReply('GET /live', { ...createLivePage(), gameRows })
+    await renderPreview()
+
+    await runAction(() => fireEvent(getCard('Copy'), 'focus'))
+    await runAction(() => fireEvent(getCard('Stream 1'), 'blur'))
+
+    expect(services.video.nativePlayers).toMatchObject([{ isReleased: false }])
   })
 
   it('keeps playing through a refresh of the list', async () => {
