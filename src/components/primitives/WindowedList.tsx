@@ -110,7 +110,7 @@ export function WindowedList<Item>({
 
   const lastIndex = items.length - 1
   const contentSize = {
-    width: isRow ? inset + getLeft(lastIndex) + cellWidth + spacing.lg : undefined,
+    width: isRow ? inset + getLeft(lastIndex) + cellWidth + spacing.xl * scale : undefined,
     // The last line of a grid must end above the edge that a TV may crop.
     height: inset + getTop(lastIndex) + cellHeight + (isRow ? 0 : inset),
   }
@@ -121,6 +121,8 @@ export function WindowedList<Item>({
         ref={scrollRef}
         scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
         onScroll={recordScroll}
+        // Android's throttle can drop the last scroll event of a fling.
+        onMomentumScrollEnd={recordScroll}
         onLayout={() => setIsLaidOut(true)}
       >
         <View style={contentSize}>

@@ -6,7 +6,7 @@ const COMMON_PROPS = {
   showsVerticalScrollIndicator: false,
 } as const
 
-/** The props of a FlatList that scrolls to its focused `ScrollSnapItem`, by its direction. */
+/** The props of a list that scrolls to its focused `ScrollSnapItem`, by its direction. */
 export const LIST_PROPS = {
   horizontal: { ...COMMON_PROPS, horizontal: true },
   // On a TV, FlatList sits in an unstyled focus guide, where flex gives it no height.

@@ -1,3 +1,4 @@
+import { fireEvent } from '@testing-library/react-native'
 import { REFRESH_INTERVAL_MS } from '@/hooks/useScreenQuery'
 import {
   createNumbers,
@@ -8,7 +9,7 @@ import {
   scrollList,
 } from '@/testing/catalog'
 import { createLivePage } from '@/testing/fixtures'
-import { advanceTime, getFocusedLabel, moveFocusTo } from '@/testing/remote'
+import { advanceTime, getFocusedLabel, moveFocusTo, runAction } from '@/testing/remote'
 import { renderApp } from '@/testing/renderApp'
 import { createTestServices, type TestServices } from '@/testing/testServices'
 
@@ -71,6 +72,17 @@ it('mounts the next cards as focus moves, before any scroll event', async () => 
   expect(listCardTitles('Stream')).toEqual(
     createNumbers(11, 25).map((number) => `Stream ${number}`),
   )
+})
+
+it('mounts the cards at which a fling ends', async () => {
+  const nativeEvent = {
+    contentOffset: { x: 100 * CARD_STRIDE, y: 0 },
+    layoutMeasurement: { width: 960, height: 200 },
+  }
+
+  await runAction(() => fireEvent(getCard('Stream 1'), 'momentumScrollEnd', { nativeEvent }))
+
+  expect(listCardTitles('Stream')).toContain('Stream 101')
 })
 
 it('keeps the focused card mounted when a touch scrolls far from it', async () => {
