@@ -58,9 +58,10 @@ test('User Select and the Users settings', async ({ page, remote, platform }) =>
   await saveScreenshot(page, 'user-select-empty')
   await remote.press('back')
   await signIn({ page, remote, platform }, 'couch_pilot')
-  await signIn({ page, remote, platform }, 'second_screen')
   await signIn({ page, remote, platform }, 'late_night_lurk')
+  await signIn({ page, remote, platform }, 'second_screen')
 
+  // The active account could notice its revocation before User Select opens.
   await platform.sendControl('POST', '/revocations', { login: 'late_night_lurk' })
   await remote.selectMenuItem('Users')
   await remote.select(getButton(page, 'late_night_lurk'))
