@@ -21,7 +21,7 @@ const (
 	maxHelixRequestsPerRoute = 15
 )
 
-// helixRoutePattern matches the routes that can call Helix with the app token.
+// helixRoutePattern matches the route groups in which a handler can call Helix with the app token.
 var helixRoutePattern = regexp.MustCompile(`^/(live|featured|games|channels|search|follows|emotes|playback$)`)
 
 // helixLimiter is one client's share of the app token's rate limit.
