@@ -5,6 +5,14 @@ import type { PlaybackFailure } from '@/playback/types'
 
 type StopText = { icon: IconName; title: string; body: string }
 
+export function getWaitText({ displayName }: MediaItem): StopText {
+  return {
+    icon: 'clock',
+    title: i18n.t('player.waiting.title', { name: displayName }),
+    body: i18n.t('player.waiting.body'),
+  }
+}
+
 /** Says why `item` has stopped. Without a `failure`, it has ended. */
 export function getStopText(item: MediaItem, failure: PlaybackFailure | null): StopText {
   const name = item.displayName

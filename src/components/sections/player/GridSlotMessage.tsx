@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useStore } from 'zustand'
 import { SlotNotice } from '@/components/features/player/SlotNotice'
-import { getStopText } from '@/components/features/player/stopText'
+import { getStopText, getWaitText } from '@/components/features/player/stopText'
 import { Button, type Action } from '@/components/primitives/Button'
 import { FocusGroup } from '@/components/primitives/FocusGroup'
 import { useBroadcastAction } from '@/hooks/useBroadcastAction'
@@ -20,12 +20,12 @@ export function GridSlotMessage({ player, playback, isCompact }: Props) {
   const styles = useStyles()
   const { item, slotIndex, controller } = playback
   const failure = useStore(controller.store, (state) => state.failure)
-  const { title, body } = getStopText(item, failure)
   const canWait = !failure && item.kind === 'live'
-  const { waitAction } = useStreamWait(item, (stream) => {
+  const { isWaiting, waitAction } = useStreamWait(item, (stream) => {
     player.updateItem(stream)
     controller.retry()
   })
+  const { title, body } = isWaiting ? getWaitText(item) : getStopText(item, failure)
   const broadcastAction = useBroadcastAction(player, playback)
 
   const moreAction: Action = {
@@ -47,7 +47,7 @@ export function GridSlotMessage({ player, playback, isCompact }: Props) {
     // The group fills the slot, so that the arrows find it from every neighbour.
     <FocusGroup onFocus={() => player.focusSlot(slotIndex)} style={fill}>
       <SlotNotice label={item.displayName} title={title} body={isCompact ? undefined : body}>
-        <View style={[styles.actions, !isCompact && styles.spaced]}>
+        <View style={styles.actions}>
           <Button
             label={canWait ? waitAction.label : t('common.retry')}
             isCompact
@@ -64,6 +64,11 @@ export function GridSlotMessage({ player, playback, isCompact }: Props) {
 }
 
 const useStyles = createStyles({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.xs },
-  spaced: { marginTop: spacing.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    marginTop: spacing.sm,
+  },
 })

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { getStopText } from '@/components/features/player/stopText'
+import { getStopText, getWaitText } from '@/components/features/player/stopText'
 import type { Action } from '@/components/primitives/Button'
 import { StatusMessage } from '@/components/primitives/StatusMessage'
 import { useStreamWait } from '@/hooks/useStreamWait'
@@ -18,17 +18,13 @@ export function StreamEndMessage({
   hasCompactActions,
   onStreamReturn,
 }: Props) {
-  const { t } = useTranslation()
+  useTranslation()
   const { isWaiting, waitAction } = useStreamWait(stream, onStreamReturn)
-
-  const actionProps = { actions: [waitAction, ...otherActions], hasCompactActions }
-  if (!isWaiting) return <StatusMessage {...getStopText(stream, null)} {...actionProps} />
   return (
     <StatusMessage
-      icon="clock"
-      title={t('player.waiting.title', { name: stream.displayName })}
-      body={t('player.waiting.body')}
-      {...actionProps}
+      {...(isWaiting ? getWaitText(stream) : getStopText(stream, null))}
+      actions={[waitAction, ...otherActions]}
+      hasCompactActions={hasCompactActions}
     />
   )
 }

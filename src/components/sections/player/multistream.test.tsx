@@ -230,6 +230,14 @@ describe('an ended stream', () => {
     return services
   }
 
+  it('says whom it is waiting for', async () => {
+    await renderGridWithEndedStream()
+
+    await pressButton('Wait')
+
+    expect(screen.getByText('Waiting for Channel2')).toBeOnTheScreen()
+  })
+
   it('plays again when it returns during Wait', async () => {
     const services = await renderGridWithEndedStream()
     await pressButton('Wait')
