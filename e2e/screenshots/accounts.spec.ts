@@ -101,6 +101,7 @@ test('Following', async ({ page, remote, platform }) => {
   await saveScreenshot(page, 'following-menu')
   await remote.press('right')
   await remote.moveDownTo(getButton(page, /^lowtide_lena/))
+  await expect(page.getByRole('heading', { name: 'lowtide_lena' })).toBeVisible()
   await page.keyboard.press('n')
   await expect(page.getByRole('alert')).toBeVisible()
   await saveScreenshot(page, 'following-channels-notification')
@@ -129,6 +130,7 @@ test('followed games', async ({ page, remote, platform, request }) => {
   await remote.selectMenuItem('Following')
   await expect(getButton(page, 'pinkplanner')).toBeFocused()
   await remote.moveTo(getButton(page, /^Ember Trail/))
+  await expect(page.getByRole('heading', { name: 'Ember Trail' })).toBeVisible()
   await saveScreenshot(page, 'following-games')
 })
 
