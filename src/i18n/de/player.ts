@@ -74,7 +74,7 @@ export const player: Messages['player'] = {
     empty: {
       following: 'Sonst ist keiner deiner Kanäle live',
       sameGame: 'Sonst streamt niemand dieses Spiel',
-      recent: 'Was du 30 Sekunden ansiehst, erscheint hier',
+      recent: 'Was du zuletzt gesehen hast, erscheint hier',
     },
   },
   emptySlot: { title: 'Stream hinzufügen', body: 'Der Ton folgt dem markierten Stream.' },

@@ -91,6 +91,6 @@ export const settings: Messages['settings'] = {
     upToDate: 'Alles aktuell',
     checkFailed: 'Versuch es später',
     trademarks:
-      'Twitch ist eine Marke von Twitch Interactive, Inc. 7TV, FrankerFaceZ und BetterTTV gehören ihren Inhabern.',
+      '7TV, FrankerFaceZ und BetterTTV gehören ihren Inhabern. Twitch ist eine Marke von Twitch Interactive, Inc.',
   },
 }

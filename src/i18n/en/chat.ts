@@ -2,7 +2,7 @@ export const chat = {
   live: {
     title: 'Chat',
     emptyTitle: 'Chat is connected',
-    emptyBody: 'New messages appear here, in step with the video.',
+    emptyBody: 'Messages appear in step with the video.',
     closed: 'This channel’s chat is closed',
   },
   replay: {

@@ -13,7 +13,7 @@ export const follows = {
   },
   empty: {
     title: 'You follow no live channels',
-    notifyBody: 'We’ll tell you when one of them starts.',
+    notifyBody: 'We’ll tell you when a channel you follow goes live.',
     body: 'Channels that you follow show up here when they’re live.',
     browse: 'Browse live streams',
   },

@@ -72,7 +72,7 @@ export const player = {
     empty: {
       following: 'No other channel you follow is live',
       sameGame: 'Nobody else is streaming this game',
-      recent: 'What you watch for 30 seconds appears here',
+      recent: 'What you’ve watched recently appears here',
     },
   },
   emptySlot: { title: 'Add a stream', body: 'Sound follows the stream you highlight.' },

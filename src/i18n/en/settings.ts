@@ -88,6 +88,6 @@ export const settings = {
     upToDate: 'You’re up to date',
     checkFailed: 'Try again later',
     trademarks:
-      'Twitch is a trademark of Twitch Interactive, Inc. 7TV, FrankerFaceZ and BetterTTV belong to their owners.',
+      '7TV, FrankerFaceZ and BetterTTV belong to their owners. Twitch is a trademark of Twitch Interactive, Inc.',
   },
 }

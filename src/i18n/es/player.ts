@@ -74,7 +74,7 @@ export const player: Messages['player'] = {
     empty: {
       following: 'Ningún otro canal que sigues está en directo',
       sameGame: 'Nadie más emite este juego',
-      recent: 'Lo que veas durante 30 segundos aparece aquí',
+      recent: 'Lo que has visto hace poco aparece aquí',
     },
   },
   emptySlot: { title: 'Añadir un directo', body: 'Suena el directo que resaltes.' },

@@ -91,6 +91,6 @@ export const settings: Messages['settings'] = {
     upToDate: 'Todo al día',
     checkFailed: 'Prueba más tarde',
     trademarks:
-      'Twitch es una marca de Twitch Interactive, Inc. 7TV, FrankerFaceZ y BetterTTV pertenecen a sus propietarios.',
+      '7TV, FrankerFaceZ y BetterTTV pertenecen a sus propietarios. Twitch es una marca de Twitch Interactive, Inc.',
   },
 }

@@ -204,7 +204,9 @@ describe('states', () => {
     await openTab()
 
     expect(screen.getByText('You follow no live channels')).toBeOnTheScreen()
-    expect(screen.getByText('We’ll tell you when one of them starts.')).toBeOnTheScreen()
+    expect(
+      screen.getByText('We’ll tell you when a channel you follow goes live.'),
+    ).toBeOnTheScreen()
   })
 
   it('leads an account without follows to the live streams', async () => {
