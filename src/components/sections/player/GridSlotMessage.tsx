@@ -46,7 +46,11 @@ export function GridSlotMessage({ player, playback, isCompact }: Props) {
   return (
     // The group fills the slot, so that the arrows find it from every neighbour.
     <FocusGroup onFocus={() => player.focusSlot(slotIndex)} style={fill}>
-      <SlotNotice label={item.displayName} title={title} body={isCompact ? undefined : body}>
+      <SlotNotice
+        label={isWaiting ? undefined : item.displayName}
+        title={title}
+        body={isCompact ? undefined : body}
+      >
         <View style={styles.actions}>
           <Button
             label={canWait ? waitAction.label : t('common.retry')}
