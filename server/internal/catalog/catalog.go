@@ -15,6 +15,8 @@ import (
 const (
 	rowPageSize  = 24
 	gridPageSize = 48
+	// laterPageSize is larger than a first page, so that paging stays ahead of a held arrow key.
+	laterPageSize = 72
 	// maxCachedLists applies to each kind of list.
 	maxCachedLists = 2000
 	// staleTTL is how long an expired list is still served while Twitch fails.
@@ -56,6 +58,13 @@ func NewService(client *twitch.Client, ttl time.Duration, logger *slog.Logger) *
 		profiles:      cache.New[twitch.ChannelProfile](options),
 		lastGameNames: cache.New[string](options),
 	}
+}
+
+func newPageRequest(firstPageSize int, cursor string) twitch.PageRequest {
+	if cursor == "" {
+		return twitch.PageRequest{Size: firstPageSize}
+	}
+	return twitch.PageRequest{Size: laterPageSize, Cursor: cursor}
 }
 
 // addAvatars only logs a failure, since a stream without its avatar can still be watched.

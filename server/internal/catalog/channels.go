@@ -64,7 +64,7 @@ func (s *Service) ListChannelVideos(
 	}
 	key := buildKey(channelID, videoType, cursor)
 	page, err := s.videos.Get(ctx, key, func(ctx context.Context) (twitch.Page[api.Video], error) {
-		return s.twitch.ListVideos(ctx, channelID, videoType, twitch.PageRequest{Size: rowPageSize, Cursor: cursor})
+		return s.twitch.ListVideos(ctx, channelID, videoType, newPageRequest(rowPageSize, cursor))
 	})
 	return api.VideoPage(page), err
 }
@@ -73,7 +73,7 @@ func (s *Service) ListChannelVideos(
 func (s *Service) ListChannelClips(ctx context.Context, channelID, cursor string) (api.ClipPage, error) {
 	key := buildKey("channel", channelID, cursor)
 	page, err := s.clips.Get(ctx, key, func(ctx context.Context) (twitch.Page[api.Clip], error) {
-		return s.twitch.ListChannelClips(ctx, channelID, twitch.PageRequest{Size: rowPageSize, Cursor: cursor})
+		return s.twitch.ListChannelClips(ctx, channelID, newPageRequest(rowPageSize, cursor))
 	})
 	return api.ClipPage(page), err
 }

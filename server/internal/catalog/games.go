@@ -11,7 +11,7 @@ import (
 // ListGames returns a page of games by viewers.
 func (s *Service) ListGames(ctx context.Context, cursor string) (api.GamePage, error) {
 	page, err := s.games.Get(ctx, buildKey("top", cursor), func(ctx context.Context) (twitch.Page[api.Game], error) {
-		return s.twitch.ListTopGames(ctx, twitch.PageRequest{Size: gridPageSize, Cursor: cursor})
+		return s.twitch.ListTopGames(ctx, newPageRequest(gridPageSize, cursor))
 	})
 	return api.GamePage(page), err
 }
@@ -62,7 +62,7 @@ func (s *Service) ListGameClips(
 	}
 	key := buildKey("game", gameID, period, cursor)
 	page, err := s.clips.Get(ctx, key, func(ctx context.Context) (twitch.Page[api.Clip], error) {
-		return s.twitch.ListGameClips(ctx, gameID, period, twitch.PageRequest{Size: rowPageSize, Cursor: cursor})
+		return s.twitch.ListGameClips(ctx, gameID, period, newPageRequest(rowPageSize, cursor))
 	})
 	return api.ClipPage(page), err
 }

@@ -82,7 +82,7 @@ func rankGameIDs(streams []api.Stream) []string {
 func (s *Service) listStreams(ctx context.Context, filter twitch.StreamFilter, cursor string) (api.StreamPage, error) {
 	key := buildKey("top", filter.GameID, filter.Languages, cursor)
 	page, err := s.streams.Get(ctx, key, func(ctx context.Context) (twitch.Page[api.Stream], error) {
-		page, err := s.twitch.ListStreams(ctx, filter, twitch.PageRequest{Size: rowPageSize, Cursor: cursor})
+		page, err := s.twitch.ListStreams(ctx, filter, newPageRequest(rowPageSize, cursor))
 		s.addAvatars(ctx, page.Items)
 		return page, err
 	})

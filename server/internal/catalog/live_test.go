@@ -39,6 +39,18 @@ func TestLivePagesToItsEnd(t *testing.T) {
 	assert.Subset(t, getChannelIDs(actual), expected)
 }
 
+func TestLaterPageIsLargerThanTheFirst(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	server.Fake.AddLiveChannels(100)
+
+	first := getJSON[api.LivePage](t, server, "/live")
+	second := getJSON[api.LivePage](t, server, "/live?cursor="+*first.NextCursor)
+
+	assert.Len(t, first.Items, 24)
+	assert.Len(t, second.Items, 72)
+}
+
 func TestOnlyTheFirstLivePageHasGameRows(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)

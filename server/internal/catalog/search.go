@@ -67,7 +67,7 @@ func listMatches[T any](
 		return twitch.Page[T]{}, err
 	}
 	return pages.Get(ctx, buildKey("search", name, cursor), func(ctx context.Context) (twitch.Page[T], error) {
-		page, err := search(ctx, name, twitch.PageRequest{Size: rowPageSize, Cursor: cursor})
+		page, err := search(ctx, name, newPageRequest(rowPageSize, cursor))
 		exact, partial := lo.FilterReject(page.Items, func(item T, _ int) bool {
 			return normalizeName(getName(item)) == name
 		})
