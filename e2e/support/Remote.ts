@@ -52,6 +52,20 @@ export class Remote {
     await this.page.keyboard.up(KEYS[key])
   }
 
+  /** Presses `keys` as a backlog arrives on a slow device: with no other task between them. */
+  async pressQueuedKeys(keys: Key[]): Promise<void> {
+    await this.page.evaluate(
+      async (keyNames) => {
+        for (const key of keyNames) {
+          dispatchEvent(new KeyboardEvent('keydown', { key }))
+          // React commits a key's updates in a microtask.
+          await Promise.resolve()
+        }
+      },
+      keys.map((key) => KEYS[key]),
+    )
+  }
+
   /** Presses arrows, vertical ones first, until `target` has focus. It must be in the same pane. */
   async moveTo(target: Locator): Promise<void> {
     await expect(target).toBeAttached()

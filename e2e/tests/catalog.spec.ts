@@ -132,3 +132,14 @@ test('a hidden channel and game stay out of every list until Settings shows them
   await expect(getButton(page, /NorthboundNico/).locator(getFocusRing(page))).toBeVisible()
   await expect(getButton(page, /apex_yuna/)).toBeVisible()
 })
+
+test('a backlog of 120 arrow keys on Home throws no error', async ({ page, remote }) => {
+  await launchApp(page)
+
+  await remote.pressQueuedKeys(
+    Array.from({ length: 120 }, (_, index) => (index % 2 ? 'up' : 'down')),
+  )
+
+  await expect(getButton(page, /^Blind run to the summit/)).toBeFocused()
+  expect(await page.pageErrors()).toEqual([])
+})

@@ -1,5 +1,5 @@
 import { skipToken, useInfiniteQuery } from '@tanstack/react-query'
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react'
+import { useCallback, useEffect, useMemo, useState } from 'react'
 import { getRetryDelay } from '@/api/client'
 import { getItemKey, type CatalogItem, type PagedList } from '@/lib/catalogItem'
 import { removeDuplicates } from '@/lib/itemOrder'
@@ -16,7 +16,7 @@ type PagedItems<Item> = {
   items: Item[]
   /** Whether there are no items and no further pages. */
   isEmpty: boolean
-  /** Requests pages until there are `itemCount` items. It keeps its identity between renders. */
+  /** Requests pages until there are `itemCount` items. Call it again when its identity changes. */
   loadUpTo: (itemCount: number) => void
 }
 
@@ -71,13 +71,13 @@ export function usePagedItems<Item extends CatalogItem>(
     if (shouldFetch) void fetchNextPage({ cancelRefetch: false })
   }, [shouldFetch, data, fetchNextPage])
 
-  const itemCountRef = useRef(0)
-  useEffect(() => {
-    itemCountRef.current = items.length
-  }, [items])
-  const loadUpTo = useCallback((itemCount: number) => {
-    if (itemCount > itemCountRef.current) setMinItemCount(itemCount)
-  }, [])
+  // Each arrow key asks for more items. Until the last count is reached, that must cause no render.
+  const loadUpTo = useCallback(
+    (itemCount: number) => {
+      if (items.length >= minItemCount && items.length < itemCount) setMinItemCount(itemCount)
+    },
+    [items.length, minItemCount],
+  )
 
   // Down into an incomplete line of a grid would change the column, so it waits for the next page.
   const withheldCount = hasMore && items.length > itemsPerLine ? items.length % itemsPerLine : 0

@@ -95,7 +95,7 @@ export function WindowedList<Item>({
   const isInUse = isLaidOut || focusedIndex > 0
   useEffect(() => {
     if (isInUse) onItemsNeeded(neededCount)
-  }, [isInUse, neededCount, items, onItemsNeeded])
+  }, [isInUse, neededCount, onItemsNeeded])
 
   const indexes = listWindowIndexes({
     itemCount: items.length,

@@ -1,7 +1,5 @@
 import { focusManager } from '@tanstack/react-query'
-import { render, screen } from '@testing-library/react-native'
-import { Profiler } from 'react'
-import { App } from '@/App'
+import { screen } from '@testing-library/react-native'
 import { PLAYER_MODES } from '@/lib/settings'
 import { navigationRef, openPlayer } from '@/navigation/actions'
 import { getButton, pressButton } from '@/testing/controls'
@@ -77,21 +75,15 @@ describe('opening and leaving', () => {
   })
 
   it('renders nothing while a stream plays with the overlay hidden', async () => {
-    const onRender = jest.fn()
-    render(
-      <Profiler id="app" onRender={onRender}>
-        <App services={createTestServices()} />
-      </Profiler>,
-    )
-    await advanceTime(0)
-    await advanceTime(0)
+    const onCommit = jest.fn()
+    await renderApp(createTestServices(), onCommit)
     await pressOk()
     await advanceTime(10_000)
-    onRender.mockClear()
+    onCommit.mockClear()
 
     await advanceTime(20_000)
 
-    expect(onRender).not.toHaveBeenCalled()
+    expect(onCommit).not.toHaveBeenCalled()
   })
 
   it('stops the sound in the background', async () => {

@@ -1,4 +1,4 @@
-import { createContext, use, useEffect } from 'react'
+import { createContext, use, useLayoutEffect } from 'react'
 import { useHasFocus } from '@/components/primitives/Focusable'
 import type { CatalogItem } from '@/lib/catalogItem'
 
@@ -11,6 +11,7 @@ type Props = { item: CatalogItem }
 export function CardFocusReporter({ item }: Props) {
   const trackFocus = use(CardFocusContext)
   const hasFocus = useHasFocus()
-  useEffect(() => (hasFocus ? trackFocus?.(item) : undefined), [hasFocus, trackFocus, item])
+  // Updates from a passive effect wait behind queued keys, and React throws after 50 such commits.
+  useLayoutEffect(() => (hasFocus ? trackFocus?.(item) : undefined), [hasFocus, trackFocus, item])
   return null
 }

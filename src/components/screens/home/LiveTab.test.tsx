@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native'
 import { HeroHeader } from '@/components/sections/home/HeroHeader'
 import { FOCUS_DEBOUNCE_MS } from '@/hooks/useDebouncedCardFocus'
 import { REFRESH_INTERVAL_MS } from '@/hooks/useScreenQuery'
-import { getCard, listCardTitles } from '@/testing/catalog'
+import { createNumbers, getCard, listCardTitles } from '@/testing/catalog'
 import { createLivePage, createPage, createStream } from '@/testing/fixtures'
 import {
   advanceTime,
@@ -55,6 +55,19 @@ describe('content', () => {
     await moveFocusTo(getCard('Stream 3'))
 
     expect(screen.UNSAFE_getByType(HeroHeader).props).toBe(expected)
+  })
+
+  it('commits once for an arrow key while the next page loads', async () => {
+    const onCommit = jest.fn()
+    services.api.setReply('GET /live', createLivePage(createNumbers(12), 'page-2'))
+    await renderApp(services, onCommit)
+    services.api.setNoReply('GET /live')
+    for (const number of [2, 3, 4]) await moveFocusTo(getCard(`Stream ${number}`))
+    onCommit.mockClear()
+
+    await moveFocusTo(getCard('Stream 5'))
+
+    expect(onCommit).toHaveBeenCalledTimes(1)
   })
 
   it('shows the last card in the header when focus leaves it at once for the menu', async () => {
