@@ -110,7 +110,7 @@ export function WindowedList<Item>({
 
   const lastIndex = items.length - 1
   const contentSize = {
-    width: isRow ? inset + getLeft(lastIndex) + cellWidth + spacing.xl * scale : undefined,
+    width: isRow ? inset + getLeft(lastIndex) + cellWidth + spacing.lg * scale : undefined,
     // The last line of a grid must end above the edge that a TV may crop.
     height: inset + getTop(lastIndex) + cellHeight + (isRow ? 0 : inset),
   }
