@@ -14,7 +14,7 @@ type Toast = {
 }
 
 /** Toasts use the top right corner, unless a screen has a row or a single button there. */
-type ToastPlacement = 'corner' | 'belowRow' | 'besideButton'
+export type ToastPlacement = 'corner' | 'belowRow' | 'besideButton'
 
 type ToastState = { queue: Toast[]; placement: ToastPlacement }
 

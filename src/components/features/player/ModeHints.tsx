@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { FocusTransparentView } from '@/components/primitives/FocusTransparentView'
 import { KeyHints, type KeyHint } from '@/components/primitives/KeyHints'
+import { useToastPlacement } from '@/hooks/useToastPlacement'
 import { scaleRect, type Rect } from '@/lib/player/layout'
 import { isSingleStreamMode } from '@/lib/player/session'
 import type { PlayerMode } from '@/lib/settings'
 import { markModeHinted, usePlayerPreferences } from '@/stores/playerPreferencesStore'
-import { setToastPlacement } from '@/stores/toastStore'
 import { createStyles, useScale } from '@/tokens/styles'
 import { colors, layout, radius, spacing } from '@/tokens/theme'
 
@@ -29,10 +29,7 @@ export function ModeHints({ mode, isSeekable, area }: Props) {
 
   // The seek indicator and the labels of several streams take the bottom edge.
   const isAtTop = isSeekable || !isSingleStreamMode(mode)
-  useEffect(
-    () => (isAtTop && !isHinted ? setToastPlacement('belowRow') : undefined),
-    [isAtTop, isHinted],
-  )
+  useToastPlacement('belowRow', isAtTop && !isHinted)
 
   function listHints(): KeyHint[] {
     const controls: KeyHint = { keys: 'ok', label: t('player.hints.controls') }

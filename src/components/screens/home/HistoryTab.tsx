@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { DeleteHistoryDialog } from '@/components/features/history/DeleteHistoryDialog'
@@ -8,10 +8,10 @@ import { TabBar } from '@/components/primitives/TabBar'
 import { HistoryList } from '@/components/sections/history/HistoryList'
 import { TabLayout } from '@/components/sections/home/TabLayout'
 import { useIsScreenVisible } from '@/hooks/useIsScreenVisible'
+import { useToastPlacement } from '@/hooks/useToastPlacement'
 import { HISTORY_KINDS, type HistoryEntry } from '@/lib/history'
 import { openHomeTab } from '@/navigation/actions'
 import { getLastWatchedKind, useHasHistory, useHistoryEntries } from '@/stores/historyStore'
-import { setToastPlacement } from '@/stores/toastStore'
 import { createStyles } from '@/tokens/styles'
 import { colors, layout, spacing } from '@/tokens/theme'
 
@@ -25,10 +25,7 @@ export function HistoryTab() {
   const entries = useHistoryEntries(kind)
   const hasHistory = useHasHistory()
   const isDeleteAllVisible = useIsScreenVisible() && hasHistory
-  useEffect(
-    () => (isDeleteAllVisible ? setToastPlacement('besideButton') : undefined),
-    [isDeleteAllVisible],
-  )
+  useToastPlacement('besideButton', isDeleteAllVisible)
 
   return (
     <TabLayout title={t('common.menu.history')}>

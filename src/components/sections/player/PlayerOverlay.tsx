@@ -1,4 +1,3 @@
-import { useEffect } from 'react'
 import { View } from 'react-native'
 import Animated from 'react-native-reanimated'
 import { useStore } from 'zustand'
@@ -9,8 +8,8 @@ import { Gradient } from '@/components/primitives/Gradient'
 import { Layer } from '@/components/primitives/Layer'
 import { useIdleTimeout } from '@/hooks/useIdleTimeout'
 import { useMotion } from '@/hooks/useMotion'
+import { useToastPlacement } from '@/hooks/useToastPlacement'
 import { useLayerStore } from '@/stores/layerStore'
-import { setToastPlacement } from '@/stores/toastStore'
 import { createStyles } from '@/tokens/styles'
 import { colors, fadeIn, fill, layout } from '@/tokens/theme'
 import { ControlBar } from './ControlBar'
@@ -39,7 +38,7 @@ function OverlayContent({ player, focused }: PlayerSectionProps) {
     isPaused || hasLayerAbove ? undefined : player.closeOverlay,
     HIDE_TIMEOUT_MS,
   )
-  useEffect(() => (hasLayerAbove ? undefined : setToastPlacement('belowRow')), [hasLayerAbove])
+  useToastPlacement('belowRow', !hasLayerAbove)
 
   const timelineProps = {
     controller,
