@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native'
+import type { Video } from '@/api/schema.gen'
 import type { LiveItem, MediaItem } from '@/lib/catalogItem'
 import type { ProfileSettings } from '@/lib/settings'
 import { openPlayer } from '@/navigation/actions'
 import { updateSettings } from '@/stores/settingsStore'
 import { pressButton } from './controls'
 import type { FakeNativePlayer } from './FakeNativePlayer'
-import { createLiveItem, createVideoItem } from './fixtures'
+import { createLiveItem, createPage, createVideoItem } from './fixtures'
+import { setPlaybackReplies } from './playbackReplies'
 import { advanceTime, pressKey, pressOk, runAction } from './remote'
 import { renderApp } from './renderApp'
 import { createTestServices, type TestServices } from './testServices'
@@ -49,6 +51,21 @@ export function findNativePlayer({ video }: TestServices, contentId: string): Fa
   const player = video.nativePlayers.findLast((candidate) => getContentId(candidate) === contentId)
   if (!player) throw new Error(`no player has loaded content ${contentId}`)
   return player
+}
+
+/** Ends a playing stream, with the API confirming it. `videos` are the channel's past broadcasts. */
+export async function endStream(
+  services: TestServices,
+  channelId: string,
+  videos: Video[],
+): Promise<void> {
+  services.api.setError('POST /playback', 409, 'channel_offline')
+  services.api.setReply(`GET /channels/${channelId}/live`, createPage([]))
+  services.api.setReply(`GET /channels/${channelId}/videos`, createPage(videos))
+  await runAction(() => findNativePlayer(services, channelId).playToEnd())
+  await advanceTime(1000)
+  await advanceTime(0)
+  setPlaybackReplies(services.api)
 }
 
 export function listPlayingIds({ video }: TestServices): string[] {

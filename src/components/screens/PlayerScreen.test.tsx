@@ -7,6 +7,7 @@ import { createPage, createStream, createVideo } from '@/testing/fixtures'
 import { delayPlaybackReplies, setPlaybackReplies } from '@/testing/playbackReplies'
 import {
   createLiveItems,
+  endStream,
   listAudibleIds,
   openStream,
   pressControl,
@@ -267,13 +268,7 @@ describe('failures', () => {
 describe('endings', () => {
   async function renderEndedStream(): Promise<TestServices> {
     const services = await renderPlayer()
-    services.api.setError('POST /playback', 409, 'channel_offline')
-    services.api.setReply('GET /channels/1/live', createPage([]))
-    services.api.setReply('GET /channels/1/videos', createPage([createVideo(1)]))
-    await runAction(() => services.video.getNativePlayer().playToEnd())
-    await advanceTime(1000)
-    await advanceTime(0)
-    setPlaybackReplies(services.api)
+    await endStream(services, '1', [createVideo(1)])
     return services
   }
 

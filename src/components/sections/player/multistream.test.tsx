@@ -3,9 +3,9 @@ import { navigationRef } from '@/navigation/actions'
 import { createSignedInServices } from '@/testing/accounts'
 import { getButton, pressButton } from '@/testing/controls'
 import { createLivePage, createPage, createStream, createVideo } from '@/testing/fixtures'
-import { setPlaybackReplies } from '@/testing/playbackReplies'
 import {
   createLiveItems,
+  endStream,
   findNativePlayer,
   listAudibleIds,
   listPlayingIds,
@@ -220,13 +220,7 @@ describe('controls', () => {
 describe('an ended stream', () => {
   async function renderGridWithEndedStream(videos = [createVideo(2)]): Promise<TestServices> {
     const services = await renderGrid(1, 2)
-    services.api.setError('POST /playback', 409, 'channel_offline')
-    services.api.setReply('GET /channels/2/live', createPage([]))
-    services.api.setReply('GET /channels/2/videos', createPage(videos))
-    await runAction(() => findNativePlayer(services, '2').playToEnd())
-    await advanceTime(1000)
-    await advanceTime(0)
-    setPlaybackReplies(services.api)
+    await endStream(services, '2', videos)
     return services
   }
 
