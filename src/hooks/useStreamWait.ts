@@ -1,18 +1,25 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { Action } from '@/components/primitives/Button'
-import type { LiveItem, MediaItem } from '@/lib/catalogItem'
+import type { SlotPlayback } from '@/playback/syncPlaybacks'
+import type { Player } from '@/stores/playerStore'
 import { useStreamPolling } from './useStreamPolling'
 
 const POLL_INTERVAL_MS = 20_000
 
 type StreamWait = { isWaiting: boolean; waitAction: Action }
 
-/** Provides an ended stream's Wait button, which polls until the channel is live again. */
-export function useStreamWait(item: MediaItem, onStream: (stream: LiveItem) => void): StreamWait {
+/** Provides an ended stream's Wait button, which plays the channel once it is live again. */
+export function useStreamWait(player: Player, { item, controller }: SlotPlayback): StreamWait {
   const { t } = useTranslation()
   const [isWaiting, setIsWaiting] = useState(false)
-  useStreamPolling(item, { intervalMs: isWaiting ? POLL_INTERVAL_MS : null, onStream })
+  useStreamPolling(item, {
+    intervalMs: isWaiting ? POLL_INTERVAL_MS : null,
+    onStream(stream) {
+      player.updateItem(stream)
+      controller.retry()
+    },
+  })
   return {
     isWaiting,
     waitAction: {

@@ -21,10 +21,7 @@ export function GridSlotMessage({ player, playback, isCompact }: Props) {
   const { item, slotIndex, controller } = playback
   const failure = useStore(controller.store, (state) => state.failure)
   const canWait = !failure && item.kind === 'live'
-  const { isWaiting, waitAction } = useStreamWait(item, (stream) => {
-    player.updateItem(stream)
-    controller.retry()
-  })
+  const { isWaiting, waitAction } = useStreamWait(player, playback)
   const { title, body } = isWaiting ? getWaitText(item) : getStopText(item, failure)
   const broadcastAction = useBroadcastAction(player, playback)
 

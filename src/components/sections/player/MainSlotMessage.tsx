@@ -43,13 +43,10 @@ export function MainSlotMessage({ player, focused, width }: Props) {
       const otherActions = [broadcastAction, pickerAction, isOnlyStream ? null : closeAction]
       return (
         <StreamEndMessage
-          stream={item}
+          player={player}
+          focused={focused}
           otherActions={otherActions.filter((action) => action !== null)}
           hasCompactActions={hasCompactActions}
-          onStreamReturn={(stream) => {
-            player.updateItem(stream)
-            controller.retry()
-          }}
         />
       )
     }

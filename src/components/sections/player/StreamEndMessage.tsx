@@ -3,26 +3,16 @@ import { getStopText, getWaitText } from '@/components/features/player/stopText'
 import type { Action } from '@/components/primitives/Button'
 import { StatusMessage } from '@/components/primitives/StatusMessage'
 import { useStreamWait } from '@/hooks/useStreamWait'
-import type { LiveItem } from '@/lib/catalogItem'
+import type { PlayerSectionProps } from './props'
 
-type Props = {
-  stream: LiveItem
-  otherActions: Action[]
-  hasCompactActions: boolean
-  onStreamReturn: (stream: LiveItem) => void
-}
+type Props = PlayerSectionProps & { otherActions: Action[]; hasCompactActions: boolean }
 
-export function StreamEndMessage({
-  stream,
-  otherActions,
-  hasCompactActions,
-  onStreamReturn,
-}: Props) {
+export function StreamEndMessage({ player, focused, otherActions, hasCompactActions }: Props) {
   useTranslation()
-  const { isWaiting, waitAction } = useStreamWait(stream, onStreamReturn)
+  const { isWaiting, waitAction } = useStreamWait(player, focused)
   return (
     <StatusMessage
-      {...(isWaiting ? getWaitText(stream) : getStopText(stream, null))}
+      {...(isWaiting ? getWaitText(focused.item) : getStopText(focused.item, null))}
       actions={[waitAction, ...otherActions]}
       hasCompactActions={hasCompactActions}
     />
